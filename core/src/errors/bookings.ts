@@ -1,0 +1,3 @@
+export const BOOKING_ERRORS = {} as const;
+
+export const BOOKING_FIELD_ERRORS = {} as const;

@@ -1,0 +1,3 @@
+export const COMMUTE_ERRORS = {} as const;
+
+export const COMMUTE_FIELD_ERRORS = {} as const;

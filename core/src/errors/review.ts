@@ -1,0 +1,3 @@
+export const REVIEW_ERRORS = {} as const;
+
+export const REVIEW_FIELD_ERRORS = {} as const;

@@ -1,0 +1,3 @@
+export const SAFETY_ERRORS = {} as const;
+
+export const SAFETY_FIELD_ERRORS = {} as const;

@@ -1,0 +1,3 @@
+export const TRACKING_ERRORS = {} as const;
+
+export const TRACKING_FIELD_ERRORS = {} as const;

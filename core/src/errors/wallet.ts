@@ -1,0 +1,3 @@
+export const WALLET_ERRORS = {} as const;
+
+export const WALLET_FIELD_ERRORS = {} as const;

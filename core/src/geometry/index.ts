@@ -1,0 +1,3 @@
+export * from './coordinates';
+export * from './path';
+export * from './polyline';
