@@ -1,0 +1,20 @@
+model Notice {
+  id        String    @id @default(uuid(7)) @db.Uuid
+  userId    String    @map("user_id") @db.Uuid
+  /// [NoticeKind]
+  kind      String
+  /// The user whose action caused the notice.
+  actorId   String?   @map("actor_id") @db.Uuid
+  rideId    String?   @map("ride_id") @db.Uuid
+  bookingId String?   @map("booking_id") @db.Uuid
+  /// [NoticeDetails]
+  details   Json
+  at        DateTime  @db.Timestamptz(3)
+  readAt    DateTime? @map("read_at") @db.Timestamptz(3)
+
+  user  User  @relation("recipient", fields: [userId], references: [id])
+  actor User? @relation("actor", fields: [actorId], references: [id])
+
+  @@index([userId, at, id])
+  @@map("notices")
+}

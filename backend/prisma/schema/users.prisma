@@ -1,0 +1,70 @@
+enum Gender {
+  female
+  male
+  other
+
+  @@map("gender")
+}
+
+enum Language {
+  en
+  hi
+
+  @@map("language")
+}
+
+enum VerificationStatus {
+  none
+  pending
+  approved
+  rejected
+
+  @@map("verification_status")
+}
+
+model User {
+  id                  String             @id @default(uuid(7)) @db.Uuid
+  /// Google's subject identifier. Null once the account is purged.
+  authId              String?            @unique @map("auth_id")
+  email               String?
+  name                String
+  /// Set only after its OTP is verified.
+  phone               String?            @unique
+  gender              Gender?
+  photoId             String?            @map("photo_id") @db.Uuid
+  emergencyName       String?            @map("emergency_name")
+  emergencyPhone      String?            @map("emergency_phone")
+  /// [Preferences]
+  preferences         Json
+  language            Language           @default(en)
+  /// The review state of the ID and the selfie together.
+  verification        VerificationStatus @default(none)
+  /// Identity, licence and at least one vehicle's registration are approved.
+  isDriver            Boolean            @default(false) @map("is_driver")
+  ratingAvg           Float              @default(0) @map("rating_avg")
+  ratingCount         Int                @default(0) @map("rating_count")
+  tripCount           Int                @default(0) @map("trip_count")
+  co2SavedKg          Float              @default(0) @map("co2_saved_kg")
+  fuelSavedLitres     Float              @default(0) @map("fuel_saved_litres")
+  createdAt           DateTime           @map("created_at") @db.Timestamptz(3)
+  suspendedAt         DateTime?          @map("suspended_at") @db.Timestamptz(3)
+  deletionRequestedAt DateTime?          @map("deletion_requested_at") @db.Timestamptz(3)
+  purgedAt            DateTime?          @map("purged_at") @db.Timestamptz(3)
+
+  sessions       Session[]
+  vehicles       Vehicle[]
+  rides          Ride[]
+  series         RideSeries[]
+  seatLocks      SeatLock[]
+  seatClaims     SeatClaim[]
+  bookings       Booking[]
+  strikes        Strike[]
+  notices        Notice[]     @relation("recipient")
+  causedNotices  Notice[]     @relation("actor")
+  blocksMade     Block[]      @relation("blocker")
+  blocksReceived Block[]      @relation("blocked")
+  reviewCases    ReviewCase[]
+  sosEvents      SosEvent[]
+
+  @@map("users")
+}

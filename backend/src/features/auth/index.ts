@@ -1,0 +1,7 @@
+import type { Feature } from '../../lib/feature';
+import { authRoutes } from './routes';
+import { deleteExpiredSessions } from './sessions';
+
+export { authenticateToken, createSession } from './sessions';
+
+export const authFeature: Feature = { routes: authRoutes, sweepTasks: [deleteExpiredSessions] };

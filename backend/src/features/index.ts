@@ -1,0 +1,13 @@
+import type { Feature } from '../lib/feature';
+import { authFeature } from './auth';
+import { healthFeature } from './health';
+import { smsFeature } from './sms';
+import { usersFeature } from './users';
+
+// prettier-ignore
+export const features: Feature[] = [
+  authFeature,
+  healthFeature,
+  smsFeature,
+  usersFeature,
+];

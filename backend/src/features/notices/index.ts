@@ -1,0 +1,1 @@
+export { createNotices, type NewNotice } from './create-notices';

@@ -1,0 +1,8 @@
+export {
+  assertRideDriver,
+  getRide,
+  listRideMemberIds,
+  lockRide,
+  requireRideMember,
+} from './access';
+export { toRide } from './serializers';

@@ -1,0 +1,9 @@
+import type { Feature } from '../../lib/feature';
+import { clearExpiredSms, SEND_SMS_JOB, sendPendingSms, sendQueuedSms } from './outbox';
+
+export { queueSms } from './outbox';
+
+export const smsFeature: Feature = {
+  jobHandlers: [{ jobName: SEND_SMS_JOB, handleJob: sendQueuedSms }],
+  sweepTasks: [sendPendingSms, clearExpiredSms],
+};

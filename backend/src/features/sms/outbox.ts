@@ -1,0 +1,61 @@
+import { addMilliseconds, DAY_MS, SECOND_MS } from '@ekraah/core/time';
+import type { Context, Transaction } from '../../lib/context';
+import { enqueueJobs } from '../../lib/jobs';
+import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
+import { awaitWithTimeout } from '../../lib/timeout';
+
+export const SEND_SMS_JOB = 'send-sms';
+
+const SEND_TIMEOUT_MS = 10 * SECOND_MS;
+
+interface SmsRequest {
+  /** The user whose personal data the message holds, who need not be its recipient. */
+  userId: string;
+  to: string;
+  text: string;
+  /** How long the message is retried. Defaults to one day. */
+  lifetimeMs?: number;
+}
+
+/** Returns the id of the outbox row, whose `sentAt` is set once the vendor accepts the message. */
+export async function queueSms(
+  transaction: Transaction,
+  { lifetimeMs = DAY_MS, ...message }: SmsRequest,
+): Promise<string> {
+  const createdAt = transaction.clock.now();
+  const { id } = await transaction.db.smsMessage.create({
+    data: { ...message, createdAt, expiresAt: addMilliseconds(createdAt, lifetimeMs) },
+  });
+  await enqueueJobs(transaction, SEND_SMS_JOB, [id]);
+  return id;
+}
+
+export function sendQueuedSms({ db, clock, locks, sms }: Context, id: string): Promise<void> {
+  // The lock keeps the job and the sweep from both sending, since few vendors deduplicate.
+  return locks.runExclusive(`sms:${id}`, async () => {
+    const message = await db.smsMessage.findUnique({ where: { id } });
+    if (!message?.text) return;
+    const sending = sms.send({ idempotencyKey: id, to: message.to, text: message.text });
+    await awaitWithTimeout(sending, SEND_TIMEOUT_MS, 'SmsSender.send');
+    await db.smsMessage.updateMany({ where: { id }, data: { sentAt: clock.now(), text: null } });
+  });
+}
+
+/** Sends messages whose job failed or was lost with its process. */
+export async function sendPendingSms(context: Context): Promise<number> {
+  const messages = await context.db.smsMessage.findMany({
+    where: { sentAt: null, expiresAt: { gt: context.clock.now() }, text: { not: null } },
+    select: { id: true },
+    take: SWEEP_BATCH_SIZE,
+  });
+  const results = await Promise.allSettled(messages.map(({ id }) => sendQueuedSms(context, id)));
+  return results.filter((result) => result.status === 'fulfilled').length;
+}
+
+export async function clearExpiredSms({ db, clock }: Context): Promise<number> {
+  const { count } = await db.smsMessage.updateMany({
+    where: { sentAt: null, expiresAt: { lte: clock.now() }, text: { not: null } },
+    data: { text: null },
+  });
+  return count;
+}

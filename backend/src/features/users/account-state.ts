@@ -1,0 +1,34 @@
+import type { Config } from '../../lib/config';
+import type { Transaction } from '../../lib/context';
+import type { Row } from '../../lib/database';
+import { ApiError, requireFound } from '../../lib/errors';
+
+export function isReviewer(config: Config, user: Row.User): boolean {
+  return user.email !== null && !user.suspendedAt && config.reviewerEmails.includes(user.email);
+}
+
+export function isProfileComplete(user: Row.User): boolean {
+  return user.name !== '' && user.phone !== null && user.emergencyPhone !== null;
+}
+
+/** Refuses an account that may not book or publish a ride. */
+export function assertCanTravel(user: Row.User): void {
+  if (user.suspendedAt) throw new ApiError('account_suspended', 'The account is suspended');
+  if (user.deletionRequestedAt)
+    throw new ApiError('deletion_pending', 'The account is pending deletion');
+  if (!isProfileComplete(user)) {
+    throw new ApiError(
+      'profile_incomplete',
+      'The profile needs a name, a verified phone and an emergency contact',
+    );
+  }
+}
+
+/**
+ * Serialises changes that depend on a user's other records, and returns the current row.
+ * To avoid deadlocks, a transaction locks a user before it locks a ride.
+ */
+export async function lockUser({ db }: Transaction, userId: string): Promise<Row.User> {
+  await db.$executeRaw`SELECT FROM users WHERE id = ${userId}::uuid FOR NO KEY UPDATE`;
+  return requireFound(await db.user.findUnique({ where: { id: userId } }), `User ${userId}`);
+}

@@ -1,0 +1,67 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from '../adapters/clock';
+import type { IdentityVerifier } from '../adapters/identity-verifier';
+import type { PaymentGateway } from '../adapters/payment-gateway';
+import type { SmsSender } from '../adapters/sms-sender';
+import type { AdvisoryLocks } from './advisory-locks';
+import type { Config } from './config';
+import type { Prisma, PrismaClient } from './database';
+import type { Realtime } from './realtime';
+
+/** What an entry point passes to the server. */
+export interface ServerDependencies {
+  config: Config;
+  clock: Clock;
+  identity: IdentityVerifier;
+  sms: SmsSender;
+  payments: PaymentGateway;
+}
+
+/** Database access, inside or outside a transaction. It cannot reach an external service. */
+export interface DataContext {
+  config: Config;
+  clock: Clock;
+  db: Prisma.TransactionClient;
+}
+
+/** The parameter of a function whose writes must commit together with its caller's. */
+export interface Transaction extends DataContext {
+  isTransaction: true;
+}
+
+/** The first parameter of every service function. There is one for each running server. */
+export interface Context extends ServerDependencies {
+  db: PrismaClient;
+  /** The pool behind `db`, for prepared statements and bulk reads. */
+  pool: Pool;
+  locks: AdvisoryLocks;
+  realtime: Realtime;
+  logger: Logger;
+}
+
+// Requests that race for one ride queue behind its row lock, so Prisma's 2 s and 5 s are too short.
+const TRANSACTION_TIMEOUTS = { maxWait: 30_000, timeout: 30_000 };
+
+export function runTransaction<Result>(
+  { db, config, clock }: Context,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return db.$transaction(
+    (client) => operation({ db: client, config, clock, isTransaction: true }),
+    TRANSACTION_TIMEOUTS,
+  );
+}
+
+/** Declares in-memory state, such as a cache, that is created once for each running server. */
+export function defineServerState<State extends object>(createState: (context: Context) => State) {
+  const states = new WeakMap<Context, State>();
+  return (context: Context): State => {
+    let state = states.get(context);
+    if (!state) {
+      state = createState(context);
+      states.set(context, state);
+    }
+    return state;
+  };
+}

@@ -1,0 +1,37 @@
+import { PrismaPg } from '@prisma/adapter-pg';
+import { Pool, type PoolConfig } from 'pg';
+import { Prisma, PrismaClient } from '../generated/prisma/client';
+import './json-columns';
+
+export { Prisma, PrismaClient };
+
+/** Row types by model name, such as `Row.User`. */
+export type * as Row from '../generated/prisma/client';
+
+const CONNECTION_TIMEOUT_MS = 30_000;
+
+export function createPool(
+  databaseUrl: string,
+  limits: Pick<PoolConfig, 'max' | 'idleTimeoutMillis'>,
+  onError: (error: Error) => void,
+): Pool {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    ...limits,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Prisma's adapter sends timestamps without an offset, so the session must read them as UTC.
+    options: '-c TimeZone=UTC',
+  });
+  // Without a listener on both the pool and each client, a dropped connection ends the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', onError));
+  return pool;
+}
+
+export function createPrismaClient(pool: Pool): PrismaClient {
+  return new PrismaClient({ adapter: new PrismaPg(pool) });
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof Prisma.PrismaClientKnownRequestError && error.code === 'P2002';
+}

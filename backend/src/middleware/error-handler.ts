@@ -1,0 +1,31 @@
+import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { ApiError } from '../lib/errors';
+
+const PAYLOAD_TOO_LARGE = 413;
+
+/** Converts anything thrown into what the client may be told, and logs what is unexpected. */
+export function toApiError(error: unknown, logger: Logger): ApiError {
+  if (error instanceof ApiError) return error;
+  // Express and its body parser mark errors that the request caused with a 4xx status.
+  if (error instanceof Error && 'status' in error && Number(error.status) < 500) {
+    return error.status === PAYLOAD_TOO_LARGE
+      ? new ApiError('too_large', 'The request body exceeds the size limit')
+      : new ApiError('invalid_input', 'The request has a malformed URL or JSON body');
+  }
+  logger.error({ err: error }, 'Unhandled error');
+  return new ApiError('internal', 'Internal server error');
+}
+
+export const rejectUnknownRoute: RequestHandler = (request) => {
+  throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
+};
+
+export const handleError: ErrorRequestHandler = (error, request, response, next) => {
+  if (response.headersSent) {
+    next(error);
+    return;
+  }
+  const apiError = toApiError(error, request.log);
+  response.status(apiError.status).json({ error: apiError.toBody() });
+};

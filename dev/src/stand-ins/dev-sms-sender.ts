@@ -1,0 +1,22 @@
+import type { OutgoingSms, SmsSender } from '@ekraah/backend/adapters/sms-sender';
+import type { Pool } from 'pg';
+
+/** Records each SMS in the database instead of sending it. */
+export class DevSmsSender implements SmsSender {
+  constructor(private readonly pool: Pool) {}
+
+  async send({ idempotencyKey, to, text }: OutgoingSms): Promise<void> {
+    await this.pool.query(
+      `INSERT INTO dev.sms (idempotency_key, recipient, text) VALUES ($1, $2, $3)
+       ON CONFLICT DO NOTHING`,
+      [idempotencyKey, to, text],
+    );
+  }
+
+  async listMessages() {
+    const { rows } = await this.pool.query<{ to: string; text: string }>(
+      'SELECT recipient AS to, text FROM dev.sms ORDER BY sequence',
+    );
+    return rows;
+  }
+}

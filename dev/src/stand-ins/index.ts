@@ -1,0 +1,21 @@
+import { createPool } from '@ekraah/backend/lib/database';
+import { DevClock } from './dev-clock';
+import { DevIdentityIssuer } from './dev-identity-issuer';
+import { DevPaymentGateway } from './dev-payment-gateway';
+import { DevSmsSender } from './dev-sms-sender';
+
+export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
+
+export async function startStandIns(databaseUrl: string) {
+  // A dropped connection also rejects its query, which the caller reports.
+  const pool = createPool(databaseUrl, { max: 3 }, () => undefined);
+  const clock = new DevClock(databaseUrl);
+  await clock.startPolling();
+  return {
+    clock,
+    issuer: new DevIdentityIssuer(pool),
+    payments: new DevPaymentGateway(pool),
+    sms: new DevSmsSender(pool),
+    stop: () => Promise.all([clock.stopPolling(), pool.end()]),
+  };
+}
