@@ -6,3 +6,4 @@ export {
   requireRideMember,
 } from './access';
 export { toRide } from './serializers';
+export { assertNoScheduleConflict } from './schedule-conflicts';
