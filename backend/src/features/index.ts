@@ -1,6 +1,7 @@
 import type { Feature } from '../lib/feature';
 import { authFeature } from './auth';
 import { healthFeature } from './health';
+import { routingFeature } from './routing';
 import { smsFeature } from './sms';
 import { usersFeature } from './users';
 
@@ -8,6 +9,7 @@ import { usersFeature } from './users';
 export const features: Feature[] = [
   authFeature,
   healthFeature,
+  routingFeature,
   smsFeature,
   usersFeature,
 ];
