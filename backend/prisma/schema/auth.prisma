@@ -10,3 +10,10 @@ model Session {
   @@index([expiresAt])
   @@map("sessions")
 }
+
+/// The keyed hash of the phone of a user who was suspended when their account was purged.
+model BannedPhone {
+  phoneHash String @id @map("phone_hash")
+
+  @@map("banned_phones")
+}

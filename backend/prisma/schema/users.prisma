@@ -50,7 +50,13 @@ model User {
   suspendedAt         DateTime?          @map("suspended_at") @db.Timestamptz(3)
   deletionRequestedAt DateTime?          @map("deletion_requested_at") @db.Timestamptz(3)
   purgedAt            DateTime?          @map("purged_at") @db.Timestamptz(3)
+  /// When the user's oldest pending document was submitted. Null while none is pending.
+  reviewQueuedAt      DateTime?          @map("review_queued_at") @db.Timestamptz(3)
 
+  otpChallenges  OtpChallenge[]
+  profilePhoto   ProfilePhoto?
+  documents      VerificationDocument[]
+  documentImages DocumentImage[]
   sessions       Session[]
   vehicles       Vehicle[]
   rides          Ride[]
@@ -59,12 +65,13 @@ model User {
   seatClaims     SeatClaim[]
   bookings       Booking[]
   strikes        Strike[]
-  notices        Notice[]     @relation("recipient")
-  causedNotices  Notice[]     @relation("actor")
-  blocksMade     Block[]      @relation("blocker")
-  blocksReceived Block[]      @relation("blocked")
+  notices        Notice[]               @relation("recipient")
+  causedNotices  Notice[]               @relation("actor")
+  blocksMade     Block[]                @relation("blocker")
+  blocksReceived Block[]                @relation("blocked")
   reviewCases    ReviewCase[]
   sosEvents      SosEvent[]
 
+  @@index([reviewQueuedAt, id])
   @@map("users")
 }

@@ -24,9 +24,10 @@ model Vehicle {
   /// A removed vehicle is kept for the rides that it has driven.
   removedAt    DateTime?          @map("removed_at") @db.Timestamptz(3)
 
-  owner  User         @relation(fields: [ownerId], references: [id])
-  rides  Ride[]
-  series RideSeries[]
+  owner        User                  @relation(fields: [ownerId], references: [id])
+  rides        Ride[]
+  series       RideSeries[]
+  registration VerificationDocument?
 
   @@index([ownerId])
   @@map("vehicles")

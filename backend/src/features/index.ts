@@ -2,6 +2,7 @@ import type { Feature } from '../lib/feature';
 import { authFeature } from './auth';
 import { healthFeature } from './health';
 import { routingFeature } from './routing';
+import { otpFeature } from './otp';
 import { smsFeature } from './sms';
 import { usersFeature } from './users';
 
@@ -10,6 +11,7 @@ export const features: Feature[] = [
   authFeature,
   healthFeature,
   routingFeature,
+  otpFeature,
   smsFeature,
   usersFeature,
 ];

@@ -1,0 +1,1 @@
+export { toVehicle } from './serializers';
