@@ -51,6 +51,8 @@ model Ride {
   verifiedRidersOnly Boolean     @default(false) @map("verified_riders_only")
   status             RideStatus  @default(scheduled)
   createdAt          DateTime    @map("created_at") @db.Timestamptz(3)
+  /// When the driver last edited this ride alone. Edits to its series no longer change it.
+  editedAt           DateTime?   @map("edited_at") @db.Timestamptz(3)
   startedAt          DateTime?   @map("started_at") @db.Timestamptz(3)
   /// When the ride was completed or cancelled.
   endedAt            DateTime?   @map("ended_at") @db.Timestamptz(3)
@@ -67,7 +69,7 @@ model Ride {
   sosEvents   SosEvent[]
 
   @@unique([seriesId, seriesDate])
-  @@index([driverId, status, departAt])
+  @@index([driverId, status, departAt, id])
   @@index([status, departAt])
   @@map("rides")
 }

@@ -1,0 +1,2 @@
+export * from './offer-rules';
+export * from './time-ranges';

@@ -1,0 +1,60 @@
+import type { Gender, RideMode, RideOffer } from '../entities';
+import type { FieldErrors } from '../errors';
+import { getPriceCapInr } from '../fares';
+import { DAY_MS, MINUTE_MS } from '../time';
+
+export const MAX_DEPARTURE_LEAD_MS = 90 * DAY_MS;
+export const MIN_SEAT_REUSE_KM = 50;
+
+const MIN_APPROVAL_LEAD_MS = 30 * MINUTE_MS;
+const MIN_RIDE_KM = 1;
+
+// A picker truncates "now" to the minute, and the driver may take another minute to publish.
+const DEPARTURE_GRACE_MS = 2 * MINUTE_MS;
+
+/** The facts outside an offer that limit it. */
+export interface OfferConstraints {
+  distanceKm: number;
+  vehicleSeatCount: number;
+  driverGender: Gender | null;
+}
+
+export function getPassengerSeatCount(vehicleSeatCount: number): number {
+  return vehicleSeatCount - 1;
+}
+
+export function findOfferErrors(
+  offer: Pick<RideOffer, 'seatsOffered' | 'pricePerSeatInr' | 'reuseSeats' | 'preferences'>,
+  { distanceKm, vehicleSeatCount, driverGender }: OfferConstraints,
+): FieldErrors {
+  const errors: FieldErrors = {};
+  if (distanceKm < MIN_RIDE_KM) {
+    errors.destination = 'route_too_short';
+  } else if (offer.pricePerSeatInr > getPriceCapInr(distanceKm)) {
+    errors.pricePerSeatInr = 'above_price_cap';
+  }
+  if (offer.seatsOffered > getPassengerSeatCount(vehicleSeatCount)) {
+    errors.seatsOffered = 'above_vehicle_seats';
+  }
+  if (offer.reuseSeats && distanceKm < MIN_SEAT_REUSE_KM) {
+    errors.reuseSeats = 'route_too_short_for_reuse';
+  }
+  if (offer.preferences.sameGenderOnly && driverGender === null) {
+    errors['preferences.sameGenderOnly'] = 'driver_gender_unstated';
+  }
+  return errors;
+}
+
+export function findDepartureErrors(departAt: Date, mode: RideMode, now: Date): FieldErrors {
+  const leadMs = departAt.getTime() - now.getTime();
+  if (leadMs < -DEPARTURE_GRACE_MS) return { departAt: 'departure_in_past' };
+  if (leadMs > MAX_DEPARTURE_LEAD_MS) return { departAt: 'departure_too_far' };
+  if (mode === 'approval' && leadMs <= MIN_APPROVAL_LEAD_MS) {
+    return { departAt: 'departure_too_soon_for_approval' };
+  }
+  return {};
+}
+
+export function isDepartureAllowed(departAt: Date, mode: RideMode, now: Date): boolean {
+  return findDepartureErrors(departAt, mode, now).departAt === undefined;
+}
