@@ -11,10 +11,15 @@ model Notice {
   details   Json
   at        DateTime  @db.Timestamptz(3)
   readAt    DateTime? @map("read_at") @db.Timestamptz(3)
+  /// When an urgent notice goes by SMS. Cleared once it is read or sent.
+  smsDueAt  DateTime? @map("sms_due_at") @db.Timestamptz(3)
 
   user  User  @relation("recipient", fields: [userId], references: [id])
   actor User? @relation("actor", fields: [actorId], references: [id])
 
   @@index([userId, at, id])
+  @@index([userId, readAt])
+  @@index([actorId])
+  @@index([smsDueAt])
   @@map("notices")
 }

@@ -63,6 +63,16 @@ export const noticeSchema = object({
   kind: createEnumSchema(NOTICE_KINDS).required(),
   rideId: idSchema.nullable().defined(),
   bookingId: idSchema.nullable().defined(),
+  /** The first name of the user whose action caused the notice. */
+  actorName: string().nullable().defined(),
+  /** The booked part of the ride, else the recipient's saved trip, else the whole ride. */
+  trip: object({
+    fromLabel: string().defined(),
+    toLabel: string().defined(),
+    at: timestampSchema.required(),
+  })
+    .nullable()
+    .defined(),
   details: noticeDetailsSchema,
   at: timestampSchema.required(),
   readAt: timestampSchema.nullable().defined(),

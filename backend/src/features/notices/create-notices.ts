@@ -1,5 +1,21 @@
 import type { NoticeDetails, NoticeKind } from '@ekraah/core/entities';
+import { addMilliseconds, MINUTE_MS } from '@ekraah/core/time';
 import type { Transaction } from '../../lib/context';
+import { enqueueJobs } from '../../lib/jobs';
+import { DELIVER_NOTICE_JOB } from './delivery';
+
+// With no push vendor a closed app hears nothing, so these also go by SMS if they stay unread.
+const URGENT_KINDS: NoticeKind[] = [
+  'request_received',
+  'request_withdrawn',
+  'request_accepted',
+  'request_declined',
+  'request_expired',
+  'booking_cancelled',
+  'ride_cancelled',
+  'ride_auto_cancelled',
+];
+const SMS_DELAY_MS = 5 * MINUTE_MS;
 
 export interface NewNotice {
   userId: string;
@@ -11,10 +27,21 @@ export interface NewNotice {
   details?: NoticeDetails;
 }
 
-export async function createNotices(
-  { db, clock }: Transaction,
-  notices: NewNotice[],
-): Promise<void> {
-  const at = clock.now();
-  await db.notice.createMany({ data: notices.map((notice) => ({ details: {}, ...notice, at })) });
+export async function createNotices(transaction: Transaction, notices: NewNotice[]): Promise<void> {
+  if (notices.length === 0) return;
+  const at = transaction.clock.now();
+  const rows = await transaction.db.notice.createManyAndReturn({
+    data: notices.map((notice) => ({
+      ...notice,
+      details: notice.details ?? {},
+      at,
+      smsDueAt: URGENT_KINDS.includes(notice.kind) ? addMilliseconds(at, SMS_DELAY_MS) : null,
+    })),
+    select: { id: true },
+  });
+  await enqueueJobs(
+    transaction,
+    DELIVER_NOTICE_JOB,
+    rows.map((row) => row.id),
+  );
 }

@@ -1,0 +1,74 @@
+import { noticeEvents } from '@ekraah/core/api/notices';
+import type { Notice } from '@ekraah/core/entities';
+import type { Language } from '@ekraah/core/i18n';
+import { describeNotice } from '@ekraah/core/notices';
+import { toIndiaTime } from '@ekraah/core/time';
+import { runTransaction, type Context, type Transaction } from '../../lib/context';
+import type { Row } from '../../lib/database';
+import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
+import { queueSms } from '../sms';
+import { loadNoticeSerializer } from './serializers';
+
+export const DELIVER_NOTICE_JOB = 'deliver-notice';
+
+/** A lost delivery is not redone, because the app also polls for notices. */
+export async function deliverNotice(context: Context, noticeId: string): Promise<void> {
+  const row = await context.db.notice.findUnique({ where: { id: noticeId } });
+  if (!row) return;
+  const toNotice = await loadNoticeSerializer(context, [row]);
+  context.realtime.emitToUsers([row.userId], noticeEvents.noticeCreated, toNotice(row));
+}
+
+export async function sendUnreadNoticesBySms(context: Context): Promise<number> {
+  const rows = await context.db.notice.findMany({
+    where: { smsDueAt: { lte: context.clock.now() } },
+    include: { user: { select: { phone: true, language: true } } },
+    orderBy: { smsDueAt: 'asc' },
+    take: SWEEP_BATCH_SIZE,
+  });
+  if (rows.length === 0) return 0;
+
+  await runTransaction(context, async (transaction) => {
+    const toNotice = await loadNoticeSerializer(transaction, rows);
+    for (const row of await excludeAnsweredRequests(transaction, rows)) {
+      const { phone, language } = row.user;
+      if (!phone) continue;
+      await queueSms(transaction, {
+        userId: row.userId,
+        to: phone,
+        text: formatSms(toNotice(row), language),
+      });
+    }
+    await transaction.db.notice.updateMany({
+      where: { id: { in: rows.map((row) => row.id) } },
+      data: { smsDueAt: null },
+    });
+  });
+  return rows.length;
+}
+
+async function excludeAnsweredRequests<NoticeRow extends Row.Notice>(
+  { db }: Transaction,
+  rows: NoticeRow[],
+): Promise<NoticeRow[]> {
+  const pendingRequests = await db.booking.findMany({
+    where: { id: { in: rows.flatMap((row) => row.bookingId ?? []) }, status: 'requested' },
+    select: { id: true },
+  });
+  return rows.filter(
+    (row) =>
+      row.kind !== 'request_received' || pendingRequests.some(({ id }) => id === row.bookingId),
+  );
+}
+
+function formatSms(notice: Notice, language: Language): string {
+  const { title, body } = describeNotice(notice, language);
+  const lines = [`Ekraah: ${title}`, body];
+  if (notice.trip) {
+    const time = toIndiaTime(notice.trip.at).toFormat('d MMM, h:mm a', {
+      locale: `${language}-IN`,
+    });
+    lines.push(`${notice.trip.fromLabel} - ${notice.trip.toLabel}, ${time}`);
+  }
+  return lines.join('\n');
+}
