@@ -10,6 +10,7 @@ import { AdvisoryLocks } from './lib/advisory-locks';
 import type { Context, ServerDependencies } from './lib/context';
 import { createPool, createPrismaClient } from './lib/database';
 import { JOB_POOL_SIZE, startJobRunner } from './lib/jobs';
+import { assertDatabaseReady } from './lib/migrations';
 import { Realtime } from './lib/realtime';
 import { startSweeper } from './lib/sweep';
 import { MAX_JSON_BYTES } from './middleware/body-parsers';
@@ -57,6 +58,7 @@ export async function createBackend(dependencies: ServerDependencies): Promise<B
     realtime: new Realtime(io),
   };
 
+  await assertDatabaseReady(pools.queries);
   for (const feature of features) await feature.onStart?.(context);
   attachSocketHandlers(
     context,
