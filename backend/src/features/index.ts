@@ -1,6 +1,7 @@
 import type { Feature } from '../lib/feature';
 import { authFeature } from './auth';
 import { healthFeature } from './health';
+import { noticesFeature } from './notices';
 import { routingFeature } from './routing';
 import { otpFeature } from './otp';
 import { smsFeature } from './sms';
@@ -10,6 +11,7 @@ import { usersFeature } from './users';
 export const features: Feature[] = [
   authFeature,
   healthFeature,
+  noticesFeature,
   routingFeature,
   otpFeature,
   smsFeature,
