@@ -4,6 +4,7 @@ import { healthFeature } from './health';
 import { noticesFeature } from './notices';
 import { routingFeature } from './routing';
 import { otpFeature } from './otp';
+import { placesFeature } from './places';
 import { smsFeature } from './sms';
 import { usersFeature } from './users';
 
@@ -14,6 +15,7 @@ export const features: Feature[] = [
   noticesFeature,
   routingFeature,
   otpFeature,
+  placesFeature,
   smsFeature,
   usersFeature,
 ];

@@ -1,0 +1,114 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { getDistanceKm, type LatLng } from '@ekraah/core/geometry';
+import { BACKEND_DIRECTORY } from '../../../lib/paths';
+import type { Place } from '../place';
+import { parseMapFile, type CorridorDefinition, type MapFile } from './map-file';
+import { parseTownsFile } from './towns-file';
+
+const DATA_DIRECTORY = path.join(BACKEND_DIRECTORY, 'data');
+const SAME_TOWN_RADIUS_KM = 12;
+
+export interface CorridorPoint extends LatLng {
+  /** Absent on a shape point. */
+  name?: string;
+}
+
+/** A two-way road. Corridors meet wherever their points have identical coordinates. */
+export interface Corridor extends Omit<CorridorDefinition, 'references'> {
+  points: CorridorPoint[];
+}
+
+export interface BundledMap {
+  places: Place[];
+  corridors: Corridor[];
+}
+
+type PlacesByName = Map<string, Place[]>;
+
+let bundledMap: BundledMap | undefined;
+
+/** Reads backend/data once for each process. */
+export function loadBundledMap(): BundledMap {
+  bundledMap ??= buildBundledMap(
+    parseTownsFile(readDataFile('towns.tsv')),
+    readdirSync(DATA_DIRECTORY, { recursive: true, encoding: 'utf8' })
+      .filter((fileName) => fileName.endsWith('.txt'))
+      .sort()
+      .map((fileName) => parseMapFile(readDataFile(fileName))),
+  );
+  return bundledMap;
+}
+
+export function buildBundledMap(towns: Place[], files: MapFile[]): BundledMap {
+  const compiledPlaces = files.flatMap((file) => file.places);
+  const places = [...compiledPlaces, ...mergeTowns(towns, compiledPlaces)];
+  const placesByName = groupByName(places);
+  const corridors = files.flatMap((file) =>
+    file.corridors.map((definition) => resolveCorridor(definition, file, placesByName)),
+  );
+  return { places, corridors };
+}
+
+function readDataFile(fileName: string): string {
+  return readFileSync(path.join(DATA_DIRECTORY, fileName), 'utf8');
+}
+
+function groupByName(places: Place[]): PlacesByName {
+  const groups: PlacesByName = new Map();
+  for (const place of places) {
+    for (const name of [place.label, ...place.aliases]) {
+      groups.set(name, [...(groups.get(name) ?? []), place]);
+    }
+  }
+  return groups;
+}
+
+/** Merges each town into a nearby compiled place that has its name, and returns the others. */
+function mergeTowns(towns: Place[], compiledPlaces: Place[]): Place[] {
+  const compiledByName = groupByName(compiledPlaces);
+  const remainingTowns = [];
+  for (const town of towns) {
+    const place = compiledByName
+      .get(town.label)
+      ?.find((candidate) => getDistanceKm(candidate, town) < SAME_TOWN_RADIUS_KM);
+    if (!place) {
+      remainingTowns.push(town);
+      continue;
+    }
+    place.aliases = [...new Set([...place.aliases, ...town.aliases])];
+    if (place.kind === 'town') place.population = town.population;
+  }
+  return remainingTowns;
+}
+
+function resolveCorridor(
+  { references, ...corridor }: CorridorDefinition,
+  file: MapFile,
+  placesByName: PlacesByName,
+): Corridor {
+  const points: CorridorPoint[] = [];
+  for (const reference of references) {
+    if (typeof reference !== 'string') {
+      points.push(reference);
+      continue;
+    }
+    const place = selectPlace(placesByName.get(reference) ?? [], file, points.at(-1));
+    if (!place) throw new Error(`Corridor "${corridor.name}" names unknown place "${reference}"`);
+    points.push({ lat: place.lat, lng: place.lng, name: place.label });
+  }
+  return { ...corridor, points };
+}
+
+/** Of places that share a name: the nearest to `previous`, else the file's own, else the largest. */
+function selectPlace(candidates: Place[], file: MapFile, previous?: LatLng): Place | undefined {
+  if (previous) {
+    return candidates.toSorted(
+      (first, second) => getDistanceKm(previous, first) - getDistanceKm(previous, second),
+    )[0];
+  }
+  return (
+    candidates.find((candidate) => file.places.includes(candidate)) ??
+    candidates.toSorted((first, second) => (second.population ?? 0) - (first.population ?? 0))[0]
+  );
+}

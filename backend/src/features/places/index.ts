@@ -1,0 +1,18 @@
+import type { Feature } from '../../lib/feature';
+import { placeRoutes } from './routes';
+
+export { loadBundledMap, type Corridor } from './bundled/bundled-map';
+export type { CorridorClass } from './bundled/map-file';
+export { deriveBoardingPoints } from './imported/highway-boarding-points';
+export {
+  deleteImportedPlaces,
+  replaceImportedPlaces,
+  type ImportedPlace,
+} from './imported/place-store';
+export { findBoardingPoints } from './lookup/boarding-points';
+export { findNearestPlace, findPlacesNear, namePoint } from './lookup/nearby-places';
+export { findPublicPoint } from './lookup/reverse-geocoding';
+export { findStopsAlongRoute } from './lookup/route-stops';
+export type { Place } from './place';
+
+export const placesFeature: Feature = { routes: placeRoutes };

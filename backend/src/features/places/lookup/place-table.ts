@@ -1,0 +1,108 @@
+import { PLACE_KINDS, type PlaceKind } from '@ekraah/core/api/places';
+import { getKmPerDegreeLng, KM_PER_DEGREE, type LatLng } from '@ekraah/core/geometry';
+import KDBush from 'kdbush';
+import type { Place } from '../place';
+
+// PostgreSQL text cannot hold NUL, so no name contains it.
+const FIELD_SEPARATOR = '\0';
+
+export interface Neighbor {
+  placeId: number;
+  distanceKm: number;
+}
+
+/** Places in columns, with a spatial index. A place's id is its index in the constructor's list. */
+export class PlaceTable {
+  readonly lats: Float64Array;
+  readonly lngs: Float64Array;
+  readonly populations: Uint32Array;
+  private readonly kindCodes: Uint8Array;
+  private readonly stopFlags: Uint8Array;
+  /** Every text field of every place, so that a large import adds no objects to the heap. */
+  private readonly text: string;
+  private readonly textOffsets: Uint32Array;
+  private readonly spatialIndex: KDBush;
+  private readonly boardingPointIds = new Map<string, number[]>();
+
+  constructor(places: readonly Place[]) {
+    this.lats = new Float64Array(places.map((place) => place.lat));
+    this.lngs = new Float64Array(places.map((place) => place.lng));
+    this.populations = new Uint32Array(places.map((place) => place.population ?? 0));
+    this.kindCodes = new Uint8Array(places.map((place) => PLACE_KINDS.indexOf(place.kind)));
+    this.stopFlags = new Uint8Array(places.map((place) => Number(place.canStop)));
+    this.textOffsets = new Uint32Array(places.length + 1);
+    this.spatialIndex = new KDBush(places.length);
+
+    const records = places.map(({ label, hindiLabel, area, aliases }) =>
+      [label, hindiLabel, area, ...aliases].join(FIELD_SEPARATOR),
+    );
+    this.text = records.join('');
+    places.forEach(({ lat, lng, boardingTown }, placeId) => {
+      this.textOffsets[placeId + 1] = this.textOffsets[placeId]! + records[placeId]!.length;
+      this.spatialIndex.add(lng, lat);
+      if (boardingTown) {
+        this.boardingPointIds.set(boardingTown, [
+          ...this.getBoardingPointIds(boardingTown),
+          placeId,
+        ]);
+      }
+    });
+    this.spatialIndex.finish();
+  }
+
+  getKind(placeId: number): PlaceKind {
+    return PLACE_KINDS[this.kindCodes[placeId]!]!;
+  }
+
+  canStopAt(placeId: number): boolean {
+    return this.stopFlags[placeId] === 1;
+  }
+
+  getLabel(placeId: number): string {
+    const start = this.textOffsets[placeId]!;
+    return this.text.slice(start, this.text.indexOf(FIELD_SEPARATOR, start));
+  }
+
+  getPlace(placeId: number): Place {
+    const [label = '', hindiLabel, area, ...aliases] = this.text
+      .slice(this.textOffsets[placeId], this.textOffsets[placeId + 1])
+      .split(FIELD_SEPARATOR);
+    return {
+      lat: this.lats[placeId]!,
+      lng: this.lngs[placeId]!,
+      kind: this.getKind(placeId),
+      label,
+      hindiLabel: hindiLabel === '' ? undefined : hindiLabel,
+      area: area === '' ? undefined : area,
+      aliases,
+      population: this.populations[placeId],
+      canStop: this.canStopAt(placeId),
+    };
+  }
+
+  /** The boarding points of every town that is labelled `townLabel`. */
+  getBoardingPointIds(townLabel: string): readonly number[] {
+    return this.boardingPointIds.get(townLabel) ?? [];
+  }
+
+  /** Places within `radiusKm` of `point`, in no particular order. */
+  findWithin({ lat, lng }: LatLng, radiusKm: number): Neighbor[] {
+    const kmPerDegreeLng = getKmPerDegreeLng(lat);
+    const latSpan = radiusKm / KM_PER_DEGREE;
+    const lngSpan = radiusKm / kmPerDegreeLng;
+    const placeIds = this.spatialIndex.range(
+      lng - lngSpan,
+      lat - latSpan,
+      lng + lngSpan,
+      lat + latSpan,
+    );
+    const neighbors = [];
+    for (const placeId of placeIds) {
+      const eastKm = (this.lngs[placeId]! - lng) * kmPerDegreeLng;
+      const northKm = (this.lats[placeId]! - lat) * KM_PER_DEGREE;
+      const distanceKm = Math.sqrt(eastKm ** 2 + northKm ** 2);
+      if (distanceKm <= radiusKm) neighbors.push({ placeId, distanceKm });
+    }
+    return neighbors;
+  }
+}

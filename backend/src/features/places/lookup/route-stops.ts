@@ -1,0 +1,61 @@
+import {
+  getPointAlongPath,
+  projectOntoPath,
+  type NamedPoint,
+  type Path,
+} from '@ekraah/core/geometry';
+import type { Context } from '../../../lib/context';
+import { getPlaceIndex } from '../place-index';
+import { getMeetingCostKm, isWithinExtent } from './nearby-places';
+import type { PlaceTable } from './place-table';
+
+const SECTION_KM = 2;
+const MAX_GAP_KM = 2;
+const MIN_SPACING_KM = 0.6;
+const MAX_STOP_COUNT = 60;
+
+export interface RouteStop extends NamedPoint {
+  /** Distance along the path. */
+  alongKm: number;
+}
+
+interface StopCandidate {
+  placeId: number;
+  alongKm: number;
+  costKm: number;
+}
+
+/** Named points on `path` where a car can stop, in driving order. Each lies exactly on the path. */
+export function findStopsAlongRoute(context: Context, path: Path): RouteStop[] {
+  const { table } = getPlaceIndex(context);
+  const spacingKm = Math.max(MIN_SPACING_KM, path.lengthKm / MAX_STOP_COUNT);
+  const candidates = findCandidates(table, path).sort(
+    (first, second) => first.costKm - second.costKm,
+  );
+
+  const stops: RouteStop[] = [];
+  for (const { placeId, alongKm } of candidates) {
+    if (stops.some((stop) => Math.abs(stop.alongKm - alongKm) < spacingKm)) continue;
+    const label = table.getLabel(placeId);
+    if (stops.some((stop) => stop.label === label)) continue;
+    stops.push({ ...getPointAlongPath(path, alongKm), label, alongKm });
+  }
+  return stops.sort((first, second) => first.alongKm - second.alongKm);
+}
+
+function findCandidates(table: PlaceTable, path: Path): StopCandidate[] {
+  const candidates = [];
+  for (let fromKm = 0; fromKm < path.lengthKm; fromKm += SECTION_KM) {
+    const toKm = Math.min(fromKm + SECTION_KM, path.lengthKm);
+    const center = getPointAlongPath(path, (fromKm + toKm) / 2);
+    for (const { placeId } of table.findWithin(center, SECTION_KM / 2 + MAX_GAP_KM)) {
+      if (!table.canStopAt(placeId)) continue;
+      const position = { lat: table.lats[placeId]!, lng: table.lngs[placeId]! };
+      const { alongKm, gapKm } = projectOntoPath(path, position, fromKm, toKm);
+      if (!isWithinExtent(table.getKind(placeId), gapKm)) continue;
+      const costKm = getMeetingCostKm(table, { placeId, distanceKm: gapKm });
+      candidates.push({ placeId, alongKm, costKm });
+    }
+  }
+  return candidates;
+}
