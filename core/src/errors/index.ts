@@ -1,5 +1,6 @@
 import { ACCOUNT_ERRORS, ACCOUNT_FIELD_ERRORS } from './account';
 import { MAP_ERRORS, MAP_FIELD_ERRORS } from './maps';
+import { MATCHING_ERRORS } from './matching';
 import { RIDE_ERRORS, RIDE_FIELD_ERRORS } from './rides';
 import { BOOKING_ERRORS, BOOKING_FIELD_ERRORS } from './bookings';
 import { COMMUTE_ERRORS, COMMUTE_FIELD_ERRORS } from './commutes';
@@ -15,6 +16,7 @@ export const ERROR_STATUSES = {
   ...COMMON_ERRORS,
   ...ACCOUNT_ERRORS,
   ...MAP_ERRORS,
+  ...MATCHING_ERRORS,
   ...RIDE_ERRORS,
   ...BOOKING_ERRORS,
   ...COMMUTE_ERRORS,

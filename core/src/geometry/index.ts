@@ -1,3 +1,4 @@
 export * from './coordinates';
 export * from './path';
 export * from './polyline';
+export * from './projection';

@@ -1,4 +1,4 @@
-import { getDistanceKm, getKmPerDegreeLng, KM_PER_DEGREE, type LatLng } from './coordinates';
+import { getDistanceKm, type LatLng } from './coordinates';
 import { decodePolyline } from './polyline';
 
 /** A polyline with the cumulative distance at each vertex. */
@@ -7,13 +7,6 @@ export interface Path {
   lngs: Float64Array;
   vertexKm: Float64Array;
   lengthKm: number;
-}
-
-export interface PathProjection {
-  /** Distance along the path to the projected point. */
-  alongKm: number;
-  /** Distance from the source point to the projected point. */
-  gapKm: number;
 }
 
 export function createPath(points: readonly LatLng[]): Path {
@@ -79,37 +72,6 @@ export function slicePath(path: Path, fromKm: number, toKm: number): LatLng[] {
   return points;
 }
 
-/** Nearest point to `point` on the segments that intersect [`fromKm`, `toKm`]. */
-export function projectOntoPath(
-  path: Path,
-  point: LatLng,
-  fromKm = 0,
-  toKm = path.lengthKm,
-): PathProjection {
-  const { lats, lngs, vertexKm } = path;
-  const kmPerDegreeLng = getKmPerDegreeLng(point.lat);
-  const lastIndex = findSegmentIndex(path, toKm);
-  let nearestSquaredKm = Infinity;
-  let alongKm = fromKm;
-
-  for (let index = findSegmentIndex(path, fromKm); index <= lastIndex; index++) {
-    // Planar coordinates in kilometres, with `point` at the origin.
-    const startX = (lngs[index]! - point.lng) * kmPerDegreeLng;
-    const startY = (lats[index]! - point.lat) * KM_PER_DEGREE;
-    const deltaX = (lngs[index + 1]! - lngs[index]!) * kmPerDegreeLng;
-    const deltaY = (lats[index + 1]! - lats[index]!) * KM_PER_DEGREE;
-    const squaredLength = deltaX ** 2 + deltaY ** 2;
-    const fraction =
-      squaredLength === 0 ? 0 : clampFraction(-(startX * deltaX + startY * deltaY) / squaredLength);
-    const squaredKm = (startX + fraction * deltaX) ** 2 + (startY + fraction * deltaY) ** 2;
-    if (squaredKm < nearestSquaredKm) {
-      nearestSquaredKm = squaredKm;
-      alongKm = vertexKm[index]! + fraction * (vertexKm[index + 1]! - vertexKm[index]!);
-    }
-  }
-  return { alongKm, gapKm: Math.sqrt(nearestSquaredKm) };
-}
-
-function clampFraction(value: number): number {
+export function clampFraction(value: number): number {
   return Math.min(1, Math.max(0, value));
 }

@@ -1,0 +1,2 @@
+export { assertCanJoinRide } from './eligibility';
+export { labelRouteFit, quoteRide } from './quote-ride';

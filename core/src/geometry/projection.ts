@@ -1,0 +1,115 @@
+import { getKmPerDegreeLng, KM_PER_DEGREE, type LatLng } from './coordinates';
+import { clampFraction, findSegmentIndex, type Path } from './path';
+
+// Distances in this file are planar, in kilometres, with the source point at the origin.
+
+export interface PathProjection {
+  /** Distance along the path to the projected point. */
+  alongKm: number;
+  /** Distance from the source point to the projected point. */
+  gapKm: number;
+}
+
+// Across India's latitudes, a planar distance is at most this multiple of the true one.
+const MAX_PLANAR_DISTORTION = 1.3;
+
+/** Nearest point to `point` on the segments that intersect [`fromKm`, `toKm`]. */
+export function projectOntoPath(
+  path: Path,
+  point: LatLng,
+  fromKm = 0,
+  toKm = path.lengthKm,
+): PathProjection {
+  const firstIndex = findSegmentIndex(path, fromKm);
+  return findNearestPoint(path, point, firstIndex, findSegmentIndex(path, toKm), Infinity);
+}
+
+/** Distance from `point` to `path`, capped at `maxGapKm`. A lower cap skips more of the path. */
+export function getGapToPathKm(path: Path, point: LatLng, maxGapKm: number): number {
+  return findNearestPoint(path, point, 0, path.vertexKm.length - 2, maxGapKm).gapKm;
+}
+
+/** The nearest point of each unbroken stretch of `path` within `radiusKm` of `point`, in order. */
+export function projectOntoStretches(
+  path: Path,
+  point: LatLng,
+  radiusKm: number,
+): PathProjection[] {
+  const kmPerDegreeLng = getKmPerDegreeLng(point.lat);
+  const projections: PathProjection[] = [];
+  let isStretchOpen = false;
+
+  for (let index = 0; index < path.vertexKm.length - 1;) {
+    const { alongKm, gapKm, endGapKm } = projectOntoSegment(path, index, point, kmPerDegreeLng);
+    if (isStretchOpen) {
+      const lastIndex = projections.length - 1;
+      if (gapKm < projections[lastIndex]!.gapKm) projections[lastIndex] = { alongKm, gapKm };
+    } else if (gapKm <= radiusKm) {
+      projections.push({ alongKm, gapKm });
+    }
+    isStretchOpen = gapKm <= radiusKm && endGapKm <= radiusKm;
+    index = skipSegments(path, index + 1, endGapKm - radiusKm);
+  }
+  return projections;
+}
+
+/** The position, from 0 to 1, of the point of a planar segment that is nearest to the origin. */
+export function getNearestFraction(
+  startX: number,
+  startY: number,
+  deltaX: number,
+  deltaY: number,
+): number {
+  const squaredLength = deltaX * deltaX + deltaY * deltaY;
+  if (squaredLength === 0) return 0;
+  return clampFraction(-(startX * deltaX + startY * deltaY) / squaredLength);
+}
+
+/** Equivalent to `Math.hypot`, which is many times slower because it guards against overflow. */
+export function getVectorLength(x: number, y: number): number {
+  return Math.sqrt(x * x + y * y);
+}
+
+function findNearestPoint(
+  path: Path,
+  point: LatLng,
+  firstIndex: number,
+  lastIndex: number,
+  maxGapKm: number,
+): PathProjection {
+  const kmPerDegreeLng = getKmPerDegreeLng(point.lat);
+  let nearestAlongKm = path.vertexKm[firstIndex]!;
+  let nearestGapKm = maxGapKm;
+
+  for (let index = firstIndex; index <= lastIndex;) {
+    const { alongKm, gapKm, endGapKm } = projectOntoSegment(path, index, point, kmPerDegreeLng);
+    if (gapKm < nearestGapKm) {
+      nearestAlongKm = alongKm;
+      nearestGapKm = gapKm;
+    }
+    index = skipSegments(path, index + 1, endGapKm - nearestGapKm);
+  }
+  return { alongKm: nearestAlongKm, gapKm: nearestGapKm };
+}
+
+function projectOntoSegment(path: Path, index: number, point: LatLng, kmPerDegreeLng: number) {
+  const { lats, lngs, vertexKm } = path;
+  const startX = (lngs[index]! - point.lng) * kmPerDegreeLng;
+  const startY = (lats[index]! - point.lat) * KM_PER_DEGREE;
+  const deltaX = (lngs[index + 1]! - lngs[index]!) * kmPerDegreeLng;
+  const deltaY = (lats[index + 1]! - lats[index]!) * KM_PER_DEGREE;
+  const fraction = getNearestFraction(startX, startY, deltaX, deltaY);
+  return {
+    alongKm: vertexKm[index]! + fraction * (vertexKm[index + 1]! - vertexKm[index]!),
+    gapKm: getVectorLength(startX + fraction * deltaX, startY + fraction * deltaY),
+    endGapKm: getVectorLength(startX + deltaX, startY + deltaY),
+  };
+}
+
+/** The first segment from `startIndex` on that can end `distanceKm` away from that vertex. */
+function skipSegments({ vertexKm }: Path, startIndex: number, distanceKm: number): number {
+  const targetKm = vertexKm[startIndex]! + distanceKm / MAX_PLANAR_DISTORTION;
+  let index = startIndex;
+  while (index < vertexKm.length - 1 && vertexKm[index + 1]! < targetKm) index++;
+  return index;
+}

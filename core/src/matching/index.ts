@@ -1,0 +1,5 @@
+export * from './eligibility';
+export * from './overlap';
+export * from './quote';
+export * from './score';
+export * from './seats';
