@@ -65,6 +65,9 @@ model User {
   seatClaims     SeatClaim[]
   bookings       Booking[]
   strikes        Strike[]
+  ledgerEntries  LedgerEntry[]
+  payouts        Payout[]
+  bankAccount    BankAccount?
   notices        Notice[]               @relation("recipient")
   causedNotices  Notice[]               @relation("actor")
   blocksMade     Block[]                @relation("blocker")

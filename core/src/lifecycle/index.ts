@@ -1,0 +1,3 @@
+export * from './cancellation';
+export * from './deadlines';
+export * from './transitions';
