@@ -1,4 +1,5 @@
 import type { Feature } from '../lib/feature';
+import { airFeature } from './air';
 import { authFeature } from './auth';
 import { healthFeature } from './health';
 import { noticesFeature } from './notices';
@@ -10,6 +11,7 @@ import { usersFeature } from './users';
 
 // prettier-ignore
 export const features: Feature[] = [
+  airFeature,
   authFeature,
   healthFeature,
   noticesFeature,

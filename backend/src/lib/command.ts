@@ -8,9 +8,15 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
   try {
     await command();
   } catch (error) {
-    console.error(error instanceof CommandError ? error.message : error);
+    console.error(isUserError(error) ? error.message : error);
     process.exit(1);
   }
+}
+
+function isUserError(error: unknown): error is Error {
+  const isArgumentError =
+    error instanceof Error && 'code' in error && String(error.code).startsWith('ERR_PARSE_ARGS');
+  return isArgumentError || error instanceof CommandError;
 }
 
 /** Resolves a path argument against the directory in which the user ran npm. */
