@@ -3,6 +3,8 @@ import { airFeature } from './air';
 import { authFeature } from './auth';
 import { healthFeature } from './health';
 import { noticesFeature } from './notices';
+import { publishingFeature } from './publishing';
+import { ridesFeature } from './rides';
 import { routingFeature } from './routing';
 import { otpFeature } from './otp';
 import { placesFeature } from './places';
@@ -15,6 +17,8 @@ export const features: Feature[] = [
   authFeature,
   healthFeature,
   noticesFeature,
+  publishingFeature,
+  ridesFeature,
   routingFeature,
   otpFeature,
   placesFeature,

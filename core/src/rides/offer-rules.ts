@@ -1,12 +1,12 @@
 import type { Gender, RideMode, RideOffer } from '../entities';
 import type { FieldErrors } from '../errors';
 import { getPriceCapInr } from '../fares';
+import { APPROVAL_CUTOFF_MS } from '../matching';
 import { DAY_MS, MINUTE_MS } from '../time';
 
 export const MAX_DEPARTURE_LEAD_MS = 90 * DAY_MS;
 export const MIN_SEAT_REUSE_KM = 50;
 
-const MIN_APPROVAL_LEAD_MS = 30 * MINUTE_MS;
 const MIN_RIDE_KM = 1;
 
 // A picker truncates "now" to the minute, and the driver may take another minute to publish.
@@ -49,7 +49,7 @@ export function findDepartureErrors(departAt: Date, mode: RideMode, now: Date): 
   const leadMs = departAt.getTime() - now.getTime();
   if (leadMs < -DEPARTURE_GRACE_MS) return { departAt: 'departure_in_past' };
   if (leadMs > MAX_DEPARTURE_LEAD_MS) return { departAt: 'departure_too_far' };
-  if (mode === 'approval' && leadMs <= MIN_APPROVAL_LEAD_MS) {
+  if (mode === 'approval' && leadMs <= APPROVAL_CUTOFF_MS) {
     return { departAt: 'departure_too_soon_for_approval' };
   }
   return {};

@@ -1,3 +1,6 @@
+import type { Feature } from '../../lib/feature';
+import { rideRoutes } from './routes';
+
 export {
   assertRideDriver,
   getRide,
@@ -5,5 +8,15 @@ export {
   lockRide,
   requireRideMember,
 } from './access';
+export { runWithOfferLock } from './edit-ride';
+export { assertRideNotHeld, findHeldRideIds } from './held-rides';
+export { assertOfferValid, buildRideFields, routeOffer, type RoutedOffer } from './offers';
+export { insertRides, RIDE_PUBLISHED_JOB, updateRide } from './ride-writes';
+export {
+  assertNoConflictingRides,
+  assertNoScheduleConflict,
+  findConflictingRides,
+} from './schedule-conflicts';
 export { toRide } from './serializers';
-export { assertNoScheduleConflict } from './schedule-conflicts';
+
+export const ridesFeature: Feature = { routes: rideRoutes };

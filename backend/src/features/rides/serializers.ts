@@ -2,7 +2,7 @@ import type { Ride } from '@ekraah/core/entities';
 import { MINUTE_MS } from '@ekraah/core/time';
 import type { Row } from '../../lib/database';
 
-export function toRide(ride: Row.Ride): Ride {
+export function toRide(ride: Omit<Row.Ride, 'vertexSeconds'>): Ride {
   return {
     id: ride.id,
     seriesId: ride.seriesId,

@@ -1,0 +1,49 @@
+import { listOccurrences, type Occurrence } from '@ekraah/core/recurrence';
+import { isDepartureAllowed } from '@ekraah/core/rides';
+import { toIndiaDate } from '@ekraah/core/time';
+import type { Transaction } from '../../lib/context';
+import type { Row } from '../../lib/database';
+import { buildRideFields, findHeldRideIds, type RoutedOffer } from '../rides';
+
+/** The rides that the window lacks. A date that has a ride in any status is not missing. */
+export async function buildMissingRides(
+  { db, clock }: Transaction,
+  series: Row.RideSeries,
+  routedOffer: RoutedOffer,
+) {
+  const now = clock.now();
+  const rides = await db.ride.findMany({
+    where: { seriesId: series.id, seriesDate: { gte: toIndiaDate(now) } },
+    select: { seriesDate: true },
+  });
+  const usedDates = new Set([...series.skippedDates, ...rides.map((ride) => ride.seriesDate)]);
+  const isMissing = ({ date, departAt }: Occurrence) =>
+    !usedDates.has(date) && isDepartureAllowed(departAt, series.mode, now);
+
+  return listOccurrences(series, now)
+    .filter(isMissing)
+    .map(({ date, departAt }) => ({
+      ...buildRideFields(routedOffer, departAt),
+      seriesId: series.id,
+      seriesDate: date,
+    }));
+}
+
+/** Locks the series' future scheduled rides, and returns those on which nobody holds a seat. */
+export async function lockOpenRides(
+  transaction: Transaction,
+  series: Row.RideSeries,
+): Promise<Row.Ride[]> {
+  const lockedRides = await transaction.db.$queryRaw<{ id: string }[]>`
+    SELECT id FROM rides
+    WHERE driver_id = ${series.driverId}::uuid AND series_id = ${series.id}::uuid
+      AND status = 'scheduled' AND depart_at > ${transaction.clock.now()}
+    ORDER BY id
+    FOR NO KEY UPDATE`;
+  const rideIds = lockedRides.map((ride) => ride.id);
+  const heldRideIds = await findHeldRideIds(transaction, rideIds);
+  return transaction.db.ride.findMany({
+    where: { id: { in: rideIds.filter((id) => !heldRideIds.has(id)) } },
+    orderBy: { departAt: 'asc' },
+  });
+}
