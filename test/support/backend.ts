@@ -3,9 +3,9 @@ import { cloneDatabase, dropDatabase } from '@ekraah/dev/database/provisioning';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { generateDatabaseUrl } from './databases';
 import { createDevClient } from './dev-client';
+import { TEST_START_TIME } from './start-time';
 
-/** A Sunday at noon. Every test starts with the clock stopped here. */
-export const TEST_START_TIME = '2027-01-10T12:00:00+05:30';
+export { TEST_START_TIME };
 
 /** Creates a migrated database that is dropped after the test file. */
 export async function createTestDatabase() {

@@ -1,10 +1,8 @@
-import { dropDatabase, prepareDatabase } from '@ekraah/dev/database/provisioning';
-import { generateDatabaseUrl } from './databases';
+import { dropDatabase } from '@ekraah/dev/database/provisioning';
+import { createTemplateDatabase } from './databases';
 
-/** Migrates one template database, which each test file clones. */
-export default async function createTemplateDatabase(project) {
-  const templateUrl = generateDatabaseUrl();
-  await prepareDatabase(templateUrl);
+export default async function provideTemplateDatabase(project) {
+  const templateUrl = await createTemplateDatabase();
   project.provide('templateDatabaseUrl', templateUrl);
   return () => dropDatabase(templateUrl);
 }

@@ -2,12 +2,12 @@ import { createHash } from 'node:crypto';
 import type { Config } from '@ekraah/backend/lib/config';
 import { createBackend } from '@ekraah/backend/server';
 import { createApiRouter } from '@ekraah/backend/transport/api-router';
+import { LOOPBACK_HOST } from '../setup/ports';
 import { startStandIns } from '../stand-ins';
 import { DEV_CLIENT_ID } from '../stand-ins/dev-identity-issuer';
 import { DEV_REVIEWER_EMAIL } from './endpoints';
 import { createDevRoutes } from './routes';
 
-const LOOPBACK_HOST = '127.0.0.1';
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;

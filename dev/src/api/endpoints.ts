@@ -61,6 +61,12 @@ export const devEndpoints = {
     body: newUserSchema,
     response: object({ token: string().required(), user: userSchema, vehicleId: idSchema }),
   }),
+  createTestLogins: defineEndpoint({
+    ...DEV_ACCESS,
+    method: 'POST',
+    path: '/dev/test-logins',
+    summary: 'Create the profiles of the test logins that do not exist yet.',
+  }),
   issueIdToken: defineEndpoint({
     ...DEV_ACCESS,
     method: 'POST',

@@ -1,5 +1,6 @@
 import { defineRoute, type Route } from '@ekraah/backend/lib/feature';
 import type { StandIns } from '../stand-ins';
+import { createTestLogins } from '../test-logins/provisioning';
 import { createDevUser } from './dev-users';
 import { devEndpoints } from './endpoints';
 
@@ -11,6 +12,7 @@ export function createDevRoutes(
 
   return [
     defineRoute(devEndpoints.createUser, (context, { body }) => createDevUser(context, body)),
+    defineRoute(devEndpoints.createTestLogins, createTestLogins),
     defineRoute(devEndpoints.issueIdToken, async (_context, { body }) => ({
       idToken: await issuer.issueIdToken(body),
     })),

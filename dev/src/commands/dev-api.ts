@@ -1,17 +1,18 @@
 import { startDevServer } from '../api/dev-server';
 import { getDatabaseUrl } from '../database/database-url';
 import { prepareDatabase } from '../database/provisioning';
+import { LOOPBACK_HOST, readAvailablePort } from '../setup/ports';
+import { exitOnSetupError } from '../setup/setup-error';
+import { waitForShutdownSignal } from '../setup/shutdown';
 
-const DEFAULT_PORT = 4000;
+await exitOnSetupError(async () => {
+  const databaseUrl = getDatabaseUrl();
+  await prepareDatabase(databaseUrl);
+  const port = await readAvailablePort('PORT', LOOPBACK_HOST);
+  const server = await startDevServer({ databaseUrl, port });
 
-const databaseUrl = getDatabaseUrl();
-await prepareDatabase(databaseUrl);
-const server = await startDevServer({
-  databaseUrl,
-  port: Number(process.env.PORT ?? DEFAULT_PORT),
+  const shutdownSignal = waitForShutdownSignal();
+  console.log(`Backend: ${server.url}`);
+  await shutdownSignal;
+  await server.stop();
 });
-console.log(`Backend: ${server.url}`);
-
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void server.stop());
-}

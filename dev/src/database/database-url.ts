@@ -1,12 +1,25 @@
 import { userInfo } from 'node:os';
+import { SetupError } from '../setup/setup-error';
+
+export const DATABASE_URL_FORMAT = 'postgresql://USER:PASSWORD@HOST:5432/ekraah_dev';
+
+const DEFAULT_DATABASE_NAME = 'ekraah_dev';
+const DEFAULT_SERVER_URL = 'postgresql://127.0.0.1:5432';
+const SCHEME_PATTERN = /^postgres(ql)?:\/\//;
+const INVALID_ESCAPE_PATTERN = /%(?![\da-f]{2})/i;
 
 /** `DATABASE_URL`, or else a database on the local server, as the operating system's user. */
 export function getDatabaseUrl(): string {
-  const role = encodeURIComponent(userInfo().username);
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://127.0.0.1:5432/ekraah_dev');
-  // pg and Prisma disagree about the default role, so the URL always names one.
-  url.username ||= role;
-  return url.href;
+  const value = process.env.DATABASE_URL?.trim() || DEFAULT_SERVER_URL;
+  if (!SCHEME_PATTERN.test(value) || INVALID_ESCAPE_PATTERN.test(value) || !URL.canParse(value)) {
+    throw new SetupError(
+      `DATABASE_URL is malformed: write it as ${DATABASE_URL_FORMAT}, with special characters in the password percent-encoded.`,
+    );
+  }
+  const url = new URL(value);
+  // pg and Prisma disagree about the default role and database, so the URL always names both.
+  url.username ||= encodeURIComponent(userInfo().username);
+  return replaceDatabaseName(url.href, getDatabaseName(url.href) || DEFAULT_DATABASE_NAME);
 }
 
 export function getDatabaseName(databaseUrl: string): string {

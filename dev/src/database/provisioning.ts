@@ -2,18 +2,25 @@ import { readFile } from 'node:fs/promises';
 import { migrateDatabase } from '@ekraah/backend/lib/migrations';
 import { Client, escapeIdentifier } from 'pg';
 import { getDatabaseName, replaceDatabaseName } from './database-url';
+import { diagnoseDatabaseError } from './diagnosis';
 
 const MAINTENANCE_DATABASE = 'postgres';
+const CONNECTION_TIMEOUT_MS = 30_000;
 const DEV_SCHEMA_URL = new URL('dev-schema.sql', import.meta.url);
 
 async function runWithClient<Result>(
   databaseUrl: string,
   operation: (client: Client) => Promise<Result>,
 ): Promise<Result> {
-  const client = new Client(databaseUrl);
-  await client.connect();
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
+    await client.connect();
     return await operation(client);
+  } catch (error) {
+    throw diagnoseDatabaseError(error, databaseUrl);
   } finally {
     await client.end();
   }

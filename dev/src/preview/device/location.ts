@@ -1,0 +1,32 @@
+import { SECOND_MS } from '@ekraah/core/time';
+import type { DeviceLocation, LocationPermission } from '@ekraah/mobile/device';
+import { readPhoneLocation } from '../phone-storage';
+
+const FIX_INTERVAL_MS = SECOND_MS;
+
+/** A GPS receiver that reports the position set in the dev panel. */
+export function createLocation(phoneId: string): DeviceLocation {
+  function getPermission(): Promise<LocationPermission> {
+    return Promise.resolve(readPhoneLocation(phoneId) === 'denied' ? 'denied' : 'granted');
+  }
+
+  function getCurrentPosition() {
+    const location = readPhoneLocation(phoneId);
+    return location === 'denied'
+      ? Promise.reject(new Error('Location permission is denied'))
+      : Promise.resolve({ lat: location.lat, lng: location.lng });
+  }
+
+  return {
+    getPermission,
+    requestPermission: getPermission,
+    getCurrentPosition,
+    async watchPosition(onPosition) {
+      onPosition(await getCurrentPosition());
+      // As on a phone, a watch falls silent when its permission is withdrawn.
+      const reportFix = () => void getCurrentPosition().then(onPosition, () => undefined);
+      const timer = setInterval(reportFix, FIX_INTERVAL_MS);
+      return () => clearInterval(timer);
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import type { BodyOf, Endpoint } from '@ekraah/core/api/endpoint';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { callDevEndpoint } from '../../api/client';
+
+const POLL_INTERVAL_MS = 1500;
+
+export const ApiUrlContext = createContext('');
+
+export function useDevQuery<E extends Endpoint>(endpoint: E) {
+  const apiUrl = use(ApiUrlContext);
+  return useQuery({
+    queryKey: [endpoint.path],
+    queryFn: () => callDevEndpoint(apiUrl, endpoint),
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+}
+
+export function useDevMutation<E extends Endpoint>(endpoint: E) {
+  const apiUrl = use(ApiUrlContext);
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: BodyOf<E>) => callDevEndpoint(apiUrl, endpoint, body),
+    onSuccess: () => queryClient.invalidateQueries(),
+  });
+}

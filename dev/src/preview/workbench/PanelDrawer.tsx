@@ -1,0 +1,22 @@
+import { useRef, type ReactNode } from 'react';
+
+export function PanelDrawer({ children }: { children: ReactNode }) {
+  const dialogRef = useRef<HTMLDialogElement>(null);
+  return (
+    <>
+      <button
+        className="drawer-handle"
+        aria-label="Open dev panel"
+        onClick={() => dialogRef.current?.showModal()}
+      >
+        Dev
+      </button>
+      <dialog ref={dialogRef} className="drawer" aria-label="Dev panel" closedby="any">
+        <button className="panel-button drawer-close" onClick={() => dialogRef.current?.close()}>
+          Close
+        </button>
+        {children}
+      </dialog>
+    </>
+  );
+}
