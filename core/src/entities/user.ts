@@ -2,6 +2,7 @@ import { LANGUAGES } from '../i18n';
 import {
   boolean,
   createEnumSchema,
+  createNormalizedSchema,
   idSchema,
   number,
   object,
@@ -18,6 +19,16 @@ export const VERIFICATION_STATUSES = ['none', 'pending', 'approved', 'rejected']
 export type VerificationStatus = (typeof VERIFICATION_STATUSES)[number];
 
 export const MAX_NAME_LENGTH = 80;
+
+/** Returns `text` on one line with single spaces, or null if it has no letter. */
+export function normalizeName(text: string): string | null {
+  const name = text.replace(/[\s\p{Control}\p{Bidi_Control}]+/gu, ' ').trim();
+  return /\p{Letter}/u.test(name) ? name : null;
+}
+
+export const nameSchema = createNormalizedSchema('invalid_name', normalizeName).max(
+  MAX_NAME_LENGTH,
+);
 
 /** An account as its owner sees it. */
 export const userSchema = object({

@@ -13,7 +13,7 @@ export const ACCOUNT_ERRORS = {
 } as const;
 
 export const ACCOUNT_FIELD_ERRORS = {
-  invalid_name: 'must contain a letter, and no digit or symbol',
+  invalid_name: 'must contain a letter',
   invalid_otp: 'must be six digits',
   otp_wrong: 'does not match the code that was sent',
   otp_expired: 'has expired',
@@ -23,7 +23,8 @@ export const ACCOUNT_FIELD_ERRORS = {
   gender_required: 'requires a stated gender',
   invalid_plate: 'must be an Indian registration plate',
   duplicate_plate: 'belongs to another vehicle of the same owner',
+  plate_locked: 'cannot change once the vehicle has had a ride',
   unsupported_image: 'must be a complete JPEG, PNG or WebP image',
   wrong_image_count: 'must have one image for each side of the document',
-  unknown_image: "must name the caller's own uploaded images that no document uses",
+  unknown_image: "must name the caller's own images that no other document uses",
 } as const;

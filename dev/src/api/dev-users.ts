@@ -4,6 +4,7 @@ import { loadOwnUser } from '@ekraah/backend/features/users';
 import { runTransaction, type Context, type Transaction } from '@ekraah/backend/lib/context';
 import { generateDigits } from '@ekraah/backend/lib/crypto';
 import { DEFAULT_PREFERENCES } from '@ekraah/core/entities';
+import { createApprovedDocuments } from './dev-documents';
 import type { NewDevUser } from './endpoints';
 
 const DEFAULT_SEAT_COUNT = 5;
@@ -29,6 +30,7 @@ export function createDevUser(context: Context, input: NewDevUser, authId = `dev
     const vehicle = user.isDriver
       ? await createVehicle(transaction, user.id, seatCount)
       : undefined;
+    if (verified !== 'none') await createApprovedDocuments(transaction, user.id, vehicle?.id);
     return {
       token: await createSession(transaction, user.id),
       user: await loadOwnUser(transaction, user),

@@ -1,4 +1,4 @@
-import { DEFAULT_PREFERENCES, MAX_NAME_LENGTH } from '@ekraah/core/entities';
+import { DEFAULT_PREFERENCES, MAX_NAME_LENGTH, normalizeName } from '@ekraah/core/entities';
 import type { Context } from '../../lib/context';
 import { ApiError } from '../../lib/errors';
 import { loadOwnUser } from '../users';
@@ -19,7 +19,7 @@ export async function signInWithIdToken(context: Context, idToken: string) {
     create: {
       authId: identity.authId,
       email: identity.email,
-      name: identity.name.trim().slice(0, MAX_NAME_LENGTH).toWellFormed(),
+      name: normalizeName(identity.name.slice(0, MAX_NAME_LENGTH).toWellFormed()) ?? '',
       preferences: DEFAULT_PREFERENCES,
       createdAt: context.clock.now(),
     },

@@ -7,15 +7,24 @@ export function isReviewer(config: Config, user: Row.User): boolean {
   return user.email !== null && !user.suspendedAt && config.reviewerEmails.includes(user.email);
 }
 
+export function assertReviewer(config: Config, user: Row.User): void {
+  if (!isReviewer(config, user)) throw new ApiError('forbidden', 'The caller is not a reviewer');
+}
+
 export function isProfileComplete(user: Row.User): boolean {
   return user.name !== '' && user.phone !== null && user.emergencyPhone !== null;
 }
 
+export function assertAccountActive(user: Row.User): void {
+  if (user.suspendedAt) throw new ApiError('account_suspended', 'The account is suspended');
+  if (user.deletionRequestedAt) {
+    throw new ApiError('deletion_pending', 'The account is pending deletion');
+  }
+}
+
 /** Refuses an account that may not book or publish a ride. */
 export function assertCanTravel(user: Row.User): void {
-  if (user.suspendedAt) throw new ApiError('account_suspended', 'The account is suspended');
-  if (user.deletionRequestedAt)
-    throw new ApiError('deletion_pending', 'The account is pending deletion');
+  assertAccountActive(user);
   if (!isProfileComplete(user)) {
     throw new ApiError(
       'profile_incomplete',

@@ -1,7 +1,14 @@
 import type { Feature } from '../../lib/feature';
 import { userRoutes } from './routes';
 
-export { assertCanTravel, isProfileComplete, isReviewer, lockUser } from './account-state';
+export {
+  assertAccountActive,
+  assertCanTravel,
+  assertReviewer,
+  isProfileComplete,
+  isReviewer,
+  lockUser,
+} from './account-state';
 export { loadOwnUser, PUBLIC_PROFILE_SELECT, toPublicProfile } from './serializers';
 
 export const usersFeature: Feature = { routes: userRoutes };

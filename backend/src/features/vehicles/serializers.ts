@@ -1,4 +1,4 @@
-import type { Vehicle } from '@ekraah/core/entities';
+import type { OwnVehicle, Vehicle } from '@ekraah/core/entities';
 import { maskPlate } from '@ekraah/core/plates';
 import type { Row } from '../../lib/database';
 
@@ -16,4 +16,8 @@ export function toVehicle(
     fuelType: vehicle.fuelType,
     kmPerLitre: vehicle.kmPerLitre,
   };
+}
+
+export function toOwnVehicle(vehicle: Row.Vehicle): OwnVehicle {
+  return { ...toVehicle(vehicle, { isPlateVisible: true }), verification: vehicle.verification };
 }

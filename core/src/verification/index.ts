@@ -1,0 +1,3 @@
+export * from './document';
+export * from './reviewed-details';
+export * from './verification-state';
