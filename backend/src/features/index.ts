@@ -8,8 +8,11 @@ import { ridesFeature } from './rides';
 import { routingFeature } from './routing';
 import { otpFeature } from './otp';
 import { placesFeature } from './places';
+import { profileFeature } from './profile';
 import { smsFeature } from './sms';
 import { usersFeature } from './users';
+import { vehiclesFeature } from './vehicles';
+import { verificationFeature } from './verification';
 
 // prettier-ignore
 export const features: Feature[] = [
@@ -22,6 +25,9 @@ export const features: Feature[] = [
   routingFeature,
   otpFeature,
   placesFeature,
+  profileFeature,
   smsFeature,
   usersFeature,
+  vehiclesFeature,
+  verificationFeature,
 ];
