@@ -5,6 +5,7 @@ export interface GatewayOrder {
 }
 
 export interface GatewayOrderStatus {
+  /** `captured`, `released` and `failed` are final. An order that can still be paid is `pending`. */
   state: 'pending' | 'authorized' | 'captured' | 'released' | 'failed';
   /** Authorised, and neither captured nor released. */
   heldInr: number;
@@ -23,7 +24,7 @@ export interface GatewayPayout {
  * is unknown, and the call is retried; a definite refusal is reported through the returned state.
  */
 export interface PaymentGateway {
-  /** Returns the same order for the same `bookingId`. */
+  /** Opens an order that is authorised only, never captured by itself. One order per `bookingId`. */
   createOrder(bookingId: string, amountInr: number): Promise<GatewayOrder>;
   status(orderId: string): Promise<GatewayOrderStatus>;
   /** Takes the authorised amount. The state is `failed` if the provider refuses. */

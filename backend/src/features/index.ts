@@ -1,33 +1,43 @@
 import type { Feature } from '../lib/feature';
 import { airFeature } from './air';
 import { authFeature } from './auth';
+import { bookingsFeature } from './bookings';
 import { healthFeature } from './health';
 import { noticesFeature } from './notices';
-import { publishingFeature } from './publishing';
-import { ridesFeature } from './rides';
-import { routingFeature } from './routing';
 import { otpFeature } from './otp';
+import { payoutsFeature } from './payouts';
 import { placesFeature } from './places';
 import { profileFeature } from './profile';
+import { publishingFeature } from './publishing';
+import { rideLifecycleFeature } from './ride-lifecycle';
+import { ridesFeature } from './rides';
+import { routingFeature } from './routing';
+import { seatLocksFeature } from './seat-locks';
 import { smsFeature } from './sms';
 import { usersFeature } from './users';
 import { vehiclesFeature } from './vehicles';
 import { verificationFeature } from './verification';
+import { walletFeature } from './wallet';
 
 // prettier-ignore
 export const features: Feature[] = [
   airFeature,
   authFeature,
+  bookingsFeature,
   healthFeature,
   noticesFeature,
-  publishingFeature,
-  ridesFeature,
-  routingFeature,
   otpFeature,
+  payoutsFeature,
   placesFeature,
   profileFeature,
+  publishingFeature,
+  rideLifecycleFeature,
+  ridesFeature,
+  routingFeature,
+  seatLocksFeature,
   smsFeature,
   usersFeature,
   vehiclesFeature,
   verificationFeature,
+  walletFeature,
 ];

@@ -5,6 +5,8 @@ import type { Context, DataContext } from './context';
 export const JOB_POOL_SIZE = 3;
 const JOB_CONCURRENCY = 8;
 const MAX_JOB_ATTEMPTS = 10;
+// Workers are notified of a new job, but find a delayed one only by polling.
+const POLL_INTERVAL_MS = 500;
 
 /**
  * Background work on one row. The payload is only the row's id, so the queue holds no personal
@@ -21,7 +23,7 @@ export async function enqueueJobs(
   { db }: DataContext,
   jobName: string,
   ids: string[],
-  { delayMs = 0 } = {},
+  { delayMs = 0, isLowPriority = false } = {},
 ): Promise<void> {
   if (ids.length === 0) return;
   // The queue schedules by PostgreSQL's clock, so the delay is real time.
@@ -30,7 +32,8 @@ export async function enqueueJobs(
       ${jobName},
       json_build_object('id', id),
       run_at => now() + ${delayMs} * interval '1 millisecond',
-      max_attempts => ${MAX_JOB_ATTEMPTS}
+      max_attempts => ${MAX_JOB_ATTEMPTS},
+      priority => ${isLowPriority ? 1 : 0}
     )
     FROM unnest(${ids}::text[]) AS id`;
 }
@@ -54,6 +57,7 @@ export function startJobRunner(
     taskList,
     logger,
     concurrency: JOB_CONCURRENCY,
+    pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     parsedCronItems: [],
   });

@@ -14,6 +14,7 @@ import {
   timestampSchema,
   type InferType,
 } from '../schema';
+import { otpCodeSchema } from './auth';
 import { defineEndpoint } from './endpoint';
 
 const WALLET_ENTRY_KINDS = ['payment', 'refund', 'earning', 'payout'] as const;
@@ -145,5 +146,22 @@ export const walletEndpoints = {
     access: 'signedIn',
     query: object({ ifsc: ifscSchema.required() }),
     response: object({ ifsc: string().required(), bankName: string().required() }),
+  }),
+  sendBankAccountOtp: defineEndpoint({
+    method: 'POST',
+    path: '/me/bank-account/otp',
+    summary: "Send the code for a change of bank account to the caller's phone.",
+    access: 'signedIn',
+    rateLimit: 'strict',
+    response: object({ phone: string().required(), expiresAt: timestampSchema.required() }),
+  }),
+  setBankAccount: defineEndpoint({
+    method: 'PUT',
+    path: '/me/bank-account',
+    summary: 'Set the bank account for payouts.',
+    access: 'signedIn',
+    rateLimit: 'strict',
+    body: bankAccountDetailsSchema.shape({ code: otpCodeSchema.required() }),
+    response: bankAccountSchema,
   }),
 };

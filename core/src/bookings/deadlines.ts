@@ -1,11 +1,11 @@
+import { APPROVAL_CUTOFF_MS } from '../matching';
 import { addMilliseconds, HOUR_MS, MINUTE_MS, toIndiaTime } from '../time';
 
 // Every deadline is exclusive: at the instant itself, it has passed.
 
 const APPROVAL_WINDOW_MS = 2 * HOUR_MS;
-const APPROVAL_CUTOFF_MS = 30 * MINUTE_MS;
 const MIN_CAPTURE_WINDOW_MS = MINUTE_MS;
-const DISPUTE_WINDOW_MS = 24 * HOUR_MS;
+export const DISPUTE_WINDOW_MS = 24 * HOUR_MS;
 
 export function getApprovalDeadline(requestedAt: Date, departAt: Date): Date {
   return new Date(

@@ -4,7 +4,6 @@ export const BOOKING_ERRORS = {
   seat_lock_spent: 409,
   seat_lock_cooldown: 429,
   already_booked: 409,
-  booking_closed: 409,
   booking_state_conflict: 409,
   request_expired: 409,
   capture_failed: 409,

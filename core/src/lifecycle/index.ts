@@ -1,3 +1,4 @@
 export * from './cancellation';
 export * from './deadlines';
+export * from './start-progress';
 export * from './transitions';

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { createSession } from '@ekraah/backend/features/auth';
+import { saveBankAccount } from '@ekraah/backend/features/payouts';
 import { loadOwnUser } from '@ekraah/backend/features/users';
 import { runTransaction, type Context, type Transaction } from '@ekraah/backend/lib/context';
 import { generateDigits } from '@ekraah/backend/lib/crypto';
@@ -31,6 +32,13 @@ export function createDevUser(context: Context, input: NewDevUser, authId = `dev
       ? await createVehicle(transaction, user.id, seatCount)
       : undefined;
     if (verified !== 'none') await createApprovedDocuments(transaction, user.id, vehicle?.id);
+    if (user.isDriver) {
+      await saveBankAccount(transaction, user.id, {
+        holderName: user.name,
+        accountNumber: generateDigits(14),
+        ifsc: 'HDFC0000007',
+      });
+    }
     return {
       token: await createSession(transaction, user.id),
       user: await loadOwnUser(transaction, user),

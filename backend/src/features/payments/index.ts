@@ -1,0 +1,4 @@
+export { addGatewayTimeouts } from './gateway-timeouts';
+export { recordCapture, scheduleRideEarnings, settleBooking } from './ledger';
+export { reconcileDuePayments, reconcilePayment, type OrderState } from './reconciliation';
+export { openPayment, RECONCILE_PAYMENT_JOB, requestReconciliation } from './reconciliation-queue';

@@ -1,0 +1,13 @@
+import type { Feature } from '../../lib/feature';
+import { payOutDueEarnings } from './create-payouts';
+import { payoutRoutes } from './routes';
+import { SEND_PAYOUT_JOB, sendPayout, sendPendingPayouts } from './send-payouts';
+
+export { findBankAccount, saveBankAccount } from './bank-accounts';
+export { payOutUserNow } from './create-payouts';
+
+export const payoutsFeature: Feature = {
+  routes: payoutRoutes,
+  jobHandlers: [{ jobName: SEND_PAYOUT_JOB, handleJob: sendPayout }],
+  sweepTasks: [payOutDueEarnings, sendPendingPayouts],
+};

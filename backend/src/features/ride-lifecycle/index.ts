@@ -1,0 +1,13 @@
+import type { Feature } from '../../lib/feature';
+import { cancelUnstartedRides, reportOverdueRides } from './ride-deadlines';
+import { rideLifecycleRoutes } from './routes';
+
+export { refundDisputedBooking } from './cancel-booking';
+export { cancelLockedRide } from './cancel-ride';
+export { recordPickupArrivals } from './pickup-arrivals';
+export { cancelUserTrips, previewUserTripCancellation } from './user-trips';
+
+export const rideLifecycleFeature: Feature = {
+  routes: rideLifecycleRoutes,
+  sweepTasks: [cancelUnstartedRides, reportOverdueRides],
+};

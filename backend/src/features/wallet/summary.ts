@@ -1,0 +1,73 @@
+import type { WalletSummary } from '@ekraah/core/api/wallet';
+import { DISPUTE_WINDOW_MS, getNextPayoutTime } from '@ekraah/core/bookings';
+import { addMilliseconds, DAY_MS, toIndiaDate, toIndiaTime } from '@ekraah/core/time';
+import type { DataContext } from '../../lib/context';
+import { findBankAccount } from '../payouts';
+
+const DAYS_PER_WEEK = 7;
+
+type UnpaidTotals = Pick<WalletSummary, 'pendingInr' | 'disputedInr' | 'payableInr'>;
+
+export async function getWalletSummary(
+  context: DataContext,
+  userId: string,
+): Promise<WalletSummary> {
+  const [days, unpaidTotals, bankAccount] = await Promise.all([
+    listWeekEarnings(context, userId),
+    getUnpaidTotals(context, userId),
+    findBankAccount(context, userId),
+  ]);
+  return {
+    weekEarnedInr: days.reduce((sum, day) => sum + day.earnedInr, 0),
+    days,
+    ...unpaidTotals,
+    nextPayoutDate: toIndiaDate(getNextPayoutTime(context.clock.now())),
+    bankAccount,
+  };
+}
+
+export async function getUnpaidTotals(
+  { db, clock }: DataContext,
+  userId: string,
+): Promise<UnpaidTotals> {
+  const latestPayableEnd = addMilliseconds(clock.now(), -DISPUTE_WINDOW_MS);
+  const groups = await db.$queryRaw<{ field: keyof UnpaidTotals; amountInr: number }[]>`
+    SELECT
+      CASE
+        WHEN review_cases.id IS NOT NULL THEN 'disputedInr'
+        WHEN rides.ended_at <= ${latestPayableEnd} THEN 'payableInr'
+        ELSE 'pendingInr'
+      END AS field,
+      sum(unpaid_earnings.amount_inr)::integer AS "amountInr"
+    FROM unpaid_earnings
+    JOIN bookings ON bookings.id = unpaid_earnings.booking_id
+    JOIN rides ON rides.id = bookings.ride_id
+    LEFT JOIN review_cases
+      ON review_cases.booking_id = bookings.id AND review_cases.closed_at IS NULL
+    WHERE unpaid_earnings.driver_id = ${userId}::uuid
+    GROUP BY 1`;
+
+  const totals = { pendingInr: 0, disputedInr: 0, payableInr: 0 };
+  for (const { field, amountInr } of groups) totals[field] = amountInr;
+  return totals;
+}
+
+async function listWeekEarnings(
+  { db, clock }: DataContext,
+  userId: string,
+): Promise<WalletSummary['days']> {
+  const weekStart = toIndiaTime(clock.now()).startOf('week').toJSDate();
+  const weekEnd = addMilliseconds(weekStart, DAYS_PER_WEEK * DAY_MS);
+  const totals = await db.$queryRaw<{ dayIndex: number; earnedInr: number }[]>`
+    SELECT
+      extract(day FROM at - ${weekStart}::timestamptz)::integer AS "dayIndex",
+      sum(amount_inr)::integer AS "earnedInr"
+    FROM ledger_entries
+    WHERE user_id = ${userId}::uuid AND kind = 'earning' AND at >= ${weekStart} AND at < ${weekEnd}
+    GROUP BY 1`;
+
+  return Array.from({ length: DAYS_PER_WEEK }, (_value, dayIndex) => ({
+    date: toIndiaDate(addMilliseconds(weekStart, dayIndex * DAY_MS)),
+    earnedInr: totals.find((total) => total.dayIndex === dayIndex)?.earnedInr ?? 0,
+  }));
+}
