@@ -18,6 +18,8 @@ const routeSchema = object({
   polyline: string().required(),
   distanceKm: number().required(),
   durationMin: number().required(),
+  /** Minutes from departure to each via point. */
+  viaMinutes: array(number().required()).required(),
   source: createEnumSchema(ROUTE_SOURCES).required(),
   steps: array(describedStepSchema).required(),
 });

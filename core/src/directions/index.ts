@@ -1,1 +1,2 @@
+export * from './describe-step';
 export * from './step';

@@ -1,71 +1,57 @@
-import { getHeading, type DescribedStep } from '@ekraah/core/directions';
+import type { DrivingRoute } from '@ekraah/core/api/routing';
 import type { RouteSource } from '@ekraah/core/entities';
-import {
-  createPath,
-  decodePath,
-  encodePolyline,
-  getBearingDegrees,
-  type LatLng,
-  type Path,
-  type Point,
-} from '@ekraah/core/geometry';
+import { encodePolyline, type LatLng, type Path, type Point } from '@ekraah/core/geometry';
+import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../lib/context';
+import { buildSteps } from './directions/steps';
+import { findLeg, type Leg } from './legs';
+import { getImportedNetworks } from './regions/loaded-regions';
+import { getLegEndIndexes, getRouteDistanceKm, traceLegs } from './route-shape';
+import { timeRoute, type RouteTiming } from './timing/route-timing';
 
-const DIRECT_CIRCUITY = 1.3;
-const DIRECT_SPEED_KMH = 35;
-
-export interface RouteRequest {
+interface RouteRequest {
   origin: Point;
   destination: Point;
   via?: Point[];
+  /** Changes the timing, and never the path, so a series keeps one route and fare. */
   departAt: Date;
 }
 
-export interface RouteTiming {
-  /** Whole seconds from departure to each vertex of the decoded polyline, non-decreasing. */
-  vertexSeconds: number[];
-  durationMin: number;
-}
+export type PlannedRoute = DrivingRoute & RouteTiming;
 
-export interface PlannedRoute extends RouteTiming {
-  polyline: string;
-  distanceKm: number;
-  source: RouteSource;
-  steps: DescribedStep[];
-}
+export async function planRoute(context: Context, request: RouteRequest): Promise<PlannedRoute> {
+  const { origin, destination, via = [], departAt } = request;
+  const legs = findLegs(context, [origin, ...via, destination]);
+  const shape = traceLegs(legs);
+  // Each half of a route across the country takes milliseconds, so other requests run in between.
+  await setImmediate();
 
-export function planRoute(_context: Context, request: RouteRequest): Promise<PlannedRoute> {
-  const { origin, destination, via = [] } = request;
-  const polyline = encodePolyline([origin, ...via, destination]);
-  const path = decodePath(polyline);
-  const distanceKm = path.lengthKm * DIRECT_CIRCUITY;
-  const vertexSeconds = Array.from(path.vertexKm, (km) =>
-    Math.round((km * DIRECT_CIRCUITY * 3600) / DIRECT_SPEED_KMH),
-  );
-  const heading = getHeading(getBearingDegrees(origin, via[0] ?? destination));
-  const step = { roadName: null, placeName: null, exitNumber: null, heading };
-  return Promise.resolve({
-    polyline,
+  const distanceKm = getRouteDistanceKm(shape);
+  const timing = timeRoute(shape, departAt);
+  const viaIndexes = getLegEndIndexes(shape).slice(0, -1);
+  return {
+    ...timing,
+    polyline: encodePolyline(shape.points),
     distanceKm,
-    vertexSeconds,
-    durationMin: vertexSeconds.at(-1)! / 60,
-    source: 'direct',
-    steps: [
-      { ...step, maneuver: 'depart', position: origin, atKm: 0, text: `Head ${heading}` },
-      { ...step, maneuver: 'arrive', position: destination, atKm: distanceKm, text: 'Arrive' },
-    ],
-  });
-}
-
-/** Times a route, which was timed for `route.departAt`, for another departure. */
-export function retimeRoute(
-  route: { polyline: string; vertexSeconds: number[]; departAt: Date },
-  _departAt: Date,
-): RouteTiming {
-  return { vertexSeconds: route.vertexSeconds, durationMin: route.vertexSeconds.at(-1)! / 60 };
+    viaMinutes: viaIndexes.map((index) => timing.vertexSeconds[index]! / 60),
+    source: getRouteSource(legs),
+    steps: buildSteps(context, shape, [...via, destination], distanceKm),
+  };
 }
 
 /** The geometry alone of the route that `planRoute` takes. */
-export function findRoutePath(_context: Context, origin: LatLng, destination: LatLng): Path {
-  return createPath([origin, destination]);
+export function findRoutePath(context: Context, origin: LatLng, destination: LatLng): Path {
+  return traceLegs(findLegs(context, [origin, destination])).path;
+}
+
+export function findLegs(context: Context, waypoints: LatLng[]): Leg[] {
+  const networks = getImportedNetworks(context);
+  return waypoints.slice(1).map((to, index) => findLeg(networks, waypoints[index]!, to));
+}
+
+/** A route is exact only if all of it is. A repeated waypoint does not count as a leg. */
+function getRouteSource(legs: Leg[]): RouteSource {
+  const sources = legs.filter(({ straightKm }) => straightKm > 0).map(({ source }) => source);
+  if (sources.every((source) => source === 'direct')) return 'direct';
+  return sources.every((source) => source === 'streets') ? 'streets' : 'corridors';
 }

@@ -1,0 +1,60 @@
+import Flatbush from 'flatbush';
+import { buildHierarchy } from '../hierarchy/contraction';
+import { getComponentSizes } from './components';
+import type { Edges, Graph, Road, RoadData, RoadNetworkData } from './network-data';
+import { buildTopology } from './topology';
+import { buildTurnGraph } from './turn-graph';
+
+/** A smaller component is an island, unless it is the largest of its network. */
+const MIN_COMPONENT_STATE_COUNT = 2000;
+const MAX_HIGHWAY_SHARE = 0.9;
+
+/** Preprocesses roads for routing. Returns null if `data` holds no road with two known nodes. */
+export function buildNetworkData(
+  data: RoadData,
+  onProgress?: (fraction: number) => void,
+): RoadNetworkData | null {
+  const topology = buildTopology(data);
+  const { edges } = topology;
+  if (edges.roadIndexes.length === 0) return null;
+
+  const turns = buildTurnGraph(topology, data);
+  const highwayCount = edges.roadIndexes.filter((index) => isHighway(edges.roads[index]!)).length;
+  return {
+    edges,
+    turns,
+    connectedEdges: findConnectedEdges(edges, turns),
+    spatialIndex: buildSpatialIndex(edges).data,
+    hasLocalRoads: highwayCount < MAX_HIGHWAY_SHARE * edges.roadIndexes.length,
+    hierarchy: buildHierarchy(turns, onProgress),
+  };
+}
+
+export function isHighway({ roadClass }: Road): boolean {
+  return roadClass === 'expressway' || roadClass === 'highway';
+}
+
+function findConnectedEdges(edges: Edges, turns: Graph): Uint8Array {
+  const sizes = getComponentSizes(turns);
+  const largestSize = sizes.reduce((largest, size) => Math.max(largest, size));
+  const minSize = Math.min(largestSize, MIN_COMPONENT_STATE_COUNT);
+  return new Uint8Array(edges.roadIndexes.length).map((_zero, edge) =>
+    Number(sizes[edge * 2]! >= minSize || sizes[edge * 2 + 1]! >= minSize),
+  );
+}
+
+function buildSpatialIndex({ roadIndexes, vertexOffsets, vertexLats, vertexLngs }: Edges) {
+  const index = new Flatbush(roadIndexes.length, undefined, Int32Array);
+  for (let edge = 0; edge < roadIndexes.length; edge++) {
+    let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+    for (let vertex = vertexOffsets[edge]!; vertex < vertexOffsets[edge + 1]!; vertex++) {
+      west = Math.min(west, vertexLngs[vertex]!);
+      east = Math.max(east, vertexLngs[vertex]!);
+      south = Math.min(south, vertexLats[vertex]!);
+      north = Math.max(north, vertexLats[vertex]!);
+    }
+    index.add(west, south, east, north);
+  }
+  index.finish();
+  return index;
+}

@@ -1,0 +1,128 @@
+import {
+  getKmPerDegreeLng,
+  KM_PER_DEGREE,
+  type Bounds,
+  type LatLng,
+  type PathProjection,
+} from '@ekraah/core/geometry';
+import Flatbush from 'flatbush';
+import { HierarchySearch } from '../hierarchy/hierarchy-search';
+import { getArcCount, getEdgeRoad, getVertex } from './arcs';
+import { UNITS_PER_DEGREE, type Road, type RoadNetworkData } from './network-data';
+
+const INITIAL_SNAP_RADIUS_KM = 0.05;
+const SNAP_RADIUS_GROWTH_FACTOR = 3;
+
+/** The point of an edge that is nearest to some other point. */
+export interface Snap extends PathProjection {
+  edge: number;
+}
+
+/** A preprocessed network with its spatial index and search memory. */
+export class RoadNetwork {
+  readonly search: HierarchySearch;
+  private readonly spatialIndex: Flatbush;
+  private readonly statesByArc = new Map<number, number[]>();
+
+  constructor(readonly data: RoadNetworkData) {
+    this.search = new HierarchySearch(data.hierarchy);
+    this.spatialIndex = Flatbush.from(data.spatialIndex);
+    data.turns.historyStateArcs.forEach((arc, index) => {
+      this.statesByArc.set(arc, [...this.getArcStates(arc), getArcCount(data.edges) + index]);
+    });
+  }
+
+  getArcStates(arc: number): number[] {
+    return this.statesByArc.get(arc) ?? [arc];
+  }
+
+  getStateArc(state: number): number {
+    const arcCount = getArcCount(this.data.edges);
+    return state < arcCount ? state : this.data.turns.historyStateArcs[state - arcCount]!;
+  }
+
+  /** The arcs into which a car may turn at the end of `arc`. */
+  getExitArcs(arc: number): number[] {
+    const { offsets, targets } = this.data.turns;
+    const arcs = [];
+    for (let link = offsets[arc]!; link < offsets[arc + 1]!; link++) {
+      arcs.push(this.getStateArc(targets[link]!));
+    }
+    return arcs;
+  }
+
+  getEdgeRoad(edge: number): Road {
+    return getEdgeRoad(this.data.edges, edge);
+  }
+
+  getEdgePoints(edge: number): LatLng[] {
+    const { edges } = this.data;
+    const points = [];
+    for (
+      let vertex = edges.vertexOffsets[edge]!;
+      vertex < edges.vertexOffsets[edge + 1]!;
+      vertex++
+    ) {
+      points.push(getVertex(edges, vertex));
+    }
+    return points;
+  }
+
+  /** The edges whose bounding boxes intersect `bounds`. */
+  findEdges(
+    { west, south, east, north }: Bounds,
+    isEligible?: (edge: number) => boolean,
+  ): number[] {
+    return this.spatialIndex.search(
+      west * UNITS_PER_DEGREE,
+      south * UNITS_PER_DEGREE,
+      east * UNITS_PER_DEGREE,
+      north * UNITS_PER_DEGREE,
+      isEligible,
+    );
+  }
+
+  /** One snap for each edge within `radiusKm`, nearest first. */
+  findSnaps(point: LatLng, radiusKm: number, isEligible?: (edge: number) => boolean): Snap[] {
+    return this.findEdges(getBoundsAround(point, radiusKm), isEligible)
+      .map((edge) => this.snapToEdge(point, edge))
+      .filter(({ gapKm }) => gapKm <= radiusKm)
+      .sort((first, second) => first.gapKm - second.gapKm);
+  }
+
+  findNearestSnap(point: LatLng, maxGapKm: number, isEligible?: (edge: number) => boolean) {
+    for (let radiusKm = INITIAL_SNAP_RADIUS_KM; ; radiusKm *= SNAP_RADIUS_GROWTH_FACTOR) {
+      const [nearest] = this.findSnaps(point, Math.min(radiusKm, maxGapKm), isEligible);
+      if (nearest || radiusKm >= maxGapKm) return nearest;
+    }
+  }
+
+  private snapToEdge(point: LatLng, edge: number): Snap {
+    const { vertexOffsets, vertexLats, vertexLngs, vertexKm } = this.data.edges;
+    const kmPerLngUnit = getKmPerDegreeLng(point.lat) / UNITS_PER_DEGREE;
+    const kmPerLatUnit = KM_PER_DEGREE / UNITS_PER_DEGREE;
+    let nearestSquaredKm = Infinity;
+    let alongKm = 0;
+    for (let end = vertexOffsets[edge]! + 1; end < vertexOffsets[edge + 1]!; end++) {
+      const start = end - 1;
+      // Planar coordinates in kilometres, relative to the start of the segment.
+      const pointX = (point.lng * UNITS_PER_DEGREE - vertexLngs[start]!) * kmPerLngUnit;
+      const pointY = (point.lat * UNITS_PER_DEGREE - vertexLats[start]!) * kmPerLatUnit;
+      const endX = (vertexLngs[end]! - vertexLngs[start]!) * kmPerLngUnit;
+      const endY = (vertexLats[end]! - vertexLats[start]!) * kmPerLatUnit;
+      const projection = (pointX * endX + pointY * endY) / (endX ** 2 + endY ** 2 || 1);
+      const fraction = Math.min(1, Math.max(0, projection));
+      const squaredKm = (pointX - fraction * endX) ** 2 + (pointY - fraction * endY) ** 2;
+      if (squaredKm >= nearestSquaredKm) continue;
+      nearestSquaredKm = squaredKm;
+      alongKm = vertexKm[start]! + fraction * (vertexKm[end]! - vertexKm[start]!);
+    }
+    return { edge, alongKm, gapKm: Math.sqrt(nearestSquaredKm) };
+  }
+}
+
+function getBoundsAround({ lat, lng }: LatLng, radiusKm: number): Bounds {
+  const latSpan = radiusKm / KM_PER_DEGREE;
+  const lngSpan = radiusKm / getKmPerDegreeLng(lat);
+  return { south: lat - latSpan, west: lng - lngSpan, north: lat + latSpan, east: lng + lngSpan };
+}

@@ -1,0 +1,20 @@
+import type { LatLng } from '@ekraah/core/geometry';
+import type { RoadNetwork } from './network/road-network';
+
+/** A point this near to a road's centre line is on its carriageway. */
+const CARRIAGEWAY_KM = 0.025;
+/** An ordinary road that is no more than this farther away runs under or beside the other. */
+const SAME_SPOT_KM = 0.01;
+
+/** False for a point that is served only by a flyover, a tunnel or an expressway's carriageway. */
+export function canCarStopAt(network: RoadNetwork, point: LatLng): boolean {
+  const snaps = network.findSnaps(point, CARRIAGEWAY_KM + SAME_SPOT_KM);
+  const nearestGapKm = snaps[0]?.gapKm ?? Infinity;
+  return (
+    nearestGapKm > CARRIAGEWAY_KM ||
+    snaps.some(
+      ({ edge, gapKm }) =>
+        gapKm <= nearestGapKm + SAME_SPOT_KM && network.getEdgeRoad(edge).canStop,
+    )
+  );
+}
