@@ -1,11 +1,11 @@
+import { runCommand } from '@ekraah/backend/lib/command';
 import { startDevServer } from '../api/dev-server';
 import { getDatabaseUrl } from '../database/database-url';
 import { prepareDatabase } from '../database/provisioning';
 import { LOOPBACK_HOST, readAvailablePort } from '../setup/ports';
-import { exitOnSetupError } from '../setup/setup-error';
 import { waitForShutdownSignal } from '../setup/shutdown';
 
-await exitOnSetupError(async () => {
+await runCommand(async () => {
   const databaseUrl = getDatabaseUrl();
   await prepareDatabase(databaseUrl);
   const port = await readAvailablePort('PORT', LOOPBACK_HOST);

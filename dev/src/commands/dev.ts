@@ -1,25 +1,25 @@
 import { parseArgs } from 'node:util';
+import { CommandError, runCommand } from '@ekraah/backend/lib/command';
 import { startDevServer } from '../api/dev-server';
 import { getDatabaseUrl } from '../database/database-url';
 import { prepareDatabase } from '../database/provisioning';
 import { startMetro } from '../expo/expo-cli';
 import { BROWSER_TARGET, getPhoneTarget } from '../expo/targets';
 import { readAvailablePort } from '../setup/ports';
-import { exitOnSetupError, SetupError } from '../setup/setup-error';
 import { waitForShutdownSignal } from '../setup/shutdown';
 
-await exitOnSetupError(async () => {
+await runCommand(async () => {
   const { values: options } = parseArgs({ options: { phone: { type: 'boolean' } } });
   const target = options.phone ? await getPhoneTarget() : BROWSER_TARGET;
+  const databaseUrl = getDatabaseUrl();
+  await prepareDatabase(databaseUrl);
   const backendPort = await readAvailablePort('PORT', target.bindAddress);
   const metroPort = await readAvailablePort('PREVIEW_PORT', target.bindAddress);
   if (backendPort === metroPort || backendPort === 0 || metroPort === 0) {
-    throw new SetupError(
+    throw new CommandError(
       'Set PORT and PREVIEW_PORT to two different ports, such as 4000 and 8081.',
     );
   }
-  const databaseUrl = getDatabaseUrl();
-  await prepareDatabase(databaseUrl);
 
   const publicUrl = `http://${target.hostname}:${backendPort}`;
   const server = await startDevServer({

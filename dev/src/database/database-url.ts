@@ -1,5 +1,5 @@
-import { userInfo } from 'node:os';
-import { SetupError } from '../setup/setup-error';
+import { CommandError } from '@ekraah/backend/lib/command';
+import { addDefaultRole } from '@ekraah/backend/lib/database-url';
 
 export const DATABASE_URL_FORMAT = 'postgresql://USER:PASSWORD@HOST:5432/ekraah_dev';
 
@@ -12,14 +12,14 @@ const INVALID_ESCAPE_PATTERN = /%(?![\da-f]{2})/i;
 export function getDatabaseUrl(): string {
   const value = process.env.DATABASE_URL?.trim() || DEFAULT_SERVER_URL;
   if (!SCHEME_PATTERN.test(value) || INVALID_ESCAPE_PATTERN.test(value) || !URL.canParse(value)) {
-    throw new SetupError(
+    throw new CommandError(
       `DATABASE_URL is malformed: write it as ${DATABASE_URL_FORMAT}, with special characters in the password percent-encoded.`,
     );
   }
-  const url = new URL(value);
-  // pg and Prisma disagree about the default role and database, so the URL always names both.
-  url.username ||= encodeURIComponent(userInfo().username);
-  return replaceDatabaseName(url.href, getDatabaseName(url.href) || DEFAULT_DATABASE_NAME);
+  return replaceDatabaseName(
+    addDefaultRole(value),
+    getDatabaseName(value) || DEFAULT_DATABASE_NAME,
+  );
 }
 
 export function getDatabaseName(databaseUrl: string): string {

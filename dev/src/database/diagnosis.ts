@@ -1,4 +1,4 @@
-import { SetupError } from '../setup/setup-error';
+import { CommandError } from '@ekraah/backend/lib/command';
 import { DATABASE_URL_FORMAT } from './database-url';
 
 const UNREACHABLE_CODES = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'EHOSTUNREACH', 'ENOENT'];
@@ -10,11 +10,11 @@ const INSUFFICIENT_PRIVILEGE = '42501';
 const NO_RESPONSE_PATTERN = /^timeout expired|^Connection terminated/;
 const MISSING_PASSWORD_PATTERN = /client password must be/;
 
-/** Converts a known failure to reach or use the server into a `SetupError`. Returns others as is. */
+/** Converts a known failure to reach or use the server into a `CommandError`. Returns others as is. */
 export function diagnoseDatabaseError(error: unknown, databaseUrl: string): unknown {
   if (!(error instanceof Error)) return error;
   const advice = getAdvice(error, new URL(databaseUrl));
-  return advice ? new SetupError(advice, { cause: error }) : error;
+  return advice ? new CommandError(advice, { cause: error }) : error;
 }
 
 function getAdvice({ code = '', message }: NodeJS.ErrnoException, url: URL): string | undefined {

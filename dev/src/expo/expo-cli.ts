@@ -18,6 +18,8 @@ const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_DEPENDENCY_VALIDATION: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
+  // Otherwise each start tries to download React Native DevTools.
+  EXPO_UNSTABLE_HEADLESS: '1',
 };
 
 interface MetroOptions {

@@ -1,7 +1,11 @@
-import { lanNetwork } from 'lan-network';
+import { createRequire } from 'node:module';
+import { CommandError } from '@ekraah/backend/lib/command';
+import type * as LanNetwork from 'lan-network';
 import { LOOPBACK_HOST } from '../setup/ports';
-import { SetupError } from '../setup/setup-error';
 import { PHONE_PROJECT_DIRECTORY, PREVIEW_PROJECT_DIRECTORY } from './expo-cli';
+
+// The package exports only a CommonJS build.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network') as typeof LanNetwork;
 
 /** Where `npm run dev` serves the app. */
 interface DevTarget {
@@ -25,7 +29,9 @@ export const BROWSER_TARGET: DevTarget = {
 export async function getPhoneTarget(): Promise<DevTarget> {
   const { address, internal } = await lanNetwork();
   if (internal) {
-    throw new SetupError('--phone needs a local network: connect to the same Wi-Fi as the phone.');
+    throw new CommandError(
+      '--phone needs a local network: connect to the same Wi-Fi as the phone.',
+    );
   }
   return {
     projectDirectory: PHONE_PROJECT_DIRECTORY,

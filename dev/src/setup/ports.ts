@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { SetupError } from './setup-error';
+import { CommandError } from '@ekraah/backend/lib/command';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -16,7 +16,7 @@ export async function readAvailablePort(
   const port = Number(value);
   const rangeAdvice = `set ${variable} to a number from 1024 to ${MAX_PORT}`;
   if (!/^\d+$/.test(value) || port > MAX_PORT) {
-    throw new SetupError(`"${value}" is not a port: ${rangeAdvice}.`);
+    throw new CommandError(`"${value}" is not a port: ${rangeAdvice}.`);
   }
 
   const server = createServer();
@@ -24,9 +24,9 @@ export async function readAvailablePort(
     await once(server.listen(port, host), 'listening');
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
-    if (code === 'EACCES') throw new SetupError(`Port ${port} is privileged: ${rangeAdvice}.`);
+    if (code === 'EACCES') throw new CommandError(`Port ${port} is privileged: ${rangeAdvice}.`);
     if (code !== 'EADDRINUSE') throw error;
-    throw new SetupError(
+    throw new CommandError(
       `Port ${port} is in use: stop the process that listens on it, or run again with ${variable}=${port + 1}.`,
     );
   }

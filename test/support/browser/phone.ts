@@ -2,6 +2,7 @@ import { getStorageKey } from '@ekraah/dev/preview/phone-storage';
 
 const PHONE_ID = '1';
 const LOCATION_KEY = getStorageKey(PHONE_ID, 'location');
+const FIRST_BUILD_TIMEOUT_MS = 180_000;
 
 // Chromium logs these itself for a refused request or a lost connection, which the app handles.
 const NETWORK_LOG_PATTERN =
@@ -41,7 +42,9 @@ export async function openPhonePage(
   });
   watchConsoleErrors(context, onConsoleError);
   const page = await context.newPage();
-  await page.goto(`${origin}/?phone=${PHONE_ID}&backendPort=${new URL(backendUrl).port}`);
+  await page.goto(`${origin}/?phone=${PHONE_ID}&backendPort=${new URL(backendUrl).port}`, {
+    timeout: FIRST_BUILD_TIMEOUT_MS,
+  });
 
   return Object.assign(page, {
     setLocation: (newLocation) =>
