@@ -1,3 +1,4 @@
 export * from './layout';
+export * from './logo';
 export * from './palettes';
 export * from './typography';

@@ -4,7 +4,7 @@ export type ColorScheme = 'dark' | 'light';
 export const TONES = ['neutral', 'accent', 'success', 'warning', 'danger', 'violet'] as const;
 export type Tone = (typeof TONES)[number];
 
-export const AVATAR_TONES = ['accent', 'violet', 'warning', 'success'] as const satisfies Tone[];
+export const AVATAR_TONES = ['warning', 'accent', 'success', 'violet'] as const satisfies Tone[];
 
 const DARK_PALETTE = {
   colors: {
@@ -14,6 +14,7 @@ const DARK_PALETTE = {
     raised: '#2A2A2C',
     selected: '#3A3A3C',
     track: '#48484A',
+    cabin: '#141416',
     scrim: '#000000A6',
 
     text: '#FFFFFF',
@@ -80,6 +81,7 @@ const LIGHT_PALETTE: Palette = {
     raised: '#E3E3E8',
     selected: '#DCDCE3',
     track: '#C4C4CB',
+    cabin: '#F7F7FA',
     scrim: '#00000066',
 
     text: '#111114',

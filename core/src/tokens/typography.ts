@@ -1,4 +1,4 @@
-export type FontWeight = 400 | 500 | 600 | 700 | 800;
+export type FontWeight = 400 | 600 | 700 | 800;
 
 export interface TypeStyle {
   fontSize: number;
@@ -17,6 +17,7 @@ export const TYPE = {
   lead: { fontSize: 16, lineHeight: 23, fontWeight: 400 },
   strong: { fontSize: 15, lineHeight: 20, fontWeight: 600 },
   body: { fontSize: 15, lineHeight: 20, fontWeight: 400 },
+  control: { fontSize: 14, lineHeight: 19, fontWeight: 600 },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: 600 },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: 400 },
   smallStrong: { fontSize: 12, lineHeight: 16, fontWeight: 700 },

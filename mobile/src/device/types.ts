@@ -112,4 +112,6 @@ export interface AppProps {
   device: Device;
   signIn: SignIn;
   notifier?: Notifier;
+  /** The URL prefixes that open the app, such as `ekraah://`. Omit it to turn deep links off. */
+  linkPrefixes?: string[];
 }

@@ -1,0 +1,66 @@
+import type { PublicProfile } from '@ekraah/core/entities';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPersonName } from '../../i18n';
+import { Icon } from '../primitives/Icon';
+import { Row, Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { Avatar } from './Avatar';
+import { Rating } from './Rating';
+
+const AVATAR_SIZES = { small: 32, medium: 40, large: 48 };
+
+interface PersonRowProps {
+  person: Omit<PublicProfile, 'id' | 'tripCount'>;
+  /** A `small` row is one line, with the rating beside the name. */
+  size?: keyof typeof AVATAR_SIZES;
+  /** Follows the rating, such as the car or the seat. */
+  detail?: string;
+  isRatingHidden?: boolean;
+  trailing?: ReactNode;
+}
+
+export function PersonRow({
+  person,
+  size = 'medium',
+  detail,
+  isRatingHidden,
+  trailing,
+}: PersonRowProps) {
+  const { t } = useTranslation();
+
+  const name = (
+    <Row gap="xs" style={{ flexShrink: 1 }}>
+      <Text variant="strong" numberOfLines={1}>
+        {formatPersonName(person)}
+      </Text>
+      {person.idVerified && (
+        <Icon name="shield-checkmark" size={14} color="success" label={t('people.verified')} />
+      )}
+    </Row>
+  );
+  const detailLine = detail ? (
+    <Text variant="caption" color="muted">
+      {detail}
+    </Text>
+  ) : null;
+  const caption = isRatingHidden ? detailLine : <Rating person={person} detail={detail} />;
+
+  return (
+    <Row style={{ gap: 10 }}>
+      <Avatar person={person} size={AVATAR_SIZES[size]} />
+      {size === 'small' ? (
+        <Row flex>
+          {name}
+          <Row>{caption}</Row>
+        </Row>
+      ) : (
+        <Stack flex gap="none">
+          {name}
+          {caption}
+        </Stack>
+      )}
+      {trailing}
+    </Row>
+  );
+}

@@ -1,0 +1,4 @@
+export function getInitial(name: string): string {
+  const [firstCharacter = ''] = name.trim();
+  return firstCharacter.toUpperCase();
+}

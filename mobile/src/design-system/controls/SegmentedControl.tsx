@@ -1,0 +1,61 @@
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '@ekraah/core/tokens';
+import { StyleSheet, View } from 'react-native';
+import { getDevice } from '../../services';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { useTheme } from '../theme/ThemeProvider';
+import type { SingleChoiceProps } from './options';
+
+interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
+  /** `tab` switches the content below, and `radio` sets a value. */
+  role?: 'radio' | 'tab';
+  /** What the control sits on. */
+  surface?: 'page' | 'card';
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  role = 'radio',
+  surface = 'page',
+}: SegmentedControlProps<Value>) {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, { backgroundColor: surface === 'page' ? colors.card : colors.page }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role={role}
+            {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
+            onPress={() => {
+              getDevice().playHaptic('selection');
+              onChange(option.value);
+            }}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.selected }]}>
+              <Text variant="control" color={isSelected ? 'text' : 'muted'} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.control },
+  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACE.xs },
+  segment: { flexGrow: 1, justifyContent: 'center', padding: SPACE.xxs, borderRadius: RADIUS.chip },
+});

@@ -1,0 +1,30 @@
+import { RADIUS } from '@ekraah/core/tokens';
+import type { SingleChoiceProps } from '../controls/options';
+import { Row } from '../primitives/Stack';
+import { ChoiceButton } from './ChoiceButton';
+import { Field, type FieldProps } from './Field';
+
+/** A row of equal buttons of which one is chosen, such as a seat count. */
+export function ChoiceGroup<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...field
+}: FieldProps & SingleChoiceProps<Value>) {
+  return (
+    <Field {...field}>
+      <Row role="radiogroup" aria-label={field.label} align="stretch">
+        {options.map((option) => (
+          <ChoiceButton
+            key={option.value}
+            role="radio"
+            label={option.label}
+            isChecked={option.value === value}
+            onPress={() => onChange(option.value)}
+            style={{ borderRadius: RADIUS.control }}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,78 @@
+import { SPACE, type ColorRole, type Tone } from '@ekraah/core/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../primitives/Icon';
+import { IconBadge } from '../primitives/IconBadge';
+import { Row, Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorRole;
+  /** Drawn in a small tinted square. For anything else, use `leading`. */
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Content that is not a control. Defaults to a chevron on a pressable row. */
+  trailing?: ReactNode;
+  /** A control at the row's end, outside its pressable area. */
+  action?: ReactNode;
+  onPress?: () => unknown;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  icon,
+  tone,
+  leading = icon && <IconBadge icon={icon} tone={tone} size={32} shape="square" />,
+  action,
+  onPress,
+  trailing = onPress && !action && <Icon name="chevron-forward" size={17} color="muted" />,
+  accessibilityLabel,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <Stack flex gap="none">
+        <Text variant="strong" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {trailing}
+    </>
+  );
+
+  return (
+    <Row>
+      {onPress ? (
+        <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 52,
+    paddingVertical: 10,
+  },
+});

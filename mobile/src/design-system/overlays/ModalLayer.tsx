@@ -1,0 +1,32 @@
+import type { PropsWithChildren } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { dismissConfirmation } from './confirm-action';
+import { OverlayHost } from './OverlayHost';
+
+export interface ModalLayerProps extends PropsWithChildren {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+/** A transparent, edge-to-edge modal in which gestures, toasts and confirmations work. */
+export function ModalLayer({ isOpen, title, onClose, children }: ModalLayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isOpen}
+      onRequestClose={() => {
+        if (!dismissConfirmation()) onClose();
+      }}
+    >
+      <GestureHandlerRootView>
+        <OverlayHost>{children}</OverlayHost>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,3 @@
+import type { AppFeature } from '../../navigation';
+
+export const privacyFeature: AppFeature = {};

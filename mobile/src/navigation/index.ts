@@ -1,0 +1,3 @@
+export type { AppFeature, ScreenProps } from './types';
+export { useAppNavigation } from './use-app-navigation';
+export { useRefetchOnFocus } from './use-refetch-on-focus';

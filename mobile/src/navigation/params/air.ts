@@ -1,0 +1,3 @@
+export type AirParams = {
+  AirQuality: undefined;
+};

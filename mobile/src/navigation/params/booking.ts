@@ -1,0 +1,4 @@
+export type BookingParams = {
+  Payment: { lockId: string };
+  BookingDetail: { bookingId: string };
+};

@@ -1,0 +1,3 @@
+export type ChatParams = {
+  Chat: { rideId: string };
+};

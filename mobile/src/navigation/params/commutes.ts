@@ -1,0 +1,3 @@
+export type CommutesParams = {
+  Commutes: undefined;
+};

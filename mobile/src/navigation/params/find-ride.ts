@@ -1,0 +1,5 @@
+import type { NamedPoint } from '@ekraah/core/geometry';
+
+export type FindRideParams = {
+  FindRide: { from?: NamedPoint; to?: NamedPoint; at?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type InboxParams = {
+  Inbox: undefined;
+};

@@ -1,0 +1,3 @@
+export type LiveTripParams = {
+  LiveTrip: { rideId: string };
+};

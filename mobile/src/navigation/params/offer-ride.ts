@@ -1,0 +1,3 @@
+export type OfferRideParams = {
+  OfferRide: undefined;
+};

@@ -1,0 +1,4 @@
+export type OnboardingParams = {
+  ProfileSetup: undefined;
+  Preferences: undefined;
+};

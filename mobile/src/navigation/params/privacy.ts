@@ -1,0 +1,3 @@
+export type PrivacyParams = {
+  DeleteData: undefined;
+};

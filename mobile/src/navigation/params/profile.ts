@@ -1,0 +1,3 @@
+export type ProfileParams = {
+  Settings: undefined;
+};

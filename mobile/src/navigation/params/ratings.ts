@@ -1,0 +1,3 @@
+export type RatingsParams = {
+  Ratings: undefined;
+};

@@ -1,0 +1,3 @@
+export type SafetyParams = {
+  Sos: { rideId: string };
+};

@@ -1,0 +1,3 @@
+export type SeriesParams = {
+  Series: { seriesId: string };
+};

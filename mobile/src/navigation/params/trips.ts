@@ -1,0 +1,4 @@
+export type TripsParams = {
+  /** The driver's view of a ride. */
+  ManageRide: { rideId: string };
+};

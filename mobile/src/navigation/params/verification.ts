@@ -1,0 +1,3 @@
+export type VerificationParams = {
+  Verification: undefined;
+};

@@ -1,0 +1,38 @@
+import { SECOND_MS } from '@ekraah/core/time';
+import { useEffect, useState } from 'react';
+import { createStore } from 'zustand';
+
+/** Smaller differences are network latency, and applying them would make countdowns stutter. */
+const MIN_CORRECTION_MS = 2 * SECOND_MS;
+const DEFAULT_TICK_MS = 15 * SECOND_MS;
+
+const clockStore = createStore(() => ({ offsetMs: 0 }));
+
+export function recordServerTime(timestamp: string): void {
+  const offsetMs = Date.parse(timestamp) - Date.now();
+  if (Math.abs(offsetMs - clockStore.getState().offsetMs) >= MIN_CORRECTION_MS) {
+    clockStore.setState({ offsetMs });
+  }
+}
+
+/** The current time by the server's clock, which decides every deadline. */
+export function getNow(): Date {
+  return new Date(Date.now() + clockStore.getState().offsetMs);
+}
+
+/** `getNow()`, refreshed every `tickMs`. */
+export function useNow(tickMs = DEFAULT_TICK_MS): Date {
+  const [now, setNow] = useState(getNow);
+
+  useEffect(() => {
+    const updateNow = () => setNow(getNow());
+    const interval = setInterval(updateNow, tickMs);
+    const unsubscribe = clockStore.subscribe(updateNow);
+    return () => {
+      clearInterval(interval);
+      unsubscribe();
+    };
+  }, [tickMs]);
+
+  return now;
+}
