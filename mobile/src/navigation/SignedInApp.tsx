@@ -1,12 +1,13 @@
 import { CenteredPage, Logo, QueryFallback } from '../design-system';
 import { FEATURES } from '../features';
-import { CurrentUserContext, useCurrentUserQuery } from '../services';
+import { CurrentUserContext, useCurrentUserQuery, useLanguageSync } from '../services';
 import { RootNavigator } from './RootNavigator';
 
 /** Shows the app once the user is known, from the persisted cache or from the server. */
 export function SignedInApp() {
   const userQuery = useCurrentUserQuery();
   const user = userQuery.data;
+  useLanguageSync(user);
 
   if (!user) {
     return (

@@ -1,5 +1,5 @@
 import type { Endpoint, ResponseOf } from '@ekraah/core/api/endpoint';
-import type { Page } from '@ekraah/core/schema';
+import type { Page, PageQuery } from '@ekraah/core/schema';
 import {
   keepPreviousData,
   skipToken,
@@ -68,7 +68,10 @@ export function usePagedQuery<E extends Endpoint>(
     queryKey: [...getQueryKey(endpoint, request ?? {}), 'pages'],
     queryFn: request
       ? async ({ pageParam, signal }) => {
-          const query = { ...(request.query as object), cursor: pageParam ?? undefined };
+          const query = {
+            ...(request.query as PageQuery | undefined),
+            cursor: pageParam ?? undefined,
+          };
           const page: unknown = await callApi(endpoint, { ...request, query, signal });
           return page as Page<ItemOf<E>>;
         }

@@ -20,3 +20,4 @@ export { emitSocketEvent, useSocketConnect, useSocketEvent } from './socket';
 export { startServices } from './start-services';
 export { showErrorToast, showToast, toastStore, type ToastKind } from './toasts';
 export { useDebouncedValue } from './use-debounced-value';
+export { useLanguageSync } from './use-language-sync';
