@@ -1,0 +1,38 @@
+import { App } from '@ekraah/mobile/app';
+import type { AppProps, SignIn } from '@ekraah/mobile/device';
+import { useMemo, useState } from 'react';
+import { callDevEndpoint } from '../api/client';
+import { devEndpoints } from '../api/endpoints';
+import type { TestLogin } from '../test-logins/accounts';
+import { createLocalNotifier } from './local-notifier';
+import { LoginChooser } from './LoginChooser';
+
+type Claims = TestLogin['claims'];
+
+/** The real app, with the test logins in place of Google and the local notifier in place of push. */
+export function DevApp({ apiUrl, device }: Pick<AppProps, 'apiUrl' | 'device'>) {
+  const [pendingChoice, setPendingChoice] = useState<{
+    resolve: (claims: Claims | null) => void;
+  }>();
+  const notifier = useMemo(() => createLocalNotifier(apiUrl, device.tokenStore), [apiUrl, device]);
+  const signIn = useMemo<SignIn>(
+    () => ({
+      async requestIdToken() {
+        const claims = await new Promise<Claims | null>((resolve) => setPendingChoice({ resolve }));
+        setPendingChoice(undefined);
+        if (!claims) return null;
+        await callDevEndpoint(apiUrl, devEndpoints.createTestLogins);
+        const { idToken } = await callDevEndpoint(apiUrl, devEndpoints.issueIdToken, claims);
+        return idToken;
+      },
+    }),
+    [apiUrl],
+  );
+
+  return (
+    <>
+      <App apiUrl={apiUrl} device={device} signIn={signIn} notifier={notifier} />
+      {pendingChoice && <LoginChooser onClose={pendingChoice.resolve} />}
+    </>
+  );
+}
