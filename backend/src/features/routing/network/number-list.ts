@@ -18,6 +18,11 @@ export class NumberList<Values extends Int32Array | Float32Array | Float64Array>
     this.values[this.length++] = value;
   }
 
+  /** The values so far, without copying them. */
+  getView(): Values {
+    return this.values.subarray(0, this.length) as Values;
+  }
+
   toArray(): Values {
     return this.values.slice(0, this.length) as Values;
   }

@@ -7,7 +7,7 @@ import {
 } from '@ekraah/core/geometry';
 import Flatbush from 'flatbush';
 import { HierarchySearch } from '../hierarchy/hierarchy-search';
-import { getArcCount, getEdgeRoad, getVertex } from './arcs';
+import { getArcCount, getArcLengthKm, getEdgeRoad, getVertex } from './arcs';
 import { UNITS_PER_DEGREE, type Road, type RoadNetworkData } from './network-data';
 
 const INITIAL_SNAP_RADIUS_KM = 0.05;
@@ -30,6 +30,20 @@ export class RoadNetwork {
     data.turns.historyStateArcs.forEach((arc, index) => {
       this.statesByArc.set(arc, [...this.getArcStates(arc), getArcCount(data.edges) + index]);
     });
+  }
+
+  get edgeCount(): number {
+    return this.data.edges.roadIndexes.length;
+  }
+
+  getEdgeLengthKm(edge: number): number {
+    return getArcLengthKm(this.data.edges, edge * 2);
+  }
+
+  getLengthKm(): number {
+    let lengthKm = 0;
+    for (let edge = 0; edge < this.edgeCount; edge++) lengthKm += this.getEdgeLengthKm(edge);
+    return lengthKm;
   }
 
   getArcStates(arc: number): number[] {

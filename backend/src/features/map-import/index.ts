@@ -1,0 +1,2 @@
+export { importRegion } from './import-region';
+export { listRegions, removeRegion } from './regions';
