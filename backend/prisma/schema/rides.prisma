@@ -65,6 +65,7 @@ model Ride {
   bookings    Booking[]
   strike      Strike?
   carPosition CarPosition?
+  outline     RideOutline?
   reviewCases ReviewCase[]
   sosEvents   SosEvent[]
 

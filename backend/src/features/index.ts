@@ -10,9 +10,11 @@ import { placesFeature } from './places';
 import { profileFeature } from './profile';
 import { publishingFeature } from './publishing';
 import { rideLifecycleFeature } from './ride-lifecycle';
+import { rideDetailFeature } from './ride-detail';
 import { ridesFeature } from './rides';
 import { routingFeature } from './routing';
 import { seatLocksFeature } from './seat-locks';
+import { searchFeature } from './search';
 import { smsFeature } from './sms';
 import { usersFeature } from './users';
 import { vehiclesFeature } from './vehicles';
@@ -32,9 +34,11 @@ export const features: Feature[] = [
   profileFeature,
   publishingFeature,
   rideLifecycleFeature,
+  rideDetailFeature,
   ridesFeature,
   routingFeature,
   seatLocksFeature,
+  searchFeature,
   smsFeature,
   usersFeature,
   vehiclesFeature,

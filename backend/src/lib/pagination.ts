@@ -80,6 +80,6 @@ export function mapPage<Source, Item>(
   return { items: page.items.map(mapItem), nextCursor: page.nextCursor };
 }
 
-function createInvalidCursorError() {
+export function createInvalidCursorError() {
   return createFieldError('cursor', 'invalid', 'must be the nextCursor of an earlier page');
 }

@@ -1,5 +1,6 @@
 import {
   ACTIVE_RIDE_STATUSES,
+  MAX_SEATS_OFFERED,
   type Gender,
   type RideMode,
   type RideStatus,
@@ -68,6 +69,11 @@ export function isSameGenderRide({ preferences, claims }: OccupiedRide): boolean
   return preferences.sameGenderOnly || claims.some(({ rider }) => rider.preferences.sameGenderOnly);
 }
 
+/** Same-gender travel is for one seat, because a companion's ID cannot be checked. */
+export function getSeatLimit(ride: OccupiedRide, rider: Traveller): number {
+  return isSameGenderTravel(ride, rider) ? 1 : MAX_SEATS_OFFERED;
+}
+
 /** Why `rider` may not see `ride`, or null if they may. */
 export function findViewRefusal(ride: OccupiedRide, rider: JoiningRider): JoinRefusal | null {
   if (listOccupants(ride).some(({ id }) => rider.blockedUserIds.has(id))) return 'ride_unavailable';
@@ -125,9 +131,13 @@ function findRiderRefusal(
   { seatCount }: JoinRequest,
 ): JoinRefusal | null {
   if (ride.verifiedRidersOnly && rider.verification !== 'approved') return 'verified_riders_only';
-  if (!rider.preferences.sameGenderOnly && !isSameGenderRide(ride)) return null;
+  if (!isSameGenderTravel(ride, rider)) return null;
   if (!sharesGenderWithOccupants(ride, rider)) return 'same_gender_only';
-  return seatCount > 1 ? 'same_gender_one_seat' : null;
+  return seatCount > getSeatLimit(ride, rider) ? 'same_gender_one_seat' : null;
+}
+
+function isSameGenderTravel(ride: OccupiedRide, rider: Traveller): boolean {
+  return rider.preferences.sameGenderOnly || isSameGenderRide(ride);
 }
 
 function sharesGenderWithOccupants(ride: OccupiedRide, { gender }: Traveller): boolean {

@@ -1,4 +1,5 @@
 export * from './eligibility';
+export * from './match';
 export * from './overlap';
 export * from './quote';
 export * from './score';

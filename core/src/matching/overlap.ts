@@ -5,6 +5,9 @@ export const OVERLAP_RADIUS_KM = 1;
 const MIN_SAMPLE_COUNT = 200;
 const MAX_SAMPLE_SPACING_KM = 0.1;
 
+// Planar distances lose accuracy beyond this, so larger gaps are not used to skip samples.
+const MAX_MEASURED_GAP_KM = 10;
+
 export function getOverlapSampleCount(riderPath: Path): number {
   return Math.max(MIN_SAMPLE_COUNT, Math.ceil(riderPath.lengthKm / MAX_SAMPLE_SPACING_KM));
 }
@@ -21,7 +24,7 @@ export function getOverlapShare(
   const sampleCount = getOverlapSampleCount(riderPath);
   const spacingKm = riderPath.lengthKm / sampleCount;
   let insideCount = 0;
-  let maxGapKm = Infinity;
+  let maxGapKm = radiusKm + MAX_MEASURED_GAP_KM;
 
   for (let index = 0; index < sampleCount;) {
     const sample = getPointAlongPath(riderPath, (index + 0.5) * spacingKm);
@@ -31,7 +34,7 @@ export function getOverlapShare(
     const runLength = Math.min(1 + Math.floor(skippedCount), sampleCount - index);
     if (gapKm <= radiusKm) insideCount += runLength;
     index += runLength;
-    maxGapKm = gapKm + runLength * spacingKm;
+    maxGapKm = Math.min(gapKm + runLength * spacingKm, radiusKm + MAX_MEASURED_GAP_KM);
   }
   return insideCount / sampleCount;
 }

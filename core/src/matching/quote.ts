@@ -127,6 +127,6 @@ function toRouteKm({ path, distanceKm }: TimedRoute, alongKm: number): number {
   return roundToMetre((alongKm / path.lengthKm) * distanceKm);
 }
 
-function roundToMetre(km: number): number {
+export function roundToMetre(km: number): number {
   return Math.round(km * METRES_PER_KM) / METRES_PER_KM;
 }

@@ -37,10 +37,6 @@ export function getOverlapPoints(overlapShare: number): number {
 }
 
 /** `offsetMs` is the car's time at the pickup minus the time that the rider asked for. */
-export function isWithinTolerance(offsetMs: number, toleranceMs: number): boolean {
-  return Math.abs(offsetMs) <= toleranceMs;
-}
-
 export function getTimePoints(offsetMs: number, toleranceMs: number): number {
   return (MAX_POINTS.time * Math.max(0, toleranceMs - Math.abs(offsetMs))) / toleranceMs;
 }
@@ -58,21 +54,4 @@ export function getRatingPoints(driver: { ratingAvg: number; ratingCount: number
 
 export function sumPoints(points: ScorePoints): number {
   return points.overlap + points.time + points.preferences + points.rating;
-}
-
-export interface MatchRank {
-  score: number;
-  offsetMs: number;
-  farePerSeatInr: number;
-  rideId: string;
-}
-
-/** Orders matches best first. */
-export function compareMatches(a: MatchRank, b: MatchRank): number {
-  return (
-    b.score - a.score ||
-    Math.abs(a.offsetMs) - Math.abs(b.offsetMs) ||
-    a.farePerSeatInr - b.farePerSeatInr ||
-    Number(a.rideId > b.rideId) - Number(a.rideId < b.rideId)
-  );
 }

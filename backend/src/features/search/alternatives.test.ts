@@ -1,0 +1,101 @@
+import { offsetPoint } from '@ekraah/core/geometry';
+import { requireSuccess } from '@ekraah/test/api-client';
+import { startTestBackend } from '@ekraah/test/backend';
+import { PLACES, publishRide } from '@ekraah/test/rides';
+import {
+  buildSearchQuery,
+  closeAllRides,
+  insertBlock,
+  listSearchResults,
+  toTripEndsQuery,
+} from '@ekraah/test/search';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+const backend = await startTestBackend();
+// The old town, on the far side from the highway.
+const SATARA = { lat: 17.6845, lng: 73.983 };
+const KOLHAPUR = { lat: 16.6956, lng: 74.2317, label: 'Kolhapur' };
+
+let driver, rider;
+
+beforeEach(async () => {
+  await closeAllRides(backend);
+  [driver, rider] = await Promise.all([backend.createDriver(), backend.createUser()]);
+});
+
+const getAlternatives = (query) => requireSuccess(rider.get('/rides/search/alternatives', query));
+
+describe('other times', () => {
+  it('lists the rides outside the tolerance, nearest first', async () => {
+    const tomorrow = await publishRide(driver, { departAt: '2027-01-11T16:00:00+05:30' });
+    const later = await publishRide(driver, { departAt: '2027-01-10T19:00:00+05:30' });
+    const earlier = await publishRide(driver, { departAt: '2027-01-10T14:30:00+05:30' });
+    const onTime = await publishRide(driver, { departAt: '2027-01-10T16:00:00+05:30' });
+
+    const { otherTimes } = await getAlternatives(buildSearchQuery(onTime));
+
+    expect(otherTimes.map((item) => item.ride.id)).toEqual([earlier.id, later.id, tomorrow.id]);
+  });
+
+  it('omits a ride that has left', async () => {
+    const ride = await publishRide(driver);
+    await backend.setClock('2027-01-10T18:10:00+05:30');
+
+    const query = buildSearchQuery(ride, { at: '2027-01-10T19:00:00+05:30' });
+
+    expect((await getAlternatives(query)).otherTimes).toEqual([]);
+  });
+});
+
+describe('nearby points', () => {
+  let ride, query;
+
+  beforeEach(async () => {
+    ride = await publishRide(driver, { origin: PLACES.pune, destination: KOLHAPUR });
+    query = { ...toTripEndsQuery(SATARA, KOLHAPUR), at: ride.departAt, toleranceMin: 240 };
+  });
+
+  it('leads a rider in Satara to a point where the ride that passes the town matches', async () => {
+    const [{ from, to }] = (await getAlternatives(query)).nearbyPoints;
+    const results = await listSearchResults(rider, {
+      ...query,
+      ...toTripEndsQuery(from, KOLHAPUR),
+    });
+
+    expect(await listSearchResults(rider, query)).toEqual([]);
+    expect(to).toBeNull();
+    expect(from.distanceKm).toBeLessThan(6);
+    expect(results.map((result) => result.ride.id)).toEqual([ride.id]);
+  });
+
+  it('moves both ends when neither is on the route', async () => {
+    const ends = toTripEndsQuery(SATARA, offsetPoint(KOLHAPUR, -5, 0));
+
+    const [{ from, to }] = (await getAlternatives({ ...query, ...ends })).nearbyPoints;
+
+    expect(from).not.toBeNull();
+    expect(to.distanceKm).toBeCloseTo(5, 0);
+  });
+
+  it('offers another time as well when nothing closer exists', async () => {
+    const { nearbyPoints } = await getAlternatives({ ...query, toleranceMin: 15 });
+
+    expect(nearbyPoints).toMatchObject([{ ride: { id: ride.id }, isWithinTolerance: false }]);
+  });
+
+  it.each([
+    ['more than 15 km away', offsetPoint(SATARA, -25, 0), KOLHAPUR],
+    ['on a ride in the opposite direction', KOLHAPUR, SATARA],
+    ['for a ride that already matches', PLACES.pune, KOLHAPUR],
+  ])('suggests no point %s', async (_title, from, to) => {
+    const { nearbyPoints } = await getAlternatives({ ...query, ...toTripEndsQuery(from, to) });
+
+    expect(nearbyPoints).toEqual([]);
+  });
+
+  it('applies the exclusions of a search', async () => {
+    await insertBlock(backend, driver, rider);
+
+    expect((await getAlternatives(query)).nearbyPoints).toEqual([]);
+  });
+});

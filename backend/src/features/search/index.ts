@@ -1,0 +1,14 @@
+import type { Feature } from '../../lib/feature';
+import { storeMissingOutlines } from './ride-index/outline-sweep';
+import { startRideIndex } from './ride-index/ride-index';
+import { searchRoutes } from './routes';
+
+export { encodeOutline } from './ride-index/outline-encoding';
+export { findBestMatches, searchRides } from './search-rides';
+export { findMatchingTrips } from './single-ride';
+
+export const searchFeature: Feature = {
+  routes: searchRoutes,
+  sweepTasks: [storeMissingOutlines],
+  onStart: startRideIndex,
+};

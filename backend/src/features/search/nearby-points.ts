@@ -1,0 +1,108 @@
+import type { MovedEnd, NearbyPointRide } from '@ekraah/core/api/search';
+import {
+  createPath,
+  getDistanceKm,
+  projectOntoPath,
+  slicePath,
+  type LatLng,
+} from '@ekraah/core/geometry';
+import { matchRide, MAX_GAP_KM, roundToMetre, type Trip } from '@ekraah/core/matching';
+import { HOUR_MS } from '@ekraah/core/time';
+import type { Context } from '../../lib/context';
+import type { Row } from '../../lib/database';
+import { findStopsAlongRoute } from '../places';
+import type { CandidateRide } from './candidate-rides';
+import { rankRides } from './rank-rides';
+import type { Outline } from './ride-index/outline';
+import { getIntervalOffsetMs } from './ride-index/outline-bounds';
+import { toQuotedRide } from './serializers';
+
+const MAX_MOVE_KM = 15;
+const MAX_SUGGESTION_COUNT = 3;
+const RANKED_RIDE_COUNT = 12;
+const MAX_EVALUATION_COUNT = 60;
+
+// Between rides from the same points, this prefers the one nearer in time.
+const COST_KM_PER_HOUR = 0.5;
+
+/** Rides within `toleranceMs` that fit once an end of `trip` moves to a named point near it. */
+export async function findNearbyPointRides(
+  context: Context,
+  user: Row.User,
+  trip: Trip,
+  toleranceMs: number,
+): Promise<NearbyPointRide[]> {
+  const widerTrip = { ...trip, toleranceMs };
+  // Moving further than the trip is long would not help the rider.
+  const maxTotalMoveKm = getDistanceKm(trip.from, trip.to);
+  const matches = await rankRides(context, user, {
+    trip: widerTrip,
+    radiusKm: MAX_MOVE_KM,
+    count: RANKED_RIDE_COUNT,
+    maxEvaluationCount: MAX_EVALUATION_COUNT,
+    getScoreBound(outline) {
+      const moveKm = estimateTotalMoveKm(outline, widerTrip);
+      return moveKm < maxTotalMoveKm ? -moveKm : null;
+    },
+    evaluateRide(ride, rider, now) {
+      const from = moveEndToRoute(context, ride, trip.from);
+      const to = moveEndToRoute(context, ride, trip.to);
+      const moveKm = (from?.distanceKm ?? 0) + (to?.distanceKm ?? 0);
+      if (moveKm === 0 || moveKm >= maxTotalMoveKm) return null;
+
+      const movedTrip = { ...widerTrip, from: from ?? trip.from, to: to ?? trip.to };
+      const match = matchRide(ride, rider, movedTrip, now);
+      if (!match) return null;
+      const costKm = moveKm + (COST_KM_PER_HOUR * Math.abs(match.offsetMs)) / HOUR_MS;
+      return { ...match, from, to, score: -costKm };
+    },
+  });
+
+  const labelPairs = matches.map(({ from, to }) => JSON.stringify([from?.label, to?.label]));
+  return matches
+    .filter((_match, index) => labelPairs.indexOf(labelPairs[index]!) === index)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((match) => ({
+      ...toQuotedRide(context, match),
+      from: match.from,
+      to: match.to,
+      isWithinTolerance: Math.abs(match.offsetMs) <= trip.toleranceMs,
+    }));
+}
+
+/** Infinity for a ride that is too far, goes the other way, misses the time or needs no move. */
+function estimateTotalMoveKm(outline: Outline, trip: Trip): number {
+  const { errorKm } = outline;
+  const fromGapKm = outline.getGapKm(trip.from);
+  const toGapKm = outline.getGapKm(trip.to);
+  const maxGapKm = Math.max(fromGapKm, toGapKm);
+  if (maxGapKm + errorKm <= MAX_GAP_KM || maxGapKm - errorKm > MAX_MOVE_KM) return Infinity;
+
+  // The nearest named point may be somewhat further than the nearest point of the route.
+  const pickups = outline.findIntervalNear(trip.from, fromGapKm + MAX_GAP_KM);
+  const drops = outline.findIntervalNear(trip.to, toGapKm + MAX_GAP_KM);
+  const isForward = pickups.start + pickups.end <= drops.start + drops.end;
+  if (!isForward || getIntervalOffsetMs(outline, pickups, trip.at) > trip.toleranceMs) {
+    return Infinity;
+  }
+  const getMoveKm = (gapKm: number) => (gapKm - errorKm > MAX_GAP_KM ? gapKm - errorKm : 0);
+  return Math.max(MAX_GAP_KM, getMoveKm(fromGapKm) + getMoveKm(toGapKm));
+}
+
+/** The nearest named point on the route. Null if `end` is near enough already, or none is near. */
+function moveEndToRoute(context: Context, ride: CandidateRide, end: LatLng): MovedEnd | null {
+  const { alongKm, gapKm } = projectOntoPath(ride.path, end);
+  if (gapKm <= MAX_GAP_KM) return null;
+
+  const nearbyPath = createPath(slicePath(ride.path, alongKm - MAX_MOVE_KM, alongKm + MAX_MOVE_KM));
+  const waypoints = [ride.origin, ...ride.via, ride.destination];
+  const [nearest] = [...waypoints, ...findStopsAlongRoute(context, nearbyPath)]
+    .map(({ lat, lng, label }) => ({
+      lat,
+      lng,
+      label,
+      distanceKm: roundToMetre(getDistanceKm(end, { lat, lng })),
+    }))
+    .sort((a, b) => a.distanceKm - b.distanceKm);
+  return nearest && nearest.distanceKm <= MAX_MOVE_KM ? nearest : null;
+}

@@ -1,0 +1,50 @@
+import { getDistanceKm, type Path } from '@ekraah/core/geometry';
+import { getOverlapShare, MAX_GAP_KM, OVERLAP_RADIUS_KM, type Trip } from '@ekraah/core/matching';
+import type { Interval, Outline } from './outline';
+
+// Each bound relies on one fact: at every moment, the car is within `errorKm` of its outline.
+
+/**
+ * At most the exact time between the pickup and `trip.at`. It exceeds the trip's tolerance only
+ * if the ride certainly does not match.
+ */
+export function getMinOffsetMs(outline: Outline, trip: Trip): number {
+  const reachKm = MAX_GAP_KM + outline.errorKm;
+  const pickups = outline.findIntervalNear(trip.from, reachKm);
+  if (getIntervalOffsetMs(outline, pickups, trip.at) > trip.toleranceMs) return Infinity;
+
+  const drops = outline.findIntervalNear(trip.to, reachKm);
+  if (drops.end < pickups.start) return Infinity;
+
+  const possiblePickups = findNearestPickups(outline, trip) ?? {
+    start: pickups.start,
+    end: Math.min(pickups.end, drops.end),
+  };
+  return getIntervalOffsetMs(outline, possiblePickups, trip.at);
+}
+
+/** At least the exact share of `riderPath` that overlaps the ride. */
+export function getMaxOverlapShare(outline: Outline, riderPath: Path): number {
+  return getOverlapShare(riderPath, outline.toPath(), OVERLAP_RADIUS_KM + outline.errorKm);
+}
+
+/** The least time between `at` and the car being in `interval`. Infinity if that is empty. */
+export function getIntervalOffsetMs(outline: Outline, interval: Interval, at: Date): number {
+  if (interval.start > interval.end) return Infinity;
+  const earliestMs = outline.getTimeMs(interval.start) - outline.errorMs;
+  const latestMs = outline.getTimeMs(interval.end) + outline.errorMs;
+  return Math.max(0, earliestMs - at.getTime(), at.getTime() - latestMs);
+}
+
+/**
+ * Where the route may be nearest to the origin, provided that the point nearest to the destination
+ * is certainly a whole segment later. That pair has the least detour, so it holds the pickup.
+ */
+function findNearestPickups(outline: Outline, { from, to }: Trip): Interval | null {
+  const marginKm = 2 * outline.errorKm;
+  const pickups = outline.findIntervalNear(from, outline.getGapKm(from) + marginKm);
+  const drops = outline.findIntervalNear(to, outline.getGapKm(to) + marginKm);
+  if (drops.start <= pickups.end) return null;
+  const separationKm = getDistanceKm(outline.getPoint(pickups.end), outline.getPoint(drops.start));
+  return separationKm - marginKm >= outline.minSegmentKm ? pickups : null;
+}

@@ -1,0 +1,120 @@
+import {
+  decodePath,
+  getKmPerDegreeLng,
+  getVectorLength,
+  KM_PER_DEGREE,
+  type Path,
+} from '@ekraah/core/geometry';
+import { METRES_PER_KM, MIN_SEGMENT_KM } from '@ekraah/core/matching';
+import { SECOND_MS } from '@ekraah/core/time';
+import type { Row } from '../../../lib/database';
+import {
+  CELLS_PER_DEGREE,
+  getOutlineWordCount,
+  HEADER,
+  MAX_WORD,
+  VERTEX,
+  WORD_RANGE,
+} from './outline-format';
+import { encodePreferences } from './preference-codes';
+
+// A longer route is simplified more coarsely, so that its outline stays small.
+const MIN_TOLERANCE_KM = 0.06;
+const TOLERANCE_PER_ROUTE_KM = 0.001;
+
+// Covers the rounding of kilometres, and the change of planar scale within reach of a route.
+const ROUNDING_MARGIN_KM = 0.005;
+
+export type OutlineSource = Pick<
+  Row.Ride,
+  'id' | 'polyline' | 'vertexSeconds' | 'distanceKm' | 'preferences'
+> & { departAt: Date | string };
+
+export function encodeOutline(ride: OutlineSource, path = decodePath(ride.polyline)): Buffer {
+  const [south, north] = getCellRange(path.lats);
+  const [west, east] = getCellRange(path.lngs);
+  const toleranceKm = Math.max(MIN_TOLERANCE_KM, TOLERANCE_PER_ROUTE_KM * path.lengthKm);
+  const diagonalKm =
+    (getVectorLength(east - west, north - south) / CELLS_PER_DEGREE) * KM_PER_DEGREE;
+  const errorKm = toleranceKm + diagonalKm / MAX_WORD + ROUNDING_MARGIN_KM;
+  const minSegmentKm = (MIN_SEGMENT_KM * path.lengthKm) / ride.distanceKm + ROUNDING_MARGIN_KM;
+  const departSeconds = Math.round(new Date(ride.departAt).getTime() / SECOND_MS);
+  const durationSeconds = ride.vertexSeconds.at(-1)!;
+  const secondsPerTick = Math.max(1, Math.ceil(durationSeconds / MAX_WORD));
+  const kmPerDegreeLng = getKmPerDegreeLng(south / CELLS_PER_DEGREE);
+  const keptIndexes = simplifyTimedPath(path, ride.vertexSeconds, toleranceKm, kmPerDegreeLng);
+
+  const words = new Uint16Array(getOutlineWordCount(keptIndexes.length));
+  words[HEADER.vertexCount] = keptIndexes.length;
+  words[HEADER.preferenceCode] = encodePreferences(ride.preferences);
+  words[HEADER.errorMetres] = toMetresWord(errorKm);
+  words[HEADER.minSegmentMetres] = toMetresWord(minSegmentKm);
+  words[HEADER.departSecondsHigh] = Math.floor(departSeconds / WORD_RANGE);
+  words[HEADER.departSecondsLow] = departSeconds % WORD_RANGE;
+  words[HEADER.secondsPerTick] = secondsPerTick;
+  words[HEADER.durationTicks] = Math.ceil(durationSeconds / secondsPerTick);
+  words.set([south, west, north, east], HEADER.south);
+  keptIndexes.forEach((pathIndex, vertexIndex) => {
+    const offset = getOutlineWordCount(vertexIndex);
+    words[offset + VERTEX.x] = quantizeDegrees(path.lngs[pathIndex]!, west, east);
+    words[offset + VERTEX.y] = quantizeDegrees(path.lats[pathIndex]!, south, north);
+    words[offset + VERTEX.ticks] = Math.round(ride.vertexSeconds[pathIndex]! / secondsPerTick);
+  });
+
+  const bytes = Buffer.from(words.buffer);
+  bytes.write(ride.id.replaceAll('-', ''), 'hex');
+  return bytes;
+}
+
+function getCellRange(degrees: Float64Array): [number, number] {
+  let [min, max] = [Infinity, -Infinity];
+  for (const value of degrees) {
+    min = Math.min(min, value);
+    max = Math.max(max, value);
+  }
+  return [Math.floor(min * CELLS_PER_DEGREE), Math.floor(max * CELLS_PER_DEGREE) + 1];
+}
+
+function quantizeDegrees(degrees: number, minCell: number, maxCell: number): number {
+  return Math.round(((degrees * CELLS_PER_DEGREE - minCell) / (maxCell - minCell)) * MAX_WORD);
+}
+
+function toMetresWord(km: number): number {
+  return Math.min(MAX_WORD, Math.ceil(km * METRES_PER_KM));
+}
+
+/**
+ * Douglas-Peucker, with each vertex measured against where the simplified path is at the same
+ * time. The result is therefore within `toleranceKm` of the car at every moment, which bounds
+ * times as well as distances. Returns the indexes of the vertices to keep.
+ */
+function simplifyTimedPath(
+  { lats, lngs }: Path,
+  seconds: number[],
+  toleranceKm: number,
+  kmPerDegreeLng: number,
+): number[] {
+  const keptIndexes = [0];
+  const pendingEndIndexes = [lats.length - 1];
+  while (pendingEndIndexes.length > 0) {
+    const start = keptIndexes.at(-1)!;
+    const end = pendingEndIndexes.at(-1)!;
+    const spanSeconds = Math.max(1, seconds[end]! - seconds[start]!);
+    let worstIndex: number | null = null;
+    let worstErrorKm = toleranceKm;
+    for (let index = start + 1; index < end; index++) {
+      const fraction = (seconds[index]! - seconds[start]!) / spanSeconds;
+      const errorKm = getVectorLength(
+        (lngs[start]! + fraction * (lngs[end]! - lngs[start]!) - lngs[index]!) * kmPerDegreeLng,
+        (lats[start]! + fraction * (lats[end]! - lats[start]!) - lats[index]!) * KM_PER_DEGREE,
+      );
+      if (errorKm > worstErrorKm) {
+        worstIndex = index;
+        worstErrorKm = errorKm;
+      }
+    }
+    if (worstIndex === null) keptIndexes.push(pendingEndIndexes.pop()!);
+    else pendingEndIndexes.push(worstIndex);
+  }
+  return keptIndexes;
+}
