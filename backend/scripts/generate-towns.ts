@@ -19,6 +19,22 @@ const SAME_NAME_RADIUS_KM = 10;
 const SAME_POSITION_RADIUS_KM = 0.05;
 // Excludes airport codes and GeoNames' lowercase machine transliterations.
 const USEFUL_NAME_PATTERN = /^([A-Z][a-z][A-Za-z .-]+|[\p{Script=Devanagari} ]+)$/u;
+// GeoNames gives each of these the population of its district or of a namesake.
+const TOWNS_WITH_WRONG_POPULATION = new Set([
+  'Bilimora, Gujarat',
+  'Gorakhpur, Haryana',
+  'Gyanpur, Uttar Pradesh',
+  'Kallakurichi, Tamil Nadu',
+  'Kanayannur, Kerala',
+  'Mulugu, Telangana',
+  'Najafgarh, Delhi',
+  'Narela, Delhi',
+  'Nowrangapur, Odisha',
+  'Punasa, Madhya Pradesh',
+  'Shahuwadi, Maharashtra',
+  'Soyibug, Jammu and Kashmir',
+  'Teni, Tamil Nadu',
+]);
 
 const records = readFileSync(DUMP_URL, 'utf8')
   .split('\n')
@@ -56,13 +72,16 @@ function formatTown(city: (typeof cities)[number]): string {
     record?.names.filter((alias) => alias !== name && USEFUL_NAME_PATTERN.test(alias)),
   );
   const stateCode = `${COUNTRY_CODE}.${city.admin1}`;
+  const state = divisionNames.get(stateCode) ?? '';
   return [
     name,
-    divisionNames.get(`${stateCode}.${city.admin2}`)?.replace(/ (district|division)$/i, ''),
-    divisionNames.get(stateCode),
+    divisionNames
+      .get(`${stateCode}.${city.admin2}`)
+      ?.replace(/^district | (district|division)$/i, ''),
+    state,
     position.lat.toFixed(4),
     position.lng.toFixed(4),
-    record?.population ?? 0,
+    TOWNS_WITH_WRONG_POPULATION.has(`${name}, ${state}`) ? 0 : (record?.population ?? 0),
     [...aliases].join(';'),
   ]
     .join('\t')

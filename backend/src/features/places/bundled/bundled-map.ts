@@ -93,22 +93,31 @@ function resolveCorridor(
       points.push(reference);
       continue;
     }
-    const place = selectPlace(placesByName.get(reference) ?? [], file, points.at(-1));
+    const candidates = placesByName.get(reference) ?? [];
+    const previous = points.at(-1);
+    const place = previous
+      ? selectNearest(candidates, previous)
+      : selectFirstPlace(candidates, reference, file);
     if (!place) throw new Error(`Corridor "${corridor.name}" names unknown place "${reference}"`);
     points.push({ lat: place.lat, lng: place.lng, name: place.label });
   }
   return { ...corridor, points };
 }
 
-/** Of places that share a name: the nearest to `previous`, else the file's own, else the largest. */
-function selectPlace(candidates: Place[], file: MapFile, previous?: LatLng): Place | undefined {
-  if (previous) {
-    return candidates.toSorted(
-      (first, second) => getDistanceKm(previous, first) - getDistanceKm(previous, second),
-    )[0];
-  }
+function selectNearest(candidates: Place[], point: LatLng): Place | undefined {
+  return candidates.toSorted(
+    (first, second) => getDistanceKm(point, first) - getDistanceKm(point, second),
+  )[0];
+}
+
+/** Prefers the file's own place, then one whose label is `name`, then the largest. */
+function selectFirstPlace(candidates: Place[], name: string, file: MapFile): Place | undefined {
+  const largestFirst = candidates.toSorted(
+    (first, second) => (second.population ?? 0) - (first.population ?? 0),
+  );
   return (
-    candidates.find((candidate) => file.places.includes(candidate)) ??
-    candidates.toSorted((first, second) => (second.population ?? 0) - (first.population ?? 0))[0]
+    largestFirst.find((candidate) => file.places.includes(candidate)) ??
+    largestFirst.find((candidate) => candidate.label === name) ??
+    largestFirst[0]
   );
 }

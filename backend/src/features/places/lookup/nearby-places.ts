@@ -13,7 +13,7 @@ const KIND_PENALTY_KM: Record<PlaceKind, number> = {
   stop: 0.05,
   office: 0.1,
   landmark: 0.1,
-  town: 0.15,
+  town: 0.3,
   locality: 0.15,
   street: 0.25,
 };
