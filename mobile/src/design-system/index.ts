@@ -25,7 +25,7 @@ export { TextButton } from './controls/TextButton';
 export { ChoiceGroup } from './forms/ChoiceGroup';
 export { CodeInput } from './forms/CodeInput';
 export { DateField, TimeField } from './forms/DateTimeField';
-export { Field } from './forms/Field';
+export { Field, FieldBox, type FieldProps } from './forms/Field';
 export { FormField } from './forms/FormField';
 export { FormTextField } from './forms/FormTextField';
 export { PhotoSheet } from './forms/PhotoSheet';

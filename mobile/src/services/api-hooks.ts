@@ -13,7 +13,7 @@ import {
 import { callApi, type ApiRequest } from './api-client';
 import { ApiError } from './api-error';
 import { checkConnectivity, isOnline } from './connectivity';
-import { getQueryKey, invalidateEndpoints } from './query-client';
+import { getQueryKey, invalidateEndpoints, PERSISTENT_QUERY_OPTIONS } from './query-client';
 import { showErrorToast } from './toasts';
 
 interface CacheOptions {
@@ -104,7 +104,7 @@ export function useApiMutation<E extends Endpoint>(
 
 function toQueryOptions({ isPersistent, keepsPreviousData }: CacheOptions) {
   return {
-    ...(isPersistent && { meta: { isPersistent }, gcTime: Infinity }),
+    ...(isPersistent && PERSISTENT_QUERY_OPTIONS),
     ...(keepsPreviousData && { placeholderData: keepPreviousData }),
   };
 }

@@ -21,3 +21,4 @@ export { startServices } from './start-services';
 export { showErrorToast, showToast, toastStore, type ToastKind } from './toasts';
 export { useDebouncedValue } from './use-debounced-value';
 export { useLanguageSync } from './use-language-sync';
+export { usePersistentState } from './use-persistent-state';

@@ -10,6 +10,8 @@ import { getDevice } from './platform';
 const STORAGE_KEY = 'query-cache';
 const MAX_RETRY_COUNT = 1;
 
+export const PERSISTENT_QUERY_OPTIONS = { meta: { isPersistent: true }, gcTime: Infinity };
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
