@@ -59,6 +59,7 @@ model User {
   documentImages DocumentImage[]
   sessions       Session[]
   vehicles       Vehicle[]
+  savedPlaces    SavedPlace[]
   rides          Ride[]
   series         RideSeries[]
   seatLocks      SeatLock[]

@@ -13,6 +13,7 @@ import { rideLifecycleFeature } from './ride-lifecycle';
 import { rideDetailFeature } from './ride-detail';
 import { ridesFeature } from './rides';
 import { routingFeature } from './routing';
+import { savedPlacesFeature } from './saved-places';
 import { seatLocksFeature } from './seat-locks';
 import { searchFeature } from './search';
 import { smsFeature } from './sms';
@@ -37,6 +38,7 @@ export const features: Feature[] = [
   rideDetailFeature,
   ridesFeature,
   routingFeature,
+  savedPlacesFeature,
   seatLocksFeature,
   searchFeature,
   smsFeature,

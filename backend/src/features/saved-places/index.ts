@@ -1,0 +1,4 @@
+import type { Feature } from '../../lib/feature';
+import { savedPlaceRoutes } from './routes';
+
+export const savedPlacesFeature: Feature = { routes: savedPlaceRoutes };
