@@ -23,6 +23,7 @@ export async function startTestBackend(settings = {}) {
 
   beforeEach(async () => {
     await server.standIns.clock.setTime(TEST_START_TIME);
+    await client.setFaults({});
     await client.setPaymentBehaviour({ outcome: 'pay', delayMs: 0 });
   });
   afterAll(() => server.stop());

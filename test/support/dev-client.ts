@@ -35,6 +35,7 @@ export function createDevClient(url) {
     advanceClock: async (milliseconds) =>
       setClock(new Date((await getTime()).getTime() + milliseconds)),
     setPaymentBehaviour: (behaviour) => requireSuccess(anonymous.post('/dev/payments', behaviour)),
+    setFaults: (faults) => requireSuccess(anonymous.post('/dev/faults', faults)),
     listGatewayOrders: async () => (await requireSuccess(anonymous.get('/dev/payments'))).items,
 
     /** The text of each SMS sent to `phone`, oldest first. */

@@ -41,6 +41,18 @@ const paymentBehaviourSchema = object({
 });
 export type PaymentBehaviour = InferType<typeof paymentBehaviourSchema>;
 
+const FAULT_MODES = ['timeout', 'fail', 'lose_response'] as const;
+export type FaultMode = (typeof FAULT_MODES)[number];
+
+const faultsSchema = object({
+  gateway: createEnumSchema(FAULT_MODES),
+  refuseCapture: boolean(),
+  sms: createEnumSchema(FAULT_MODES),
+  /** The share of calls that the faults affect. Defaults to 1. */
+  probability: number().min(0).max(1),
+});
+export type Faults = InferType<typeof faultsSchema>;
+
 const gatewayBookEntrySchema = object({
   orderId: string().required(),
   bookingId: idSchema.required(),
@@ -110,6 +122,13 @@ export const devEndpoints = {
     path: '/dev/payments',
     summary: 'Set the outcome of orders made from now on.',
     body: paymentBehaviourSchema,
+  }),
+  setFaults: defineEndpoint({
+    ...DEV_ACCESS,
+    method: 'POST',
+    path: '/dev/faults',
+    summary: 'Replace the faults of the gateway and the SMS sender. An empty body clears them.',
+    body: faultsSchema,
   }),
   listSms: defineEndpoint({
     ...DEV_ACCESS,

@@ -5,7 +5,7 @@ import { createDevUser } from './dev-users';
 import { devEndpoints } from './endpoints';
 
 export function createDevRoutes(
-  { clock, issuer, payments, sms }: StandIns,
+  { clock, faults, issuer, payments, sms }: StandIns,
   runSweep: () => Promise<void>,
 ): Route[] {
   const readClock = () => ({ now: clock.now().toISOString(), isStopped: clock.isStopped });
@@ -29,6 +29,7 @@ export function createDevRoutes(
     defineRoute(devEndpoints.setPaymentBehaviour, (_context, { body }) =>
       payments.setBehaviour(body),
     ),
+    defineRoute(devEndpoints.setFaults, (_context, { body }) => faults.setFaults(body)),
     defineRoute(devEndpoints.listSms, async () => ({ items: await sms.listMessages() })),
   ];
 }

@@ -3,6 +3,7 @@ import { DevClock } from './dev-clock';
 import { DevIdentityIssuer } from './dev-identity-issuer';
 import { DevPaymentGateway } from './dev-payment-gateway';
 import { DevSmsSender } from './dev-sms-sender';
+import { FaultInjector } from './faults';
 
 export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
 
@@ -13,6 +14,7 @@ export async function startStandIns(databaseUrl: string) {
   await clock.startPolling();
   return {
     clock,
+    faults: new FaultInjector(pool),
     issuer: new DevIdentityIssuer(pool),
     payments: new DevPaymentGateway(pool),
     sms: new DevSmsSender(pool),

@@ -1,0 +1,2 @@
+export { checkInvariants } from './check-invariants';
+export { printInvariantReport } from './report';
