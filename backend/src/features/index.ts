@@ -3,6 +3,7 @@ import { airFeature } from './air';
 import { authFeature } from './auth';
 import { bookingsFeature } from './bookings';
 import { healthFeature } from './health';
+import { mapTilesFeature } from './map-tiles';
 import { noticesFeature } from './notices';
 import { otpFeature } from './otp';
 import { payoutsFeature } from './payouts';
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   authFeature,
   bookingsFeature,
   healthFeature,
+  mapTilesFeature,
   noticesFeature,
   otpFeature,
   payoutsFeature,

@@ -18,7 +18,11 @@ const MAX_IMPORTED_GAP_SHARE = 0.3;
 const MAX_CORRIDOR_GAP_SHARE = 0.7;
 /** Gaps that add up to less than this mean that both ends are on the road. */
 const ON_ROAD_GAP_KM = 0.1;
+/** Between two points of a highway, a car may have to drive on to the next interchange. */
+const INTERCHANGE_ALLOWANCE_KM = 3;
 const CITY_TRIP_KM = 30;
+const MAX_CITY_EXCESS_RATIO = 1.05;
+const MAX_INTERCITY_EXCESS_RATIO = 1.15;
 
 interface Trip {
   from: LatLng;
@@ -67,7 +71,8 @@ function findImportedLeg(networks: RoadNetwork[], trip: Trip): NetworkLeg | unde
 
 function findEstimatedLeg(trip: Trip): Leg {
   const leg = findNetworkLeg(getCorridorNetwork(), 'corridors', trip);
-  if (leg && isSensibleCorridorLeg(leg)) return leg;
+  const isNearCorridors = leg && leg.gapKm <= MAX_CORRIDOR_GAP_SHARE * trip.straightKm;
+  if (isNearCorridors && !isNeedlessDetour(leg)) return leg;
   const distanceKm = trip.straightKm * UNMAPPED_WINDING_FACTOR;
   return { ...trip, source: 'direct', path: null, distanceKm };
 }
@@ -82,24 +87,24 @@ function isCompleteStreetLeg({ path, gapKm, straightKm, distanceKm }: NetworkLeg
 }
 
 /** An import that covers a trip only in part is used where it about matches the estimate. */
-function isNoWorseThan({ gapKm, straightKm, distanceKm }: NetworkLeg, estimate: Leg): boolean {
-  const intercityRatio = estimate.source === 'direct' ? 1.35 : 1.15;
-  const maxRatio = straightKm < CITY_TRIP_KM ? 1.05 : intercityRatio;
-  // Between two points of a highway, a car may have to drive on to the next interchange.
-  const allowanceKm = gapKm <= ON_ROAD_GAP_KM ? 3 : 0;
-  return (
-    gapKm <= MAX_IMPORTED_GAP_SHARE * straightKm &&
-    distanceKm <= maxRatio * estimate.distanceKm + allowanceKm
-  );
+function isNoWorseThan(leg: NetworkLeg, estimate: Leg): boolean {
+  const { gapKm, straightKm, distanceKm } = leg;
+  if (gapKm > MAX_IMPORTED_GAP_SHARE * straightKm) return false;
+  if (straightKm < CITY_TRIP_KM) {
+    const allowanceKm = gapKm <= ON_ROAD_GAP_KM ? INTERCHANGE_ALLOWANCE_KM : 0;
+    return distanceKm <= MAX_CITY_EXCESS_RATIO * estimate.distanceKm + allowanceKm;
+  }
+  if (estimate.source === 'direct') return !isNeedlessDetour(leg);
+  return distanceKm <= MAX_INTERCITY_EXCESS_RATIO * estimate.distanceKm;
 }
 
 /**
- * On a short trip, a long way round means that a direct road is missing from the corridors. On a
- * long one it is real: the way goes around a gulf, a range or a border.
+ * On a short trip, a long way round means that a more direct road is missing from the data. On a
+ * long one it is real: the way goes around a gulf, a mountain range or a border.
  */
-function isSensibleCorridorLeg({ gapKm, straightKm, shapeKm }: NetworkLeg): boolean {
+function isNeedlessDetour({ straightKm, shapeKm }: NetworkLeg): boolean {
   const maxRatio = 1.7 + (straightKm / 200) ** 3;
-  return gapKm <= MAX_CORRIDOR_GAP_SHARE * straightKm && shapeKm <= maxRatio * straightKm;
+  return shapeKm > maxRatio * straightKm;
 }
 
 function findNetworkLeg(network: RoadNetwork, source: RouteSource, trip: Trip): NetworkLeg | null {

@@ -1,12 +1,10 @@
 import { createPath, type LatLng, type Path } from '@ekraah/core/geometry';
 import { UNMAPPED_WINDING_FACTOR, type Leg } from './legs';
+import { KERBSIDE_GAP_KM } from './network/access-points';
 import { getArcRoad, sliceArc } from './network/arcs';
 import { UNITS_PER_DEGREE, type Road } from './network/network-data';
 import { getDrivenRange } from './network/network-path';
 import type { RoadNetwork } from './network/road-network';
-
-/** A waypoint this near to a real street is served from the street. */
-const KERBSIDE_GAP_KM = 0.1;
 
 /** A run of a route's vertices along one arc, or across ground where no road is known. */
 export interface Section {

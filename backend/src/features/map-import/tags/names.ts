@@ -41,7 +41,8 @@ export function parseAliases(tags: Tags, name: string): string[] {
   return [...aliases];
 }
 
-/** "NH48" and "NH-48" both become "NH 48". */
+/** The first of a road's numbers. "NH48" and "NH-48" both become "NH 48". */
 export function parseRouteNumber(tags: Tags): string | null {
-  return parseValues(tags.ref)[0]?.replace(/^([A-Z]+)[ -]*(?=\d)/, '$1 ') ?? null;
+  const [routeNumber] = parseValues(tags.ref?.replace(/[,/]/g, ';'));
+  return routeNumber?.replace(/^([A-Z]+)[ -]*(?=\d)/, '$1 ') ?? null;
 }

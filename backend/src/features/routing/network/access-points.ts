@@ -3,6 +3,9 @@ import { DAY_MS, HOUR_MS } from '@ekraah/core/time';
 import type { AccessPoint } from './network-path';
 import type { RoadNetwork, Snap } from './road-network';
 
+/** A point this near to a public street is served from that street. */
+export const KERBSIDE_GAP_KM = 0.1;
+
 /** Edges this close to the nearest one are equally near, as all those of a junction are. */
 const TIE_KM = 0.002;
 /** So high that the farther road is used only when the nearest one leads nowhere. */
@@ -20,7 +23,10 @@ export function findStreetAccess(
   maxGapKm: number,
 ): AccessPoint[] {
   const isConnected = (edge: number) => network.data.connectedEdges[edge] === 1;
-  const nearest = findTiedSnaps(network, point, maxGapKm).map((snap) => toAccessPoint(snap, 0));
+  const isPublic = (edge: number) => !network.getEdgeRoad(edge).isRestricted;
+  const publicSnaps = findTiedSnaps(network, point, Math.min(maxGapKm, KERBSIDE_GAP_KM), isPublic);
+  const snaps = publicSnaps.length > 0 ? publicSnaps : findTiedSnaps(network, point, maxGapKm);
+  const nearest = snaps.map((snap) => toAccessPoint(snap, 0));
   if (nearest.length === 0 || nearest.some(({ edge }) => isConnected(edge))) return nearest;
 
   const connected = findTiedSnaps(network, point, maxGapKm, isConnected);

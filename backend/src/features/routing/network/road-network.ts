@@ -83,17 +83,13 @@ export class RoadNetwork {
   }
 
   /** The edges whose bounding boxes intersect `bounds`. */
-  findEdges(
-    { west, south, east, north }: Bounds,
-    isEligible?: (edge: number) => boolean,
-  ): number[] {
-    return this.spatialIndex.search(
-      west * UNITS_PER_DEGREE,
-      south * UNITS_PER_DEGREE,
-      east * UNITS_PER_DEGREE,
-      north * UNITS_PER_DEGREE,
-      isEligible,
-    );
+  findEdges(bounds: Bounds, isEligible?: (edge: number) => boolean): number[] {
+    return this.spatialIndex.search(...toIndexBox(bounds), isEligible);
+  }
+
+  /** Approximate, since it tests only bounding boxes. */
+  hasEdgeNear(point: LatLng, radiusKm: number): boolean {
+    return this.spatialIndex.collides(...toIndexBox(getBoundsAround(point, radiusKm)));
   }
 
   /** One snap for each edge within `radiusKm`, nearest first. */
@@ -139,4 +135,9 @@ function getBoundsAround({ lat, lng }: LatLng, radiusKm: number): Bounds {
   const latSpan = radiusKm / KM_PER_DEGREE;
   const lngSpan = radiusKm / getKmPerDegreeLng(lat);
   return { south: lat - latSpan, west: lng - lngSpan, north: lat + latSpan, east: lng + lngSpan };
+}
+
+function toIndexBox({ west, south, east, north }: Bounds): [number, number, number, number] {
+  const toUnits = (degrees: number) => degrees * UNITS_PER_DEGREE;
+  return [toUnits(west), toUnits(south), toUnits(east), toUnits(north)];
 }

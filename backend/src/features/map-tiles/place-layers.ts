@@ -1,0 +1,82 @@
+import { PLACE_KINDS, type PlaceKind } from '@ekraah/core/api/places';
+import { offsetPoint, type Bounds } from '@ekraah/core/geometry';
+import type { Feature } from 'geojson';
+import type { Context } from '../../lib/context';
+import { findPlacesInBounds, type Place } from './place-source';
+
+/** A street is labelled along its line, so its place is never shown. */
+const KIND_STYLES: Record<PlaceKind, { rank: number; minZoom: number }> = {
+  town: { rank: 3, minZoom: 9 },
+  locality: { rank: 4, minZoom: 10 },
+  airport: { rank: 5, minZoom: 10 },
+  junction: { rank: 5, minZoom: 10 },
+  station: { rank: 5, minZoom: 12 },
+  office: { rank: 6, minZoom: 13 },
+  landmark: { rank: 6, minZoom: 13 },
+  stop: { rank: 6, minZoom: 14 },
+  street: { rank: 6, minZoom: Infinity },
+};
+const LARGE_TOWN_STYLES = [
+  { minPopulation: 2_000_000, rank: 1, minZoom: 0 },
+  { minPopulation: 300_000, rank: 2, minZoom: 5 },
+  { minPopulation: 50_000, rank: 3, minZoom: 7 },
+];
+const MAX_LABEL_COUNT = 300;
+
+const MIN_LOCALITY_AREA_ZOOM = 9;
+const MILLION_TOWN_RADIUS_KM = 5;
+const MIN_AREA_RADIUS_KM = 0.8;
+const MAX_AREA_RADIUS_KM = 20;
+const AREA_SEARCH_MARGIN_DEGREES = 0.3;
+const OUTLINE_VERTEX_COUNT = 48;
+
+export function buildLabelFeatures(context: Context, bounds: Bounds, zoom: number): Feature[] {
+  const kinds = PLACE_KINDS.filter((kind) => kind === 'town' || zoom >= KIND_STYLES[kind].minZoom);
+  return findPlacesInBounds(context, bounds, kinds)
+    .map((place) => ({ place, ...getLabelStyle(place) }))
+    .filter(({ minZoom }) => zoom >= minZoom)
+    .sort((a, b) => a.rank - b.rank || (b.place.population ?? 0) - (a.place.population ?? 0))
+    .slice(0, MAX_LABEL_COUNT)
+    .map(({ place, rank }) => ({
+      type: 'Feature',
+      properties: { name: place.label, name_hi: place.hindiLabel, rank },
+      geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
+    }));
+}
+
+export function buildBuiltUpFeatures(context: Context, bounds: Bounds, zoom: number): Feature[] {
+  const searchBounds = {
+    south: bounds.south - AREA_SEARCH_MARGIN_DEGREES,
+    west: bounds.west - AREA_SEARCH_MARGIN_DEGREES,
+    north: bounds.north + AREA_SEARCH_MARGIN_DEGREES,
+    east: bounds.east + AREA_SEARCH_MARGIN_DEGREES,
+  };
+  const kinds: PlaceKind[] = zoom >= MIN_LOCALITY_AREA_ZOOM ? ['town', 'locality'] : ['town'];
+  return findPlacesInBounds(context, searchBounds, kinds)
+    .filter((place) => place.kind === 'locality' || zoom >= getLabelStyle(place).minZoom)
+    .map((place) => ({
+      type: 'Feature',
+      properties: {},
+      geometry: { type: 'Polygon', coordinates: [buildOutline(place)] },
+    }));
+}
+
+function getLabelStyle({ kind, population = 0 }: Place): { rank: number; minZoom: number } {
+  const townStyle = LARGE_TOWN_STYLES.find(({ minPopulation }) => population >= minPopulation);
+  return kind === 'town' && townStyle ? townStyle : KIND_STYLES[kind];
+}
+
+/** An irregular disc sized by population. It suggests a built-up area and is not a boundary. */
+function buildOutline(place: Place): number[][] {
+  const radiusKm = MILLION_TOWN_RADIUS_KM * Math.sqrt((place.population ?? 0) / 1e6);
+  const meanKm = Math.min(MAX_AREA_RADIUS_KM, Math.max(MIN_AREA_RADIUS_KM, radiusKm));
+  // The coordinates seed the shape, so that it is the same in every tile.
+  const phase = (place.lat + place.lng) * 1000;
+  return Array.from({ length: OUTLINE_VERTEX_COUNT + 1 }, (_value, index) => {
+    const angle = (2 * Math.PI * (index % OUTLINE_VERTEX_COUNT)) / OUTLINE_VERTEX_COUNT;
+    const km =
+      meanKm * (1 + 0.1 * Math.sin(3 * angle + phase) + 0.06 * Math.sin(5 * angle - phase));
+    const { lat, lng } = offsetPoint(place, km * Math.cos(angle), km * Math.sin(angle));
+    return [lng, lat];
+  });
+}

@@ -1,0 +1,71 @@
+import { createHash } from 'node:crypto';
+import { MAX_TILE_ZOOM, TILE_LAYERS, type MapMetadata } from '@ekraah/core/api/map-tiles';
+import { geoJSONToTile } from '@maplibre/geojson-vt';
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import type { Feature } from 'geojson';
+import { LRUCache } from 'lru-cache';
+import { defineServerState, type Context } from '../../lib/context';
+import { getPlacesVersion } from './place-source';
+import { getImportedNetworks, getRoadsVersion } from '../routing';
+import { buildBuiltUpFeatures, buildLabelFeatures } from './place-layers';
+import { buildRoadFeatures } from './road-layer';
+import { getTileBounds, TILE_BUFFER, TILE_EXTENT, type TileAddress } from './tile-address';
+
+const MAX_CACHED_TILE_COUNT = 10_000;
+const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+const VECTOR_TILE_VERSION = 2;
+
+const GEONAMES_CREDIT = { text: 'GeoNames', url: 'https://www.geonames.org' };
+const OPENSTREETMAP_CREDIT = {
+  text: '© OpenStreetMap contributors',
+  url: 'https://www.openstreetmap.org/copyright',
+};
+
+const getTileCache = defineServerState(
+  () =>
+    new LRUCache<string, Buffer>({
+      max: MAX_CACHED_TILE_COUNT,
+      maxSize: MAX_CACHE_BYTES,
+      sizeCalculation: (tile) => tile.length,
+    }),
+);
+
+export function getMapMetadata(context: Context): MapMetadata {
+  const hasImports = getImportedNetworks(context).length > 0;
+  return {
+    version: getMapVersion(context),
+    maxZoom: MAX_TILE_ZOOM,
+    credits: hasImports ? [OPENSTREETMAP_CREDIT, GEONAMES_CREDIT] : [GEONAMES_CREDIT],
+  };
+}
+
+export function getTile(context: Context, address: TileAddress): Buffer {
+  const cache = getTileCache(context);
+  const key = [getMapVersion(context), address.z, address.x, address.y].join('/');
+  const tile = cache.get(key) ?? renderTile(context, address);
+  cache.set(key, tile);
+  return tile;
+}
+
+function getMapVersion(context: Context): string {
+  const content = `${getRoadsVersion(context)} ${getPlacesVersion(context)}`;
+  return createHash('sha256').update(content).digest('hex').slice(0, 12);
+}
+
+function renderTile(context: Context, address: TileAddress): Buffer {
+  const { z, x, y } = address;
+  const bounds = getTileBounds(address);
+  const buildLayer = (features: Feature[]) =>
+    geoJSONToTile({ type: 'FeatureCollection', features }, z, x, y, {
+      extent: TILE_EXTENT,
+      buffer: TILE_BUFFER,
+      maxZoom: MAX_TILE_ZOOM,
+      clip: true,
+    });
+  const layers = {
+    [TILE_LAYERS.builtUp]: buildLayer(buildBuiltUpFeatures(context, bounds, z)),
+    [TILE_LAYERS.roads]: buildLayer(buildRoadFeatures(getImportedNetworks(context), bounds, z)),
+    [TILE_LAYERS.places]: buildLayer(buildLabelFeatures(context, bounds, z)),
+  };
+  return Buffer.from(fromGeojsonVt(layers, { version: VECTOR_TILE_VERSION, extent: TILE_EXTENT }));
+}
