@@ -1,4 +1,6 @@
+import { defineCacheRefresh } from '../../lib/cache-refresh';
 import type { Feature } from '../../lib/feature';
+import { refreshPlaceIndex } from './place-index';
 import { placeRoutes } from './routes';
 
 export { loadBundledMap, type Corridor } from './bundled/bundled-map';
@@ -10,9 +12,19 @@ export {
   type ImportedPlace,
 } from './imported/place-store';
 export { findBoardingPoints } from './lookup/boarding-points';
-export { findNearestPlace, findPlacesNear, namePoint } from './lookup/nearby-places';
+export {
+  findNearestPlace,
+  findPlacesInBounds,
+  findPlacesNear,
+  namePoint,
+} from './lookup/nearby-places';
 export { findPublicPoint } from './lookup/reverse-geocoding';
 export { findStopsAlongRoute } from './lookup/route-stops';
 export type { Place } from './place';
+export { getPlacesVersion, refreshPlaceIndex } from './place-index';
+export { suggestPlaces } from './search/suggestions';
 
-export const placesFeature: Feature = { routes: placeRoutes };
+export const placesFeature: Feature = {
+  routes: placeRoutes,
+  ...defineCacheRefresh(refreshPlaceIndex),
+};

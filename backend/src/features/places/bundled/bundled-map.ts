@@ -67,16 +67,18 @@ function groupByName(places: Place[]): PlacesByName {
 /** Merges each town into a nearby compiled place that has its name, and returns the others. */
 function mergeTowns(towns: Place[], compiledPlaces: Place[]): Place[] {
   const compiledByName = groupByName(compiledPlaces);
+  const findNamesake = (name: string, town: Place) =>
+    compiledByName.get(name)?.find((place) => getDistanceKm(place, town) < SAME_TOWN_RADIUS_KM);
+
   const remainingTowns = [];
   for (const town of towns) {
-    const place = compiledByName
-      .get(town.label)
-      ?.find((candidate) => getDistanceKm(candidate, town) < SAME_TOWN_RADIUS_KM);
+    const place = findNamesake(town.label, town);
     if (!place) {
       remainingTowns.push(town);
       continue;
     }
-    place.aliases = [...new Set([...place.aliases, ...town.aliases])];
+    // GeoNames lists parts of a city, such as New Delhi, among the city's own names.
+    place.aliases.push(...town.aliases.filter((alias) => !findNamesake(alias, town)));
     if (place.kind === 'town') place.population = town.population;
   }
   return remainingTowns;

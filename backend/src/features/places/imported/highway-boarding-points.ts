@@ -28,8 +28,7 @@ export function deriveBoardingPoints(highways: Iterable<Highway>): ImportedPlace
     const path = createPath(points);
     const center = getPointAlongPath(path, path.lengthKm / 2);
     for (const { placeId } of towns.findWithin(center, path.lengthKm / 2 + MAX_GAP_KM)) {
-      const town = { lat: towns.lats[placeId]!, lng: towns.lngs[placeId]! };
-      const { alongKm, gapKm } = projectOntoPath(path, town);
+      const { alongKm, gapKm } = projectOntoPath(path, towns.getPosition(placeId));
       const key = `${placeId} ${name}`;
       if (gapKm >= (approaches.get(key)?.gapKm ?? MAX_GAP_KM)) continue;
       approaches.set(key, {

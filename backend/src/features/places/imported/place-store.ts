@@ -1,4 +1,4 @@
-import type { DataContext } from '../../../lib/context';
+import type { Context, DataContext } from '../../../lib/context';
 import type { Place } from '../place';
 
 const BATCH_SIZE = 5000;
@@ -30,4 +30,35 @@ export async function replaceImportedPlaces(
 
 export async function deleteImportedPlaces(db: DataContext['db'], region: string): Promise<void> {
   await db.placeImport.deleteMany({ where: { region } });
+}
+
+export async function listImportIds({ db }: Context): Promise<string[]> {
+  const imports = await db.placeImport.findMany({ select: { id: true }, orderBy: { id: 'asc' } });
+  return imports.map(({ id }) => id);
+}
+
+export async function loadImportedPlaces(
+  { db }: Context,
+  importIds: string[],
+): Promise<ImportedPlace[]> {
+  const places: ImportedPlace[] = [];
+  for (const importId of importIds) {
+    for (let start = 0; ; start += BATCH_SIZE) {
+      const rows = await db.importedPlace.findMany({
+        where: { importId, ordinal: { gte: start, lt: start + BATCH_SIZE } },
+        orderBy: { ordinal: 'asc' },
+        omit: { importId: true, ordinal: true },
+      });
+      if (rows.length === 0) break;
+      for (const row of rows) {
+        places.push({
+          ...row,
+          hindiLabel: row.hindiLabel ?? undefined,
+          population: row.population ?? undefined,
+          boardingTown: row.boardingTown ?? undefined,
+        });
+      }
+    }
+  }
+  return places;
 }

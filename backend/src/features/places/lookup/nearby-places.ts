@@ -1,5 +1,5 @@
 import type { PlaceKind } from '@ekraah/core/api/places';
-import type { LatLng, NamedPoint } from '@ekraah/core/geometry';
+import type { Bounds, LatLng, NamedPoint } from '@ekraah/core/geometry';
 import type { Context } from '../../../lib/context';
 import type { Place } from '../place';
 import { getPlaceIndex } from '../place-index';
@@ -106,4 +106,17 @@ export function findPlacesNear(
     if (!placesByLabel.has(label)) placesByLabel.set(label, toNearbyPlace(table, neighbor));
   }
   return [...placesByLabel.values()];
+}
+
+/** Every place of the given kinds, whether or not a car can stop there. */
+export function findPlacesInBounds(
+  context: Context,
+  bounds: Bounds,
+  kinds: readonly PlaceKind[],
+): Place[] {
+  const { table } = getPlaceIndex(context);
+  return table
+    .findInBounds(bounds)
+    .filter((placeId) => kinds.includes(table.getKind(placeId)))
+    .map((placeId) => table.getPlace(placeId));
 }

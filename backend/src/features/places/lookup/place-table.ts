@@ -1,5 +1,5 @@
 import { PLACE_KINDS, type PlaceKind } from '@ekraah/core/api/places';
-import { getKmPerDegreeLng, KM_PER_DEGREE, type LatLng } from '@ekraah/core/geometry';
+import { getKmPerDegreeLng, KM_PER_DEGREE, type Bounds, type LatLng } from '@ekraah/core/geometry';
 import KDBush from 'kdbush';
 import type { Place } from '../place';
 
@@ -50,6 +50,14 @@ export class PlaceTable {
     this.spatialIndex.finish();
   }
 
+  get size(): number {
+    return this.lats.length;
+  }
+
+  getPosition(placeId: number): LatLng {
+    return { lat: this.lats[placeId]!, lng: this.lngs[placeId]! };
+  }
+
   getKind(placeId: number): PlaceKind {
     return PLACE_KINDS[this.kindCodes[placeId]!]!;
   }
@@ -85,17 +93,21 @@ export class PlaceTable {
     return this.boardingPointIds.get(townLabel) ?? [];
   }
 
+  findInBounds({ south, west, north, east }: Bounds): number[] {
+    return this.spatialIndex.range(west, south, east, north);
+  }
+
   /** Places within `radiusKm` of `point`, in no particular order. */
   findWithin({ lat, lng }: LatLng, radiusKm: number): Neighbor[] {
     const kmPerDegreeLng = getKmPerDegreeLng(lat);
     const latSpan = radiusKm / KM_PER_DEGREE;
     const lngSpan = radiusKm / kmPerDegreeLng;
-    const placeIds = this.spatialIndex.range(
-      lng - lngSpan,
-      lat - latSpan,
-      lng + lngSpan,
-      lat + latSpan,
-    );
+    const placeIds = this.findInBounds({
+      south: lat - latSpan,
+      west: lng - lngSpan,
+      north: lat + latSpan,
+      east: lng + lngSpan,
+    });
     const neighbors = [];
     for (const placeId of placeIds) {
       const eastKm = (this.lngs[placeId]! - lng) * kmPerDegreeLng;

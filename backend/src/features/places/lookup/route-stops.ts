@@ -50,8 +50,7 @@ function findCandidates(table: PlaceTable, path: Path): StopCandidate[] {
     const center = getPointAlongPath(path, (fromKm + toKm) / 2);
     for (const { placeId } of table.findWithin(center, SECTION_KM / 2 + MAX_GAP_KM)) {
       if (!table.canStopAt(placeId)) continue;
-      const position = { lat: table.lats[placeId]!, lng: table.lngs[placeId]! };
-      const { alongKm, gapKm } = projectOntoPath(path, position, fromKm, toKm);
+      const { alongKm, gapKm } = projectOntoPath(path, table.getPosition(placeId), fromKm, toKm);
       if (!isWithinExtent(table.getKind(placeId), gapKm)) continue;
       const costKm = getMeetingCostKm(table, { placeId, distanceKm: gapKm });
       candidates.push({ placeId, alongKm, costKm });

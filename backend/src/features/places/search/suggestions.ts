@@ -3,24 +3,26 @@ import type { placeEndpoints, PlaceSuggestion } from '@ekraah/core/api/places';
 import type { Page } from '@ekraah/core/schema';
 import type { Context } from '../../../lib/context';
 import { mapPage, toOffsetPage } from '../../../lib/pagination';
-import { loadBundledMap } from '../bundled/bundled-map';
 import { findBoardingPoints } from '../lookup/boarding-points';
+import type { Place } from '../place';
+import { getPlaceIndex } from '../place-index';
 import { toPlaceSummary } from '../serializers';
+import { searchPlaces } from './place-search';
 
-export function suggestPlaces(
+export async function suggestPlaces(
   context: Context,
   query: QueryOf<typeof placeEndpoints.searchPlaces>,
-): Page<PlaceSuggestion> {
-  const prefix = query.q.toLowerCase();
-  const places = loadBundledMap()
-    .places.filter((place) =>
-      [place.label, ...place.aliases].some((name) => name.toLowerCase().startsWith(prefix)),
-    )
-    .sort((first, second) => (second.population ?? 0) - (first.population ?? 0));
-  return mapPage(toOffsetPage(places, query), (place) => ({
+): Promise<Page<PlaceSuggestion>> {
+  const { q: text, lat, lng } = query;
+  const focus = lat !== undefined && lng !== undefined ? { lat, lng } : undefined;
+  const places = searchPlaces(await getPlaceIndex(context).searchIndex, text, focus);
+  return mapPage(toOffsetPage(places, query), (place) => toSuggestion(context, place));
+}
+
+function toSuggestion(context: Context, place: Place): PlaceSuggestion {
+  const boardingPoints = place.kind === 'town' ? findBoardingPoints(context, place) : [];
+  return {
     ...toPlaceSummary(context, place),
-    boardingPoints: findBoardingPoints(context, place).map((point) =>
-      toPlaceSummary(context, point),
-    ),
-  }));
+    boardingPoints: boardingPoints.map((point) => toPlaceSummary(context, point)),
+  };
 }

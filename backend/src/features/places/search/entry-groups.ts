@@ -1,0 +1,102 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { getBounds, type LatLng } from '@ekraah/core/geometry';
+import Flatbush from 'flatbush';
+import type { PlaceTable } from '../lookup/place-table';
+import { findPartitionPoint, type EntryRange } from './entry-ranges';
+import type { NameIndex } from './name-index';
+
+const PLACES_PER_TILE = 512;
+const MAX_TILE_COUNT = 32;
+/** About how many entries of imported places one range may contribute. */
+const ENTRY_LIMIT = 100;
+
+/** A name index's entries, split so that a wide range can be read only near the user. */
+export interface EntryGroups {
+  bundledEntries: Uint32Array;
+  /** The entries of imported places, by tile. */
+  tileEntries: Uint32Array[];
+  /** Absent when nothing is imported. */
+  tileIndex?: Flatbush;
+}
+
+/** The first `bundledCount` places of `table` are the bundled ones. */
+export async function buildEntryGroups(
+  table: PlaceTable,
+  names: NameIndex,
+  bundledCount: number,
+): Promise<EntryGroups> {
+  const tiles = await partitionIntoTiles(table, bundledCount);
+  const tileIdByPlace = new Uint32Array(table.size);
+  tiles.forEach((placeIds, tileId) => {
+    for (const placeId of placeIds) tileIdByPlace[placeId] = tileId;
+  });
+
+  const bundledEntries: number[] = [];
+  const tileEntries = tiles.map((): number[] => []);
+  names.placeIds.forEach((placeId, entry) => {
+    if (placeId < bundledCount) bundledEntries.push(entry);
+    else tileEntries[tileIdByPlace[placeId]!]!.push(entry);
+  });
+  return {
+    bundledEntries: new Uint32Array(bundledEntries),
+    tileEntries: tileEntries.map((entries) => new Uint32Array(entries)),
+    tileIndex: tiles.length > 0 ? buildTileIndex(table, tiles) : undefined,
+  };
+}
+
+/**
+ * The entries of `range` that are worth ranking. A wide range gives its first entries, which are the
+ * exact matches, then every bundled place and the imported places nearest to `focus`.
+ */
+export function selectEntries(groups: EntryGroups, range: EntryRange, focus?: LatLng): number[] {
+  const entries = [];
+  const headEnd = Math.min(range.end, range.start + ENTRY_LIMIT);
+  for (let entry = range.start; entry < headEnd; entry++) entries.push(entry);
+  if (headEnd === range.end) return entries;
+
+  for (const entry of sliceEntries(groups.bundledEntries, headEnd, range.end)) entries.push(entry);
+  if (!focus || !groups.tileIndex) return entries;
+
+  const maxEntryCount = entries.length + ENTRY_LIMIT;
+  for (const tileId of groups.tileIndex.neighbors(focus.lng, focus.lat, MAX_TILE_COUNT)) {
+    entries.push(...sliceEntries(groups.tileEntries[tileId]!, headEnd, range.end));
+    if (entries.length >= maxEntryCount) break;
+  }
+  return entries;
+}
+
+function sliceEntries(sortedEntries: Uint32Array, start: number, end: number): Uint32Array {
+  const findIndex = (entry: number) =>
+    findPartitionPoint(0, sortedEntries.length, (index) => sortedEntries[index]! < entry);
+  return sortedEntries.subarray(findIndex(start), findIndex(end));
+}
+
+/** Sort-tile-recursive packing of the places from `firstPlaceId` on: strips, then tiles. */
+async function partitionIntoTiles(table: PlaceTable, firstPlaceId: number): Promise<Uint32Array[]> {
+  const placeIds = new Uint32Array(table.size - firstPlaceId)
+    .map((_zero, index) => firstPlaceId + index)
+    .sort((first, second) => table.lngs[first]! - table.lngs[second]!);
+  const stripSize = PLACES_PER_TILE * Math.ceil(Math.sqrt(placeIds.length / PLACES_PER_TILE));
+
+  const tiles = [];
+  for (let stripStart = 0; stripStart < placeIds.length; stripStart += stripSize) {
+    await yieldToEventLoop();
+    const strip = placeIds
+      .subarray(stripStart, stripStart + stripSize)
+      .sort((first, second) => table.lats[first]! - table.lats[second]!);
+    for (let tileStart = 0; tileStart < strip.length; tileStart += PLACES_PER_TILE) {
+      tiles.push(strip.subarray(tileStart, tileStart + PLACES_PER_TILE));
+    }
+  }
+  return tiles;
+}
+
+function buildTileIndex(table: PlaceTable, tiles: Uint32Array[]): Flatbush {
+  const tileIndex = new Flatbush(tiles.length);
+  for (const placeIds of tiles) {
+    const bounds = getBounds(Array.from(placeIds, (placeId) => table.getPosition(placeId)));
+    tileIndex.add(bounds.west, bounds.south, bounds.east, bounds.north);
+  }
+  tileIndex.finish();
+  return tileIndex;
+}
