@@ -1,4 +1,5 @@
 import { decodePath, getPointAlongPath } from '@ekraah/core/geometry';
+import { toIndiaTime } from '@ekraah/core/time';
 import { requireSuccess } from './api-client';
 
 export const PLACES = {
@@ -71,4 +72,16 @@ export function publishSeries(
 export function getPointAtKm(ride, km) {
   const path = decodePath(ride.polyline);
   return getPointAlongPath(path, (km / ride.distanceKm) * path.lengthKm);
+}
+
+/** The first 100 of the user's trips in `when`. */
+export async function listTrips(user, when = 'upcoming') {
+  return (await requireSuccess(user.get('/me/trips', { when, limit: 100 }))).items;
+}
+
+/** The departure of each upcoming trip in Indian time, as "MM-DD HH:mm". */
+export async function listDepartures(user) {
+  return (await listTrips(user)).map(({ ride }) =>
+    toIndiaTime(ride.departAt).toFormat('MM-dd HH:mm'),
+  );
 }

@@ -17,7 +17,9 @@ import { routingFeature } from './routing';
 import { savedPlacesFeature } from './saved-places';
 import { seatLocksFeature } from './seat-locks';
 import { searchFeature } from './search';
+import { seriesFeature } from './series';
 import { smsFeature } from './sms';
+import { tripsFeature } from './trips';
 import { usersFeature } from './users';
 import { vehiclesFeature } from './vehicles';
 import { verificationFeature } from './verification';
@@ -43,7 +45,9 @@ export const features: Feature[] = [
   savedPlacesFeature,
   seatLocksFeature,
   searchFeature,
+  seriesFeature,
   smsFeature,
+  tripsFeature,
   usersFeature,
   vehiclesFeature,
   verificationFeature,

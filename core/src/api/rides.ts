@@ -17,13 +17,15 @@ import { MAX_VIA_POINTS } from './routing';
 
 export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
 
+export const priceSchema = numberSchema.integer().min(1);
+
 export const offerInputSchema = object({
   vehicleId: idSchema.required(),
   origin: pointSchema.default(undefined).required(),
   destination: pointSchema.default(undefined).required(),
   via: array(pointSchema.required()).max(MAX_VIA_POINTS),
   seatsOffered: numberSchema.integer().min(1).max(MAX_SEATS_OFFERED).required(),
-  pricePerSeatInr: numberSchema.integer().min(1).required(),
+  pricePerSeatInr: priceSchema.required(),
   mode: createEnumSchema(RIDE_MODES).required(),
   /** An absent preference keeps its current value, which for a new ride is the driver's. */
   preferences: partialPreferencesSchema.default(undefined).optional(),

@@ -1,2 +1,5 @@
+export * from './occupancy';
 export * from './offer-rules';
+export * from './return-trip';
 export * from './time-ranges';
+export * from './via-stops';

@@ -58,3 +58,12 @@ export function findDepartureErrors(departAt: Date, mode: RideMode, now: Date): 
 export function isDepartureAllowed(departAt: Date, mode: RideMode, now: Date): boolean {
   return findDepartureErrors(departAt, mode, now).departAt === undefined;
 }
+
+/** Keeps a stored offer within its limits after new map data has changed its distance. */
+export function fitOfferToDistance(offer: RideOffer, distanceKm: number): RideOffer {
+  return {
+    ...offer,
+    pricePerSeatInr: Math.min(offer.pricePerSeatInr, getPriceCapInr(distanceKm)),
+    reuseSeats: offer.reuseSeats && distanceKm >= MIN_SEAT_REUSE_KM,
+  };
+}

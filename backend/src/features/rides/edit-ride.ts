@@ -3,10 +3,9 @@ import type { rideEndpoints } from '@ekraah/core/api/rides';
 import { pickRideOffer, type Ride } from '@ekraah/core/entities';
 import { findDepartureErrors } from '@ekraah/core/rides';
 import { runTransaction, type Context } from '../../lib/context';
-import { ApiError } from '../../lib/errors';
 import { lockUser } from '../users';
 import { assertRideDriver, getRide, lockRide } from './access';
-import { assertRideNotHeld } from './held-rides';
+import { assertRideEditable } from './held-rides';
 import { assertOfferValid, buildRideFields, routeOffer } from './offers';
 import { updateRide } from './ride-writes';
 import { assertNoConflictingRides } from './schedule-conflicts';
@@ -51,10 +50,7 @@ export function editRide(
       await assertOfferValid(transaction, driver, routedOffer, departureErrors);
 
       const ride = await lockRide(transaction, rideId);
-      if (ride.status !== 'scheduled') {
-        throw new ApiError('ride_not_editable', `Ride ${rideId} is ${ride.status}`);
-      }
-      await assertRideNotHeld(transaction, rideId);
+      await assertRideEditable(transaction, ride);
       await assertNoConflictingRides(transaction, driverId, [fields], [rideId]);
       return toRide(await updateRide(transaction, ride, { ...fields, editedAt: now }));
     });

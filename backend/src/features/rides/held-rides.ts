@@ -1,5 +1,6 @@
 import { LIVE_BOOKING_STATUSES } from '@ekraah/core/entities';
 import type { DataContext } from '../../lib/context';
+import type { Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
 
 /** The ids among `rideIds` of the rides that have a live booking, a request or a seat lock. */
@@ -18,11 +19,13 @@ export async function findHeldRideIds(
   return new Set([...claims, ...bookings].map(({ rideId }) => rideId));
 }
 
-export async function assertRideNotHeld(context: DataContext, rideId: string): Promise<void> {
-  if ((await findHeldRideIds(context, [rideId])).has(rideId)) {
-    throw new ApiError(
-      'ride_has_riders',
-      `Ride ${rideId} has a live booking, request or seat lock`,
-    );
+/** Refuses a ride that is not scheduled, or on which somebody holds a seat. */
+export async function assertRideEditable(
+  context: DataContext,
+  { id, status }: Row.Ride,
+): Promise<void> {
+  if (status !== 'scheduled') throw new ApiError('ride_not_editable', `Ride ${id} is ${status}`);
+  if ((await findHeldRideIds(context, [id])).has(id)) {
+    throw new ApiError('ride_has_riders', `Ride ${id} has a live booking, request or seat lock`);
   }
 }

@@ -9,7 +9,7 @@ export {
   requireRideMember,
 } from './access';
 export { runWithOfferLock } from './edit-ride';
-export { assertRideNotHeld, findHeldRideIds } from './held-rides';
+export { assertRideEditable, findHeldRideIds } from './held-rides';
 export { assertOfferValid, buildRideFields, routeOffer, type RoutedOffer } from './offers';
 export { insertRides, RIDE_PUBLISHED_JOB, updateRide } from './ride-writes';
 export {

@@ -1,9 +1,26 @@
+import type { OfferInput } from '@ekraah/core/api/rides';
+import { pickRideOffer } from '@ekraah/core/entities';
 import { listOccurrences, type Occurrence } from '@ekraah/core/recurrence';
 import { isDepartureAllowed } from '@ekraah/core/rides';
-import { toIndiaDate } from '@ekraah/core/time';
-import type { Transaction } from '../../lib/context';
+import { parseIndiaDateTime, toIndiaDate } from '@ekraah/core/time';
+import type { Context, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
-import { buildRideFields, findHeldRideIds, type RoutedOffer } from '../rides';
+import { buildRideFields, findHeldRideIds, routeOffer, type RoutedOffer } from '../rides';
+
+/** Routes the offer of `series`, with any `changes` applied to it. */
+export function routeSeries(
+  context: Context,
+  series: Row.RideSeries,
+  changes: Partial<OfferInput> = {},
+): Promise<RoutedOffer> {
+  const departAt = parseIndiaDateTime(series.startDate, series.departTime);
+  return routeOffer(
+    context,
+    { ...pickRideOffer(series), ...changes },
+    series.preferences,
+    departAt,
+  );
+}
 
 /** The rides that the window lacks. A date that has a ride in any status is not missing. */
 export async function buildMissingRides(
@@ -43,7 +60,11 @@ export async function lockOpenRides(
   const rideIds = lockedRides.map((ride) => ride.id);
   const heldRideIds = await findHeldRideIds(transaction, rideIds);
   return transaction.db.ride.findMany({
-    where: { id: { in: rideIds.filter((id) => !heldRideIds.has(id)) } },
+    where: {
+      id: { in: rideIds.filter((id) => !heldRideIds.has(id)) },
+      // Cancelling a ride reverses its late-cancellation earnings, which needs the driver's consent.
+      bookings: { none: { earnedInr: { gt: 0 } } },
+    },
     orderBy: { departAt: 'asc' },
   });
 }
