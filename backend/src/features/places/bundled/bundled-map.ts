@@ -9,7 +9,7 @@ import { parseTownsFile } from './towns-file';
 const DATA_DIRECTORY = path.join(BACKEND_DIRECTORY, 'data');
 const SAME_TOWN_RADIUS_KM = 12;
 
-export interface CorridorPoint extends LatLng {
+interface CorridorPoint extends LatLng {
   /** Absent on a shape point. */
   name?: string;
 }
@@ -19,8 +19,10 @@ export interface Corridor extends Omit<CorridorDefinition, 'references'> {
   points: CorridorPoint[];
 }
 
-export interface BundledMap {
+interface BundledMap {
   places: Place[];
+  /** The places of each file in data/cities, by the file's name. */
+  placesByCity: Map<string, Place[]>;
   corridors: Corridor[];
 }
 
@@ -30,28 +32,44 @@ let bundledMap: BundledMap | undefined;
 
 /** Reads backend/data once for each process. */
 export function loadBundledMap(): BundledMap {
-  bundledMap ??= buildBundledMap(
-    parseTownsFile(readDataFile('towns.tsv')),
-    readdirSync(DATA_DIRECTORY, { recursive: true, encoding: 'utf8' })
-      .filter((fileName) => fileName.endsWith('.txt'))
-      .sort()
-      .map((fileName) => parseMapFile(readDataFile(fileName))),
-  );
+  bundledMap ??= buildBundledMap();
   return bundledMap;
 }
 
-export function buildBundledMap(towns: Place[], files: MapFile[]): BundledMap {
+function buildBundledMap(): BundledMap {
+  const cityFiles = readMapFiles('cities');
+  const files = [
+    ...cityFiles.values(),
+    ...readMapFiles('highways').values(),
+    parseMapFile(readDataFile('town-names.txt')),
+  ];
   const compiledPlaces = files.flatMap((file) => file.places);
-  const places = [...compiledPlaces, ...mergeTowns(towns, compiledPlaces)];
+  const towns = mergeTowns(parseTownsFile(readDataFile('towns.tsv')), compiledPlaces);
+  const places = [...compiledPlaces, ...towns];
   const placesByName = groupByName(places);
-  const corridors = files.flatMap((file) =>
-    file.corridors.map((definition) => resolveCorridor(definition, file, placesByName)),
-  );
-  return { places, corridors };
+  return {
+    places,
+    placesByCity: new Map([...cityFiles].map(([city, file]) => [city, file.places])),
+    corridors: files.flatMap((file) =>
+      file.corridors.map((definition) => resolveCorridor(definition, file, placesByName)),
+    ),
+  };
 }
 
-function readDataFile(fileName: string): string {
-  return readFileSync(path.join(DATA_DIRECTORY, fileName), 'utf8');
+function readMapFiles(directory: string): Map<string, MapFile> {
+  return new Map(
+    readdirSync(path.join(DATA_DIRECTORY, directory))
+      .filter((fileName) => fileName.endsWith('.txt'))
+      .sort()
+      .map((fileName) => [
+        path.parse(fileName).name,
+        parseMapFile(readDataFile(directory, fileName)),
+      ]),
+  );
+}
+
+function readDataFile(...pathSegments: string[]): string {
+  return readFileSync(path.join(DATA_DIRECTORY, ...pathSegments), 'utf8');
 }
 
 function groupByName(places: Place[]): PlacesByName {

@@ -5,12 +5,13 @@ import { scorePrefixMatches, scoreTypoMatches, type PlaceScores, type SearchTerm
 import type { SearchIndex } from './search-index';
 
 const TOWN_RADIUS_KM = 50;
-/** With this many exact matches, the query is taken to be spelled correctly. */
+/** With this many exact matches, a short query is taken to be spelled correctly. */
 const SUFFICIENT_MATCH_COUNT = 5;
 const MIN_TYPO_KEY_LENGTH = 4;
+/** From this length, a key is rarely one typo from an unrelated name. */
+const DISTINCTIVE_KEY_LENGTH = 7;
 const MAX_PHRASE_WORD_COUNT = 4;
 const MIN_PHRASE_KEY_LENGTH = 3;
-const MIN_PHRASE_TYPO_KEY_LENGTH = 7;
 const POINTS_PER_PHRASE_CHARACTER = 0.3;
 
 /** Adds the places that match `words` to `scores`, trying looser readings while few match. */
@@ -28,9 +29,10 @@ export function matchQuery(
   const leadingTown = scores.size === 0 && parseLeadingTown(index, words);
   if (leadingTown) scorePrefixMatches(index, toTownTerm(leadingTown), scores);
 
-  if (scores.size >= SUFFICIENT_MATCH_COUNT) return;
+  const minKeyLength =
+    scores.size < SUFFICIENT_MATCH_COUNT ? MIN_TYPO_KEY_LENGTH : DISTINCTIVE_KEY_LENGTH;
   for (const term of terms) {
-    if (term.key.length >= MIN_TYPO_KEY_LENGTH) scoreTypoMatches(index, term, scores);
+    if (term.key.length >= minKeyLength) scoreTypoMatches(index, term, scores);
   }
 }
 
@@ -59,7 +61,7 @@ function scorePhrases(
       const extraPoints = key.length * POINTS_PER_PHRASE_CHARACTER;
       const term = { ...scope, key, extraPoints, requiresNameStart: true };
       if (key.length >= MIN_PHRASE_KEY_LENGTH) scorePrefixMatches(index, term, scores);
-      if (key.length >= MIN_PHRASE_TYPO_KEY_LENGTH) scoreTypoMatches(index, term, scores);
+      if (key.length >= DISTINCTIVE_KEY_LENGTH) scoreTypoMatches(index, term, scores);
     }
   }
 }
