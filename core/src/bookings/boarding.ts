@@ -5,7 +5,7 @@ export const BOARDING_CODE_LENGTH = 4;
 export const MAX_BOARDING_CODE_ATTEMPTS = 5;
 
 const PICKUP_RADIUS_KM = 1;
-const NO_SHOW_WAIT_MS = 10 * MINUTE_MS;
+export const NO_SHOW_WAIT_MS = 10 * MINUTE_MS;
 
 export function isCarAtPickup(carPosition: LatLng, pickup: LatLng): boolean {
   return getDistanceKm(carPosition, pickup) <= PICKUP_RADIUS_KM;

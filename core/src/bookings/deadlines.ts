@@ -3,7 +3,7 @@ import { addMilliseconds, HOUR_MS, MINUTE_MS, toIndiaTime } from '../time';
 
 // Every deadline is exclusive: at the instant itself, it has passed.
 
-const APPROVAL_WINDOW_MS = 2 * HOUR_MS;
+export const APPROVAL_WINDOW_MS = 2 * HOUR_MS;
 const MIN_CAPTURE_WINDOW_MS = MINUTE_MS;
 export const DISPUTE_WINDOW_MS = 24 * HOUR_MS;
 

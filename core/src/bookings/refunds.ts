@@ -1,6 +1,6 @@
 import { addMilliseconds, HOUR_MS } from '../time';
 
-const FULL_REFUND_NOTICE_MS = 2 * HOUR_MS;
+export const FULL_REFUND_NOTICE_MS = 2 * HOUR_MS;
 
 /** The share of a captured payment that goes back to the rider. The driver earns the rest. */
 export const REFUND_SHARES = {

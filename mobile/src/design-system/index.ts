@@ -29,6 +29,7 @@ export { Field, FieldBox, type FieldProps } from './forms/Field';
 export { FormField } from './forms/FormField';
 export { FormTextField } from './forms/FormTextField';
 export { PhotoSheet } from './forms/PhotoSheet';
+export { ResendCodeButton } from './forms/ResendCodeButton';
 export { Select } from './forms/Select';
 export { TextField } from './forms/TextField';
 export { showFormError, useSchemaForm } from './forms/use-schema-form';

@@ -1,6 +1,6 @@
 import type { FieldErrorCode } from '@ekraah/core/errors';
 import { i18n } from '../i18n/instance';
-import { getErrorCode } from './api-error';
+import { ApiError, getErrorCode } from './api-error';
 
 export type FieldErrorMessages = Partial<Record<FieldErrorCode, string>>;
 
@@ -16,4 +16,11 @@ export function translateFieldError(
 ): string | undefined {
   if (code === undefined) return undefined;
   return overrides[code] ?? i18n.t([code, 'invalid'], { ns: 'fieldErrors' });
+}
+
+/** The sentence for a control that shows any failure of its request, preferring its own field's. */
+export function translateRequestError(error: Error | null, field: string): string | undefined {
+  if (error === null) return undefined;
+  const fieldCode = error instanceof ApiError ? error.fields[field] : undefined;
+  return translateFieldError(fieldCode) ?? translateError(error);
 }

@@ -10,7 +10,12 @@ export { callApi, getAuthHeaders, resolveApiUrl } from './api-client';
 export { ApiError, getErrorCode, isTransientError } from './api-error';
 export { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery } from './api-hooks';
 export { checkConnectivity, isOnline, useIsOnline } from './connectivity';
-export { translateError, translateFieldError, type FieldErrorMessages } from './error-messages';
+export {
+  translateError,
+  translateFieldError,
+  translateRequestError,
+  type FieldErrorMessages,
+} from './error-messages';
 export { getDevice, getPlatform } from './platform';
 export { getQueryKey, invalidateEndpoints, queryClient } from './query-client';
 export { getNow, useNow } from './server-clock';

@@ -1,4 +1,6 @@
 export type OnboardingParams = {
   ProfileSetup: undefined;
+  PhoneSetup: undefined;
+  ContactSetup: undefined;
   Preferences: undefined;
 };
