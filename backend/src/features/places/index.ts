@@ -19,7 +19,7 @@ export {
   namePoint,
 } from './lookup/nearby-places';
 export { findPublicPoint } from './lookup/reverse-geocoding';
-export { findStopsAlongRoute } from './lookup/route-stops';
+export { findStopsAlongRoute, type RouteStop } from './lookup/route-stops';
 export type { Place } from './place';
 export { getPlacesVersion, refreshPlaceIndex } from './place-index';
 export { suggestPlaces } from './search/suggestions';

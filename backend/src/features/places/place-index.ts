@@ -13,7 +13,11 @@ interface PlaceIndex {
   searchIndex: Promise<SearchIndex>;
 }
 
-const getState = defineServerState(() => ({ version: '', index: createPlaceIndex([]) }));
+const getState = defineServerState(() => ({
+  version: '',
+  index: createPlaceIndex([]),
+  lastRefresh: Promise.resolve(),
+}));
 
 export function getPlaceIndex(context: Context): PlaceIndex {
   return getState(context).index;
@@ -25,7 +29,15 @@ export function getPlacesVersion(context: Context): string {
 }
 
 /** Rebuilds the index if a region was imported or removed. The old index serves until then. */
-export async function refreshPlaceIndex(context: Context): Promise<void> {
+export function refreshPlaceIndex(context: Context): Promise<void> {
+  const state = getState(context);
+  // Refreshes run in turn, so that a slow one cannot overwrite a newer one.
+  const rebuild = () => rebuildIfOutdated(context);
+  state.lastRefresh = state.lastRefresh.then(rebuild, rebuild);
+  return state.lastRefresh;
+}
+
+async function rebuildIfOutdated(context: Context): Promise<void> {
   const state = getState(context);
   const importIds = await listImportIds(context);
   const version = importIds.join();
@@ -33,7 +45,7 @@ export async function refreshPlaceIndex(context: Context): Promise<void> {
 
   const importedPlaces = await loadImportedPlaces(context, importIds);
   // An import that was replaced during the load has lost rows.
-  if ((await listImportIds(context)).join() !== version) return refreshPlaceIndex(context);
+  if ((await listImportIds(context)).join() !== version) return rebuildIfOutdated(context);
 
   const index = createPlaceIndex(importedPlaces);
   await index.searchIndex;

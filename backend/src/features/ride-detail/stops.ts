@@ -3,7 +3,7 @@ import { decodePath, projectOntoPath, type NamedPoint, type Path } from '@ekraah
 import { getRoutePosition, MIN_SEGMENT_KM } from '@ekraah/core/matching';
 import type { Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
-import { findStopsAlongRoute } from '../places';
+import { findRouteStops } from '../routing';
 
 interface PathStop {
   label: string;
@@ -18,7 +18,7 @@ export function listRideStops(context: Context, ride: Row.Ride): RideStop[] {
     ...locateViaPoints(route.path, ride.via),
     { label: ride.destination.label, alongKm: route.path.lengthKm },
   ];
-  const places = findStopsAlongRoute(context, route.path).filter((place) =>
+  const places = findRouteStops(context, route.path).filter((place) =>
     waypoints.every((waypoint) => areDistinctStops(place, waypoint)),
   );
   return [...waypoints, ...places]

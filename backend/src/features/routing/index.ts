@@ -20,7 +20,7 @@ export { RESTRICTED_ENTRY_SECONDS } from './network/turn-graph';
 export { findRoutePath, planRoute, type PlannedRoute } from './plan-route';
 export { getImportedNetworks, getRoadsVersion, reloadRegions } from './regions/loaded-regions';
 export { NETWORK_FORMAT_VERSION, saveNetworkData } from './regions/region-store';
-export { canCarStopAt } from './stopping';
+export { canCarStopAt, findRouteStops } from './stopping';
 export { retimeRoute } from './timing/route-timing';
 
 const regionRefresh = defineCacheRefresh(reloadRegions);

@@ -1,5 +1,8 @@
-import type { LatLng } from '@ekraah/core/geometry';
+import type { LatLng, Path } from '@ekraah/core/geometry';
+import type { Context } from '../../lib/context';
+import { findStopsAlongRoute, type RouteStop } from '../places';
 import type { RoadNetwork } from './network/road-network';
+import { getImportedNetworks } from './regions/loaded-regions';
 
 /** A point this near to a road's centre line is on its carriageway. */
 const CARRIAGEWAY_KM = 0.025;
@@ -16,5 +19,13 @@ export function canCarStopAt(network: RoadNetwork, point: LatLng): boolean {
       ({ edge, gapKm }) =>
         gapKm <= nearestGapKm + SAME_SPOT_KM && network.getEdgeRoad(edge).canStop,
     )
+  );
+}
+
+/** The named points on `path` where the imported roads let a car stop. */
+export function findRouteStops(context: Context, path: Path): RouteStop[] {
+  const networks = getImportedNetworks(context);
+  return findStopsAlongRoute(context, path, (point) =>
+    networks.every((network) => canCarStopAt(network, point)),
   );
 }

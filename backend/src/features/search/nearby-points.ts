@@ -10,7 +10,7 @@ import { matchRide, MAX_GAP_KM, roundToMetre, type Trip } from '@ekraah/core/mat
 import { HOUR_MS } from '@ekraah/core/time';
 import type { Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
-import { findStopsAlongRoute } from '../places';
+import { findRouteStops } from '../routing';
 import type { CandidateRide } from './candidate-rides';
 import { rankRides } from './rank-rides';
 import type { Outline } from './ride-index/outline';
@@ -96,7 +96,7 @@ function moveEndToRoute(context: Context, ride: CandidateRide, end: LatLng): Mov
 
   const nearbyPath = createPath(slicePath(ride.path, alongKm - MAX_MOVE_KM, alongKm + MAX_MOVE_KM));
   const waypoints = [ride.origin, ...ride.via, ride.destination];
-  const [nearest] = [...waypoints, ...findStopsAlongRoute(context, nearbyPath)]
+  const [nearest] = [...waypoints, ...findRouteStops(context, nearbyPath)]
     .map(({ lat, lng, label }) => ({
       lat,
       lng,

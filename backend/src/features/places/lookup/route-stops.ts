@@ -1,6 +1,7 @@
 import {
   getPointAlongPath,
   projectOntoPath,
+  type LatLng,
   type NamedPoint,
   type Path,
 } from '@ekraah/core/geometry';
@@ -25,8 +26,15 @@ interface StopCandidate {
   costKm: number;
 }
 
-/** Named points on `path` where a car can stop, in driving order. Each lies exactly on the path. */
-export function findStopsAlongRoute(context: Context, path: Path): RouteStop[] {
+/**
+ * Named points that lie exactly on `path`, in driving order. `canStopAt` tells whether the road
+ * itself allows a stop, since a path may pass a place on a flyover.
+ */
+export function findStopsAlongRoute(
+  context: Context,
+  path: Path,
+  canStopAt: (point: LatLng) => boolean,
+): RouteStop[] {
   const { table } = getPlaceIndex(context);
   const spacingKm = Math.max(MIN_SPACING_KM, path.lengthKm / MAX_STOP_COUNT);
   const candidates = findCandidates(table, path).sort(
@@ -38,7 +46,8 @@ export function findStopsAlongRoute(context: Context, path: Path): RouteStop[] {
     if (stops.some((stop) => Math.abs(stop.alongKm - alongKm) < spacingKm)) continue;
     const label = table.getLabel(placeId);
     if (stops.some((stop) => stop.label === label)) continue;
-    stops.push({ ...getPointAlongPath(path, alongKm), label, alongKm });
+    const point = getPointAlongPath(path, alongKm);
+    if (canStopAt(point)) stops.push({ ...point, label, alongKm });
   }
   return stops.sort((first, second) => first.alongKm - second.alongKm);
 }

@@ -6,9 +6,9 @@ import { findPartitionPoint, type EntryRange } from './entry-ranges';
 import type { NameIndex } from './name-index';
 
 const PLACES_PER_TILE = 512;
-const MAX_TILE_COUNT = 32;
+const MAX_TILE_COUNT = 24;
 /** About how many entries of imported places one range may contribute. */
-const ENTRY_LIMIT = 100;
+const ENTRY_LIMIT = 50;
 
 /** A name index's entries, split so that a wide range can be read only near the user. */
 export interface EntryGroups {

@@ -7,7 +7,7 @@ import type { PlaceScores } from './scoring';
 import type { SearchIndex } from './search-index';
 import { transliterateDevanagari } from './transliteration';
 
-const MAX_RESULT_COUNT = 50;
+const MAX_RESULT_COUNT = 30;
 const SAME_SPELLING_POINTS = 1.5;
 const STATE_POINTS = 6;
 const DUPLICATE_RADIUS_KM = 1.5;
