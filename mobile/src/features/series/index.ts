@@ -1,3 +1,6 @@
 import type { AppFeature } from '../../navigation';
+import { SeriesScreen } from './SeriesScreen';
 
-export const seriesFeature: AppFeature = {};
+export { useSeriesDetail } from './queries';
+
+export const seriesFeature: AppFeature = { screens: { Series: SeriesScreen } };

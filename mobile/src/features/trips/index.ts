@@ -1,3 +1,16 @@
 import type { AppFeature } from '../../navigation';
+import { TripsScreen } from './list/TripsScreen';
+import { ManageRideScreen } from './manage/ManageRideScreen';
+import { TripsSync } from './TripsSync';
 
-export const tripsFeature: AppFeature = {};
+export { CompactTripCard } from './list/CompactTripCard';
+export { OfferTerms } from './manage/OfferTerms';
+export { TRIP_ENDPOINTS, useRoster, useSeatRequests, useTrips } from './queries';
+export { RequestCard } from './requests/RequestCard';
+export { formatSeriesSchedule, getTripLeg } from './trip-text';
+
+export const tripsFeature: AppFeature = {
+  tabs: { Trips: TripsScreen },
+  screens: { ManageRide: ManageRideScreen },
+  Background: TripsSync,
+};

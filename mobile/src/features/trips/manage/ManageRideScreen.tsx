@@ -1,0 +1,63 @@
+import type { Roster } from '@ekraah/core/api/trips';
+import { useTranslation } from 'react-i18next';
+import { QueryFallback, Screen, Skeleton, SkeletonList } from '../../../design-system';
+import { formatDayTime } from '../../../i18n';
+import { useRefetchOnFocus, type ScreenProps } from '../../../navigation';
+import { useRoster, useTrips } from '../queries';
+import { RequestList } from '../requests/RequestList';
+import { EarningsSection } from './EarningsSection';
+import { OfferSection } from './OfferSection';
+import { RideActions } from './RideActions';
+import { RidersSection } from './RidersSection';
+import { RideStatusBanner } from './RideStatusBanner';
+import { RouteSection } from './RouteSection';
+import { SeatOccupancySection } from './SeatOccupancySection';
+
+export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
+  const { t } = useTranslation('trips');
+  const { rideId } = route.params;
+  const rosterQuery = useRoster(rideId);
+  const roster = rosterQuery.data;
+  // The persisted trip stands in for the roster while it loads, and offline.
+  const cachedTrip = useTrips('upcoming').data?.find((trip) => trip.ride.id === rideId);
+  const ride = roster?.ride ?? cachedTrip?.ride;
+  useRefetchOnFocus(rosterQuery.refetch);
+
+  return (
+    <Screen
+      title={ride ? formatDayTime(ride.departAt) : t('manage.title')}
+      onRefresh={rosterQuery.refetch}
+    >
+      {ride && <RideStatusBanner ride={ride} />}
+      {roster && (
+        <RequestList requests={roster.entries.map((entry) => ({ ...entry, ride: roster.ride }))} />
+      )}
+      {ride && <RouteSection ride={ride} viaStops={roster?.viaStops} entries={roster?.entries} />}
+      {roster ? (
+        <RosterSections roster={roster} />
+      ) : (
+        <QueryFallback
+          query={rosterQuery}
+          skeleton={
+            <>
+              {!ride && <Skeleton height={180} radius="card" />}
+              <SkeletonList count={2} />
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+function RosterSections({ roster }: { roster: Roster }) {
+  return (
+    <>
+      <RidersSection roster={roster} />
+      <SeatOccupancySection roster={roster} />
+      <EarningsSection roster={roster} />
+      <OfferSection roster={roster} />
+      <RideActions roster={roster} />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Roster } from '@ekraah/core/api/trips';
+import { useTranslation } from 'react-i18next';
+import { Card, Divider, NumberPlate, Row, SectionHeader, Text } from '../../../design-system';
+import { formatDistance, formatDuration, formatVehicle } from '../../../i18n';
+import { OfferTerms } from './OfferTerms';
+
+export function OfferSection({ roster: { ride, vehicle } }: { roster: Roster }) {
+  const { t } = useTranslation('trips');
+  return (
+    <>
+      <SectionHeader
+        title={t('offer.title')}
+        caption={`${formatDistance(ride.distanceKm)} · ${formatDuration(ride.durationMin)}`}
+      />
+      <Card>
+        <Row>
+          <Text flex variant="strong">
+            {formatVehicle(vehicle)}
+          </Text>
+          <NumberPlate plate={vehicle.plate} />
+        </Row>
+        <Divider />
+        <OfferTerms offer={ride} />
+      </Card>
+    </>
+  );
+}
