@@ -79,6 +79,12 @@ export const devEndpoints = {
     path: '/dev/test-logins',
     summary: 'Create the profiles of the test logins that do not exist yet.',
   }),
+  addSampleData: defineEndpoint({
+    ...DEV_ACCESS,
+    method: 'POST',
+    path: '/dev/sample-data',
+    summary: 'Add the sample rides and trips that do not exist yet.',
+  }),
   issueIdToken: defineEndpoint({
     ...DEV_ACCESS,
     method: 'POST',

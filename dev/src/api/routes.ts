@@ -1,4 +1,5 @@
 import { defineRoute, type Route } from '@ekraah/backend/lib/feature';
+import { addSampleData } from '../sample-data';
 import type { StandIns } from '../stand-ins';
 import { createTestLogins } from '../test-logins/provisioning';
 import { createDevUser } from './dev-users';
@@ -13,6 +14,9 @@ export function createDevRoutes(
   return [
     defineRoute(devEndpoints.createUser, (context, { body }) => createDevUser(context, body)),
     defineRoute(devEndpoints.createTestLogins, createTestLogins),
+    defineRoute(devEndpoints.addSampleData, (context) =>
+      addSampleData(context, { clock, payments }, runSweep),
+    ),
     defineRoute(devEndpoints.issueIdToken, async (_context, { body }) => ({
       idToken: await issuer.issueIdToken(body),
     })),

@@ -1,28 +1,28 @@
 import { App } from '@ekraah/mobile/app';
 import type { AppProps, SignIn } from '@ekraah/mobile/device';
 import { useMemo, useState } from 'react';
-import { callDevEndpoint } from '../api/client';
+import { callEndpoint } from '../api/client';
 import { devEndpoints } from '../api/endpoints';
-import type { TestLogin } from '../test-logins/accounts';
+import type { IdTokenClaims } from '../test-logins/accounts';
 import { createLocalNotifier } from './local-notifier';
 import { LoginChooser } from './LoginChooser';
-
-type Claims = TestLogin['claims'];
 
 /** The real app, with the test logins in place of Google and the local notifier in place of push. */
 export function DevApp({ apiUrl, device }: Pick<AppProps, 'apiUrl' | 'device'>) {
   const [pendingChoice, setPendingChoice] = useState<{
-    resolve: (claims: Claims | null) => void;
+    resolve: (claims: IdTokenClaims | null) => void;
   }>();
   const notifier = useMemo(() => createLocalNotifier(apiUrl, device.tokenStore), [apiUrl, device]);
   const signIn = useMemo<SignIn>(
     () => ({
       async requestIdToken() {
-        const claims = await new Promise<Claims | null>((resolve) => setPendingChoice({ resolve }));
+        const claims = await new Promise<IdTokenClaims | null>((resolve) =>
+          setPendingChoice({ resolve }),
+        );
         setPendingChoice(undefined);
         if (!claims) return null;
-        await callDevEndpoint(apiUrl, devEndpoints.createTestLogins);
-        const { idToken } = await callDevEndpoint(apiUrl, devEndpoints.issueIdToken, claims);
+        await callEndpoint(apiUrl, devEndpoints.createTestLogins);
+        const { idToken } = await callEndpoint(apiUrl, devEndpoints.issueIdToken, { body: claims });
         return idToken;
       },
     }),

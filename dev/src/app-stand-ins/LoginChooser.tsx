@@ -7,14 +7,14 @@ import {
   type Tone,
 } from '@ekraah/core/tokens';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { buildClaims, TEST_LOGINS, type TestLogin } from '../test-logins/accounts';
+import { buildClaims, TEST_LOGINS, type IdTokenClaims } from '../test-logins/accounts';
 import { dialogTextStyles, SystemDialog } from './SystemDialog';
 
 const { colors, tints } = PALETTES.dark;
 
 interface LoginChooserProps {
   /** Receives null if the user chooses no login. */
-  onClose: (claims: TestLogin['claims'] | null) => void;
+  onClose: (claims: IdTokenClaims | null) => void;
 }
 
 export function LoginChooser({ onClose }: LoginChooserProps) {

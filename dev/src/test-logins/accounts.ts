@@ -1,14 +1,25 @@
+import type { Row } from '@ekraah/backend/lib/database';
 import type { NewDevUser } from '../api/endpoints';
 
-export interface TestLogin {
-  /** The claims of the login's ID token. */
-  claims: { sub: string; email: string; name: string };
-  description: string;
-  /** Absent for a login that starts at Profile setup. */
-  profile?: Omit<NewDevUser, 'name' | 'email'>;
+export interface IdTokenClaims {
+  sub: string;
+  email: string;
+  name: string;
 }
 
-export function buildClaims(handle: string, name: string): TestLogin['claims'] {
+/** A user who starts with a finished profile. */
+export interface TestAccount {
+  claims: IdTokenClaims;
+  profile: Omit<NewDevUser, 'name' | 'email'>;
+  /** Replaces details of a driver's default car. */
+  vehicle?: Partial<Row.Vehicle>;
+  reputation?: Pick<Row.User, 'ratingAvg' | 'ratingCount' | 'tripCount'>;
+}
+
+/** A row of the login chooser. One without a profile starts at Profile setup. */
+type TestLogin = (TestAccount | { claims: IdTokenClaims }) & { description: string };
+
+export function buildClaims(handle: string, name: string): IdTokenClaims {
   return { sub: `test-${handle}`, email: `${handle}@example.com`, name };
 }
 
@@ -33,3 +44,7 @@ export const TEST_LOGINS = {
     description: 'New user',
   },
 } satisfies Record<string, TestLogin>;
+
+export const PROFILED_TEST_LOGINS: TestAccount[] = Object.values(TEST_LOGINS).filter(
+  (login) => 'profile' in login,
+);

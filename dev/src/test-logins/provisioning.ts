@@ -1,21 +1,24 @@
 import type { Context } from '@ekraah/backend/lib/context';
 import { createDevUser } from '../api/dev-users';
-import { TEST_LOGINS, type TestLogin } from './accounts';
+import { PROFILED_TEST_LOGINS, type TestAccount } from './accounts';
 
-/** Creates the finished profile of each test login that should have one and does not exist. */
 export async function createTestLogins(context: Context): Promise<void> {
-  for (const { claims, profile } of Object.values<TestLogin>(TEST_LOGINS)) {
-    if (profile) await findOrCreateUser(context, { claims, profile });
-  }
+  for (const account of PROFILED_TEST_LOGINS) await findOrCreateUser(context, account);
 }
 
-export async function findOrCreateUser(
+export function findOrCreateUser(
   context: Context,
-  { claims: { sub: authId, email, name }, profile }: Omit<TestLogin, 'description'>,
-) {
-  const where = { authId };
-  if ((await context.db.user.count({ where })) === 0) {
-    await createDevUser(context, { ...profile, name, email }, authId);
-  }
-  return context.db.user.findUniqueOrThrow({ where });
+  { claims: { sub: authId, email, name }, profile, reputation, vehicle }: TestAccount,
+): Promise<{ id: string }> {
+  const { db, locks } = context;
+  // Two phones may sign in at once.
+  return locks.runExclusive(`test-account:${authId}`, async () => {
+    const existingUser = await db.user.findUnique({ where: { authId } });
+    if (existingUser) return existingUser;
+
+    const { user } = await createDevUser(context, { ...profile, name, email }, authId);
+    if (reputation) await db.user.update({ where: { id: user.id }, data: reputation });
+    if (vehicle) await db.vehicle.updateMany({ where: { ownerId: user.id }, data: vehicle });
+    return user;
+  });
 }

@@ -4,6 +4,7 @@ import './panel.css';
 import { PaymentsSection } from './PaymentsSection';
 import { PhonesSection, type PhonesSectionProps } from './PhonesSection';
 import { useDevQuery } from './queries';
+import { SampleDataSection } from './SampleDataSection';
 import { SmsSection } from './SmsSection';
 
 export function DevPanel(phones: PhonesSectionProps) {
@@ -19,6 +20,7 @@ export function DevPanel(phones: PhonesSectionProps) {
           The backend does not answer. Start it with <code>npm run dev</code>.
         </p>
       )}
+      <SampleDataSection />
       <SmsSection />
       <PhonesSection {...phones} />
       <ClockSection />

@@ -1,7 +1,7 @@
 import type { BodyOf, Endpoint } from '@ekraah/core/api/endpoint';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import { callDevEndpoint } from '../../api/client';
+import { callEndpoint } from '../../api/client';
 
 const POLL_INTERVAL_MS = 1500;
 
@@ -11,7 +11,7 @@ export function useDevQuery<E extends Endpoint>(endpoint: E) {
   const apiUrl = use(ApiUrlContext);
   return useQuery({
     queryKey: [endpoint.path],
-    queryFn: () => callDevEndpoint(apiUrl, endpoint),
+    queryFn: () => callEndpoint(apiUrl, endpoint),
     refetchInterval: POLL_INTERVAL_MS,
   });
 }
@@ -20,7 +20,7 @@ export function useDevMutation<E extends Endpoint>(endpoint: E) {
   const apiUrl = use(ApiUrlContext);
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body: BodyOf<E>) => callDevEndpoint(apiUrl, endpoint, body),
+    mutationFn: (body: BodyOf<E>) => callEndpoint(apiUrl, endpoint, { body }),
     onSuccess: () => queryClient.invalidateQueries(),
   });
 }

@@ -1,0 +1,42 @@
+import type { Context } from '@ekraah/backend/lib/context';
+import type { StandIns } from '../stand-ins';
+import { Seeder } from './seeder';
+import { addAccounts } from './topics/accounts';
+import { addCancelledTrips } from './topics/cancelled-trips';
+import { addPastTrips } from './topics/past-trips';
+import { markNoticesRead } from './topics/read-notices';
+import { addSearchableRides } from './topics/searchable-rides';
+import { addUpcomingTrips } from './topics/upcoming-trips';
+
+/** Each topic starts with the clock at `startTime`, and adds only what is missing. */
+const TOPICS: ((seeder: Seeder) => Promise<void>)[] = [
+  addAccounts,
+  addPastTrips,
+  addCancelledTrips,
+  markNoticesRead,
+  addUpcomingTrips,
+  addSearchableRides,
+];
+
+/** Adds the sample data through the real API, then restores the clock and the payment outcome. */
+export function addSampleData(
+  context: Context,
+  { clock, payments }: Pick<StandIns, 'clock' | 'payments'>,
+  runSweep: () => Promise<void>,
+): Promise<void> {
+  return context.locks.runExclusive('sample-data', async () => {
+    const seeder = new Seeder(context, clock, runSweep);
+    const stoppedAt = clock.isStopped ? seeder.startTime.toISOString() : null;
+    const paymentBehaviour = await payments.getBehaviour();
+    try {
+      await payments.setBehaviour({ outcome: 'pay', delayMs: 0 });
+      for (const addTopic of TOPICS) {
+        await addTopic(seeder);
+        await seeder.setTime(seeder.startTime);
+      }
+    } finally {
+      await payments.setBehaviour(paymentBehaviour);
+      await clock.setTime(stoppedAt);
+    }
+  });
+}
