@@ -5,7 +5,6 @@ import { resolveApiUrl } from '../../services';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/ThemeProvider';
-import { getInitial } from './get-initial';
 
 interface AvatarProps {
   person: { name: string; photoUrl?: string | null };
@@ -15,7 +14,7 @@ interface AvatarProps {
 /** The photo covers a tinted initial, which shows while it loads or if there is none. */
 export function Avatar({ person, size = 40 }: AvatarProps) {
   const { tints } = useTheme();
-  const initial = getInitial(person.name);
+  const [initial = ''] = person.name.trim().toUpperCase();
   const tone = getAvatarTone(initial);
 
   return (

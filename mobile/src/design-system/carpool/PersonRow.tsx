@@ -50,7 +50,7 @@ export function PersonRow({
     <Row style={{ gap: 10 }}>
       <Avatar person={person} size={AVATAR_SIZES[size]} />
       {size === 'small' ? (
-        <Row flex>
+        <Row flex wrap style={{ rowGap: 0 }}>
           {name}
           <Row>{caption}</Row>
         </Row>

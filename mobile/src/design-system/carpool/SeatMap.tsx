@@ -8,7 +8,6 @@ import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { useTheme } from '../theme/ThemeProvider';
-import { getInitial } from './get-initial';
 import { Seat, SEAT_COLORS, type SeatState } from './Seat';
 import {
   CAR_WIDTH,
@@ -21,7 +20,7 @@ import {
 interface OfferedSeat {
   seatNo: number;
   free: boolean;
-  occupantName?: string;
+  occupantInitial?: string | null;
 }
 
 interface SeatMapProps {
@@ -78,7 +77,7 @@ export function SeatMap({ seatCount, seats, selectedSeatNos, onToggleSeat }: Sea
               style={[styles.seat, origin]}
             >
               <Seat state={state}>
-                <SeatSymbol state={state} seatNo={seatNo} occupantName={seat?.occupantName} />
+                <SeatSymbol state={state} seatNo={seatNo} occupantInitial={seat?.occupantInitial} />
               </Seat>
             </Touchable>
           );
@@ -101,12 +100,12 @@ function getUnselectedState(seat: OfferedSeat | undefined): SeatState {
 function SeatSymbol({
   state,
   seatNo,
-  occupantName,
+  occupantInitial,
 }: Omit<OfferedSeat, 'free'> & { state: SeatState }) {
   if (state === 'selected') return <Icon name="checkmark" size={22} color="onFill" />;
   const symbols = {
     free: seatNo,
-    taken: occupantName ? getInitial(occupantName) : null,
+    taken: occupantInitial ?? null,
     notOffered: '–',
   };
   if (symbols[state] === null) return <Icon name="person" size={17} color="muted" />;

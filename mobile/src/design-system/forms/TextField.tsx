@@ -35,7 +35,12 @@ export function TextField({
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} flex={flex}>
-      <FieldBox icon={icon} hasError={Boolean(error)} isFocused={isFocused}>
+      <FieldBox
+        icon={icon}
+        hasError={Boolean(error)}
+        isFocused={isFocused}
+        style={trailing ? styles.withTrailing : undefined}
+      >
         {prefix ? (
           <Text variant="lead" color="muted" style={styles.prefix}>
             {prefix}
@@ -71,6 +76,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   prefix: { flexShrink: 0 },
+  withTrailing: { paddingRight: SPACE.sm },
   input: {
     flex: 1,
     minWidth: 0,

@@ -36,7 +36,7 @@ const DEVANAGARI_FAMILIES: FontFamilies = {
 const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
 
 /** Vowel signs above and below the letters are clipped on a tighter line. */
-const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
+const DEVANAGARI_LINE_HEIGHT_RATIO = 1.45;
 
 /** The font follows `text` rather than the app's language, since names and chat mix scripts. */
 export function getFontStyle(variant: TypeVariant, text: string) {

@@ -30,6 +30,7 @@ export function PlaceSuggestions({ text, near, onSelect, onDropPin }: PlaceSugge
   const query = usePlaceSuggestions(useDebouncedValue(text, TYPING_PAUSE_MS), near);
   // Listing every town's boarding points would push the other suggestions off the screen.
   const firstTown = query.data?.items.find((place) => place.kind === 'town');
+  const boardingPointKeys = new Set(firstTown?.boardingPoints.map(getPlaceKey));
 
   return (
     <>
@@ -39,23 +40,25 @@ export function PlaceSuggestions({ text, near, onSelect, onDropPin }: PlaceSugge
             <EmptyState icon="search" title={t('noMatchTitle')} message={t('noMatchMessage')} />
           ) : (
             <ListGroup>
-              {items.map((place) => (
-                <View key={getPlaceKey(place)}>
-                  <PlaceRow place={place} onSelect={onSelect} />
-                  {place === firstTown && place.boardingPoints.length > 0 && (
-                    <View style={[styles.boardingPoints, { borderColor: colors.selected }]}>
-                      {place.boardingPoints.map((point) => (
-                        <PlaceRow
-                          key={getPlaceKey(point)}
-                          place={point}
-                          subtitle={t('boardingPoint')}
-                          onSelect={onSelect}
-                        />
-                      ))}
-                    </View>
-                  )}
-                </View>
-              ))}
+              {items
+                .filter((place, index) => index === 0 || !boardingPointKeys.has(getPlaceKey(place)))
+                .map((place) => (
+                  <View key={getPlaceKey(place)}>
+                    <PlaceRow place={place} onSelect={onSelect} />
+                    {place === firstTown && place.boardingPoints.length > 0 && (
+                      <View style={[styles.boardingPoints, { borderColor: colors.selected }]}>
+                        {place.boardingPoints.map((point) => (
+                          <PlaceRow
+                            key={getPlaceKey(point)}
+                            place={point}
+                            subtitle={t('boardingPoint')}
+                            onSelect={onSelect}
+                          />
+                        ))}
+                      </View>
+                    )}
+                  </View>
+                ))}
             </ListGroup>
           )
         }

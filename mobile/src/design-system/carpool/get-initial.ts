@@ -1,4 +1,0 @@
-export function getInitial(name: string): string {
-  const [firstCharacter = ''] = name.trim();
-  return firstCharacter.toUpperCase();
-}
