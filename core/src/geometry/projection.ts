@@ -13,6 +13,9 @@ export interface PathProjection {
 // Across India's latitudes, a planar distance is at most this multiple of the true one.
 const MAX_PLANAR_DISTORTION = 1.3;
 
+// Where a stretch uses one road twice, the first pass wins instead of floating-point error.
+const GAP_EPSILON_KM = 1e-9;
+
 /** Nearest point to `point` on the segments that intersect [`fromKm`, `toKm`]. */
 export function projectOntoPath(
   path: Path,
@@ -43,7 +46,8 @@ export function projectOntoStretches(
     const { alongKm, gapKm, endGapKm } = projectOntoSegment(path, index, point, kmPerDegreeLng);
     if (isStretchOpen) {
       const lastIndex = projections.length - 1;
-      if (gapKm < projections[lastIndex]!.gapKm) projections[lastIndex] = { alongKm, gapKm };
+      const isNearer = gapKm < projections[lastIndex]!.gapKm - GAP_EPSILON_KM;
+      if (isNearer) projections[lastIndex] = { alongKm, gapKm };
     } else if (gapKm <= radiusKm) {
       projections.push({ alongKm, gapKm });
     }

@@ -12,8 +12,7 @@ import {
 import { beforeEach, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
-// The old town, on the far side from the highway.
-const SATARA = { lat: 17.6845, lng: 73.983 };
+const SATARA = { lat: 17.6859, lng: 73.9933 };
 const KOLHAPUR = { lat: 16.6956, lng: 74.2317, label: 'Kolhapur' };
 
 let driver, rider;

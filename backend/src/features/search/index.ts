@@ -4,6 +4,7 @@ import { startRideIndex } from './ride-index/ride-index';
 import { searchRoutes } from './routes';
 
 export { encodeOutline } from './ride-index/outline-encoding';
+export { resetRideIndex } from './ride-index/ride-index';
 export { findBestMatches, searchRides } from './search-rides';
 export { findMatchingTrips } from './single-ride';
 

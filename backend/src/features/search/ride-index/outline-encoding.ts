@@ -1,9 +1,8 @@
 import {
   decodePath,
-  getKmPerDegreeLng,
   getVectorLength,
   KM_PER_DEGREE,
-  type Path,
+  simplifyTimedPath,
 } from '@ekraah/core/geometry';
 import { METRES_PER_KM, MIN_SEGMENT_KM } from '@ekraah/core/matching';
 import { SECOND_MS } from '@ekraah/core/time';
@@ -41,8 +40,7 @@ export function encodeOutline(ride: OutlineSource, path = decodePath(ride.polyli
   const departSeconds = Math.round(new Date(ride.departAt).getTime() / SECOND_MS);
   const durationSeconds = ride.vertexSeconds.at(-1)!;
   const secondsPerTick = Math.max(1, Math.ceil(durationSeconds / MAX_WORD));
-  const kmPerDegreeLng = getKmPerDegreeLng(south / CELLS_PER_DEGREE);
-  const keptIndexes = simplifyTimedPath(path, ride.vertexSeconds, toleranceKm, kmPerDegreeLng);
+  const keptIndexes = simplifyTimedPath(path, ride.vertexSeconds, toleranceKm);
 
   const words = new Uint16Array(getOutlineWordCount(keptIndexes.length));
   words[HEADER.vertexCount] = keptIndexes.length;
@@ -81,40 +79,4 @@ function quantizeDegrees(degrees: number, minCell: number, maxCell: number): num
 
 function toMetresWord(km: number): number {
   return Math.min(MAX_WORD, Math.ceil(km * METRES_PER_KM));
-}
-
-/**
- * Douglas-Peucker, with each vertex measured against where the simplified path is at the same
- * time. The result is therefore within `toleranceKm` of the car at every moment, which bounds
- * times as well as distances. Returns the indexes of the vertices to keep.
- */
-function simplifyTimedPath(
-  { lats, lngs }: Path,
-  seconds: number[],
-  toleranceKm: number,
-  kmPerDegreeLng: number,
-): number[] {
-  const keptIndexes = [0];
-  const pendingEndIndexes = [lats.length - 1];
-  while (pendingEndIndexes.length > 0) {
-    const start = keptIndexes.at(-1)!;
-    const end = pendingEndIndexes.at(-1)!;
-    const spanSeconds = Math.max(1, seconds[end]! - seconds[start]!);
-    let worstIndex: number | null = null;
-    let worstErrorKm = toleranceKm;
-    for (let index = start + 1; index < end; index++) {
-      const fraction = (seconds[index]! - seconds[start]!) / spanSeconds;
-      const errorKm = getVectorLength(
-        (lngs[start]! + fraction * (lngs[end]! - lngs[start]!) - lngs[index]!) * kmPerDegreeLng,
-        (lats[start]! + fraction * (lats[end]! - lats[start]!) - lats[index]!) * KM_PER_DEGREE,
-      );
-      if (errorKm > worstErrorKm) {
-        worstIndex = index;
-        worstErrorKm = errorKm;
-      }
-    }
-    if (worstIndex === null) keptIndexes.push(pendingEndIndexes.pop()!);
-    else pendingEndIndexes.push(worstIndex);
-  }
-  return keptIndexes;
 }

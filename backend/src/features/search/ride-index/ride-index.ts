@@ -113,10 +113,13 @@ class RideIndex {
 
 export const getRideIndex = defineServerState(({ pool }) => new RideIndex(pool));
 
+export async function resetRideIndex(context: Context): Promise<void> {
+  getRideIndex(context).resetCache(await readCurrentSnapshot(context.pool));
+}
+
 /** Loads the days that most searches ask for, so that the first ones are as fast as the rest. */
 export async function startRideIndex(context: Context): Promise<void> {
-  const rideIndex = getRideIndex(context);
-  rideIndex.resetCache(await readCurrentSnapshot(context.pool));
+  await resetRideIndex(context);
   const startMs = context.clock.now().getTime();
-  await rideIndex.readWindow({ startMs, endMs: startMs + PRELOADED_MS });
+  await getRideIndex(context).readWindow({ startMs, endMs: startMs + PRELOADED_MS });
 }
