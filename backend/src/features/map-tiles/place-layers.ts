@@ -2,7 +2,7 @@ import { PLACE_KINDS, type PlaceKind } from '@ekraah/core/api/places';
 import { offsetPoint, type Bounds } from '@ekraah/core/geometry';
 import type { Feature } from 'geojson';
 import type { Context } from '../../lib/context';
-import { findPlacesInBounds, type Place } from './place-source';
+import { findPlacesInBounds, type Place } from '../places';
 
 /** A street is labelled along its line, so its place is never shown. */
 const KIND_STYLES: Record<PlaceKind, { rank: number; minZoom: number }> = {

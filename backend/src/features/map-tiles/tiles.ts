@@ -5,7 +5,7 @@ import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { Feature } from 'geojson';
 import { LRUCache } from 'lru-cache';
 import { defineServerState, type Context } from '../../lib/context';
-import { getPlacesVersion } from './place-source';
+import { getPlacesVersion } from '../places';
 import { getImportedNetworks, getRoadsVersion } from '../routing';
 import { buildBuiltUpFeatures, buildLabelFeatures } from './place-layers';
 import { buildRoadFeatures } from './road-layer';

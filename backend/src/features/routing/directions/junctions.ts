@@ -1,4 +1,4 @@
-import { getBearingDegrees, getPointAlongPath, type Path } from '@ekraah/core/geometry';
+import { getBearingDegrees, type LatLng, type Path } from '@ekraah/core/geometry';
 import { BEARING_SAMPLE_KM, getArcBearing, getArcRoad, getTurnAngle } from '../network/arcs';
 import type { Road } from '../network/network-data';
 import { getSectionShapeKm, type Section } from '../route-shape';
@@ -53,18 +53,22 @@ function isJunctionPart(path: Path, section: Section, earlierParts: Section[]): 
   return junctionKm < MAX_JUNCTION_KM;
 }
 
-export function getStartBearing(path: Path, section: Section): number {
-  const startKm = path.vertexKm[section.startIndex]!;
-  return getBearing(path, startKm, startKm + BEARING_SAMPLE_KM);
+export function getStartBearing(path: Path, { startIndex }: Section): number {
+  const limitKm = Math.min(path.lengthKm, path.vertexKm[startIndex]! + BEARING_SAMPLE_KM);
+  let index = startIndex + 1;
+  while (path.vertexKm[index]! < limitKm) index++;
+  return getBearingDegrees(getPathVertex(path, startIndex), getPathVertex(path, index));
 }
 
-export function getEndBearing(path: Path, section: Section): number {
-  const endKm = path.vertexKm[section.endIndex]!;
-  return getBearing(path, endKm - BEARING_SAMPLE_KM, endKm);
+export function getEndBearing(path: Path, { endIndex }: Section): number {
+  const limitKm = Math.max(0, path.vertexKm[endIndex]! - BEARING_SAMPLE_KM);
+  let index = endIndex - 1;
+  while (path.vertexKm[index]! > limitKm) index--;
+  return getBearingDegrees(getPathVertex(path, index), getPathVertex(path, endIndex));
 }
 
-function getBearing(path: Path, fromKm: number, toKm: number): number {
-  return getBearingDegrees(getPointAlongPath(path, fromKm), getPointAlongPath(path, toKm));
+function getPathVertex({ lats, lngs }: Path, index: number): LatLng {
+  return { lat: lats[index]!, lng: lngs[index]! };
 }
 
 /** The roads that leave a junction and that the route does not take. */

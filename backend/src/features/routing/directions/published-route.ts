@@ -48,8 +48,8 @@ function matchPolyline(context: Context, polyline: string): RouteShape {
 function findSegmentRoad(networks: RoadNetwork[], start: LatLng, end: LatLng): Road | null {
   const middle = { lat: (start.lat + end.lat) / 2, lng: (start.lng + end.lng) / 2 };
   for (const network of networks) {
-    const [atMiddle, atStart, atEnd] = [middle, start, end].map((point) =>
-      network.findNearestSnap(point, ROAD_MATCH_KM),
+    const [atMiddle, atStart, atEnd] = [middle, start, end].map(
+      (point) => network.findSnaps(point, ROAD_MATCH_KM)[0],
     );
     if (atMiddle && atStart && atEnd) return network.getEdgeRoad(atMiddle.edge);
   }

@@ -4,7 +4,7 @@ import { AdjacencyLists } from './adjacency-lists';
 import { Frontier } from './frontier';
 
 /** A witness search that stops early only adds a needless shortcut. Routes stay exact. */
-const MAX_WITNESS_SETTLED_COUNT = 200;
+const MAX_WITNESS_SETTLED_COUNT = 120;
 const GROWTH_WEIGHT = 4;
 const PROGRESS_INTERVAL = 1000;
 

@@ -11,7 +11,10 @@ import { getArcCount, getArcLengthKm, getEdgeRoad, getVertex } from './arcs';
 import { UNITS_PER_DEGREE, type Road, type RoadNetworkData } from './network-data';
 
 const INITIAL_SNAP_RADIUS_KM = 0.05;
-const SNAP_RADIUS_GROWTH_FACTOR = 3;
+const SNAP_RADIUS_GROWTH_FACTOR = 4;
+const TIE_KM = 0.002;
+
+type EdgeFilter = (edge: number) => boolean;
 
 /** The point of an edge that is nearest to some other point. */
 export interface Snap extends PathProjection {
@@ -69,6 +72,10 @@ export class RoadNetwork {
     return getEdgeRoad(this.data.edges, edge);
   }
 
+  isEdgeConnected(edge: number): boolean {
+    return this.data.connectedEdges[edge] === 1;
+  }
+
   getEdgePoints(edge: number): LatLng[] {
     const { edges } = this.data;
     const points = [];
@@ -83,7 +90,7 @@ export class RoadNetwork {
   }
 
   /** The edges whose bounding boxes intersect `bounds`. */
-  findEdges(bounds: Bounds, isEligible?: (edge: number) => boolean): number[] {
+  findEdges(bounds: Bounds, isEligible?: EdgeFilter): number[] {
     return this.spatialIndex.search(...toIndexBox(bounds), isEligible);
   }
 
@@ -93,42 +100,54 @@ export class RoadNetwork {
   }
 
   /** One snap for each edge within `radiusKm`, nearest first. */
-  findSnaps(point: LatLng, radiusKm: number, isEligible?: (edge: number) => boolean): Snap[] {
-    return this.findEdges(getBoundsAround(point, radiusKm), isEligible)
-      .map((edge) => this.snapToEdge(point, edge))
-      .filter(({ gapKm }) => gapKm <= radiusKm)
-      .sort((first, second) => first.gapKm - second.gapKm);
-  }
-
-  findNearestSnap(point: LatLng, maxGapKm: number, isEligible?: (edge: number) => boolean) {
-    for (let radiusKm = INITIAL_SNAP_RADIUS_KM; ; radiusKm *= SNAP_RADIUS_GROWTH_FACTOR) {
-      const [nearest] = this.findSnaps(point, Math.min(radiusKm, maxGapKm), isEligible);
-      if (nearest || radiusKm >= maxGapKm) return nearest;
+  findSnaps(point: LatLng, radiusKm: number, isEligible?: EdgeFilter): Snap[] {
+    const snaps = [];
+    for (const edge of this.findEdges(getBoundsAround(point, radiusKm), isEligible)) {
+      const snap = this.snapToEdge(point, edge);
+      if (snap.gapKm <= radiusKm) snaps.push(snap);
     }
+    return snaps.sort(compareGaps);
   }
 
-  private snapToEdge(point: LatLng, edge: number): Snap {
+  /** The snap to the nearest edge, and to any others that are as near, as at a junction. */
+  findNearestSnaps(point: LatLng, maxGapKm: number, isEligible?: EdgeFilter): Snap[] {
+    let snaps: Snap[] = [];
+    let radiusKm = 0;
+    while (snaps.length === 0 && radiusKm < maxGapKm) {
+      radiusKm = Math.max(INITIAL_SNAP_RADIUS_KM, radiusKm * SNAP_RADIUS_GROWTH_FACTOR);
+      snaps = this.findSnaps(point, Math.min(radiusKm, maxGapKm), isEligible);
+    }
+    return snaps.filter(({ gapKm }) => gapKm <= snaps[0]!.gapKm + TIE_KM);
+  }
+
+  private snapToEdge({ lat, lng }: LatLng, edge: number): Snap {
     const { vertexOffsets, vertexLats, vertexLngs, vertexKm } = this.data.edges;
-    const kmPerLngUnit = getKmPerDegreeLng(point.lat) / UNITS_PER_DEGREE;
+    const kmPerLngUnit = getKmPerDegreeLng(lat) / UNITS_PER_DEGREE;
     const kmPerLatUnit = KM_PER_DEGREE / UNITS_PER_DEGREE;
     let nearestSquaredKm = Infinity;
     let alongKm = 0;
     for (let end = vertexOffsets[edge]! + 1; end < vertexOffsets[edge + 1]!; end++) {
       const start = end - 1;
       // Planar coordinates in kilometres, relative to the start of the segment.
-      const pointX = (point.lng * UNITS_PER_DEGREE - vertexLngs[start]!) * kmPerLngUnit;
-      const pointY = (point.lat * UNITS_PER_DEGREE - vertexLats[start]!) * kmPerLatUnit;
+      const pointX = (lng * UNITS_PER_DEGREE - vertexLngs[start]!) * kmPerLngUnit;
+      const pointY = (lat * UNITS_PER_DEGREE - vertexLats[start]!) * kmPerLatUnit;
       const endX = (vertexLngs[end]! - vertexLngs[start]!) * kmPerLngUnit;
       const endY = (vertexLats[end]! - vertexLats[start]!) * kmPerLatUnit;
-      const projection = (pointX * endX + pointY * endY) / (endX ** 2 + endY ** 2 || 1);
+      const projection = (pointX * endX + pointY * endY) / (endX * endX + endY * endY || 1);
       const fraction = Math.min(1, Math.max(0, projection));
-      const squaredKm = (pointX - fraction * endX) ** 2 + (pointY - fraction * endY) ** 2;
+      const gapX = pointX - fraction * endX;
+      const gapY = pointY - fraction * endY;
+      const squaredKm = gapX * gapX + gapY * gapY;
       if (squaredKm >= nearestSquaredKm) continue;
       nearestSquaredKm = squaredKm;
       alongKm = vertexKm[start]! + fraction * (vertexKm[end]! - vertexKm[start]!);
     }
     return { edge, alongKm, gapKm: Math.sqrt(nearestSquaredKm) };
   }
+}
+
+function compareGaps(first: Snap, second: Snap): number {
+  return first.gapKm - second.gapKm;
 }
 
 function getBoundsAround({ lat, lng }: LatLng, radiusKm: number): Bounds {
