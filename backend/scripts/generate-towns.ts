@@ -68,11 +68,13 @@ function formatTown(city: (typeof cities)[number]): string {
     records.find(
       (other) => other.names.includes(name) && getDistanceKm(other, position) < SAME_NAME_RADIUS_KM,
     );
-  const aliases = new Set(
-    record?.names.filter((alias) => alias !== name && USEFUL_NAME_PATTERN.test(alias)),
-  );
   const stateCode = `${COUNTRY_CODE}.${city.admin1}`;
   const state = divisionNames.get(stateCode) ?? '';
+  const aliases = new Set(
+    record?.names.filter(
+      (alias) => ![name, state].includes(alias) && USEFUL_NAME_PATTERN.test(alias),
+    ),
+  );
   return [
     name,
     divisionNames

@@ -3,7 +3,7 @@ import type { LatLng } from '@ekraah/core/geometry';
 import type { Place } from '../place';
 
 /** A road's length divided by the length of the straight legs between its points. */
-const DEFAULT_WINDING_FACTORS = { expressway: 1.05, highway: 1.1, arterial: 1.1, street: 1.2 };
+const DEFAULT_WINDING_FACTORS = { expressway: 1.05, highway: 1.13, arterial: 1.1, street: 1.2 };
 
 export type CorridorClass = keyof typeof DEFAULT_WINDING_FACTORS;
 
@@ -51,11 +51,10 @@ export function parseMapFile(text: string): MapFile {
 }
 
 function parsePlace(line: string): Place {
-  const [type = '', label, coordinates = '', hindiLabel, aliases = ''] = splitFields(line, '|');
-  const [kindName, flag] = type.split(' ');
+  const [kindName, label, coordinates = '', hindiLabel, aliases = ''] = splitFields(line, '|');
   const kind = PLACE_KINDS.find((candidate) => candidate === kindName);
   const position = parseCoordinates(coordinates);
-  if (!kind || !label || !position || (flag !== undefined && flag !== 'no-stop')) {
+  if (!kind || !label || !position) {
     throw new Error(`Expected "kind | name | latitude longitude", received "${line}"`);
   }
   return {
@@ -64,7 +63,7 @@ function parsePlace(line: string): Place {
     label,
     hindiLabel: hindiLabel === '' ? undefined : hindiLabel,
     aliases: splitFields(aliases, ';'),
-    canStop: flag === undefined,
+    canStop: true,
   };
 }
 

@@ -14,6 +14,7 @@ const SECTION_KM = 2;
 const MAX_GAP_KM = 2;
 const MIN_SPACING_KM = 0.6;
 const MAX_STOP_COUNT = 60;
+const COST_PRECISION_KM = 0.02;
 
 export interface RouteStop extends NamedPoint {
   /** Distance along the path. */
@@ -23,7 +24,7 @@ export interface RouteStop extends NamedPoint {
 interface StopCandidate {
   placeId: number;
   alongKm: number;
-  costKm: number;
+  costRank: number;
 }
 
 /**
@@ -37,8 +38,9 @@ export function findStopsAlongRoute(
 ): RouteStop[] {
   const { table } = getPlaceIndex(context);
   const spacingKm = Math.max(MIN_SPACING_KM, path.lengthKm / MAX_STOP_COUNT);
+  // The data files list a town's main boarding point first, so the lower id wins a tie.
   const candidates = findCandidates(table, path).sort(
-    (first, second) => first.costKm - second.costKm,
+    (first, second) => first.costRank - second.costRank || first.placeId - second.placeId,
   );
 
   const stops: RouteStop[] = [];
@@ -62,7 +64,7 @@ function findCandidates(table: PlaceTable, path: Path): StopCandidate[] {
       const { alongKm, gapKm } = projectOntoPath(path, table.getPosition(placeId), fromKm, toKm);
       if (!isWithinExtent(table.getKind(placeId), gapKm)) continue;
       const costKm = getMeetingCostKm(table, { placeId, distanceKm: gapKm });
-      candidates.push({ placeId, alongKm, costKm });
+      candidates.push({ placeId, alongKm, costRank: Math.round(costKm / COST_PRECISION_KM) });
     }
   }
   return candidates;

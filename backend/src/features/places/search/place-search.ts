@@ -10,6 +10,8 @@ import { transliterateDevanagari } from './transliteration';
 const MAX_RESULT_COUNT = 30;
 const SAME_SPELLING_POINTS = 1.5;
 const STATE_POINTS = 6;
+/** Puts "Koramangala" before "Koramangala 5th Block". */
+const PENALTY_PER_LABEL_CHARACTER = 0.02;
 const DUPLICATE_RADIUS_KM = 1.5;
 const DUPLICATE_TOWN_RADIUS_KM = 15;
 
@@ -49,7 +51,10 @@ function getTextPoints(place: Place, spelling: string, state?: string): number {
     getSpelling(name).includes(spelling),
   );
   const isInState = state !== undefined && place.area?.endsWith(state);
-  return (hasSameSpelling ? SAME_SPELLING_POINTS : 0) + (isInState ? STATE_POINTS : 0);
+  const lengthPenalty = place.label.length * PENALTY_PER_LABEL_CHARACTER;
+  return (
+    (hasSameSpelling ? SAME_SPELLING_POINTS : 0) + (isInState ? STATE_POINTS : 0) - lengthPenalty
+  );
 }
 
 /** An import repeats bundled places, and has a stop on each side of a road. */

@@ -44,14 +44,21 @@ export function matchPhrases(
   scores: PlaceScores,
 ): void {
   const trailingTown = parseTrailingTown(index, words);
-  if (trailingTown) scorePhrases(index, trailingTown.words, toTownTerm(trailingTown), scores);
-  if (scores.size === 0) scorePhrases(index, words, { focus: trailingTown?.town ?? focus }, scores);
+  const phraseWords = trailingTown?.words ?? words;
+  const center = trailingTown?.town ?? focus;
+
+  // Part of a query and part of a name is weak evidence, which only a nearby place may rely on.
+  const nearbyScope = { focus: center, radiusKm: TOWN_RADIUS_KM };
+  scorePhrases(index, phraseWords, { ...nearbyScope, requiredMatch: 'nameStart' }, scores);
+  if (!trailingTown || scores.size === 0) {
+    scorePhrases(index, words, { focus: center, requiredMatch: 'wholeName' }, scores);
+  }
 }
 
 function scorePhrases(
   index: SearchIndex,
   words: string[],
-  scope: Pick<SearchTerm, 'focus' | 'radiusKm'>,
+  scope: Omit<SearchTerm, 'key'>,
   scores: PlaceScores,
 ): void {
   for (let start = 0; start < words.length; start++) {
@@ -59,7 +66,7 @@ function scorePhrases(
     for (let end = start + 1; end <= maxEnd; end++) {
       const key = toSearchKey(words.slice(start, end));
       const extraPoints = key.length * POINTS_PER_PHRASE_CHARACTER;
-      const term = { ...scope, key, extraPoints, requiresNameStart: true };
+      const term = { ...scope, key, extraPoints };
       if (key.length >= MIN_PHRASE_KEY_LENGTH) scorePrefixMatches(index, term, scores);
       if (key.length >= DISTINCTIVE_KEY_LENGTH) scoreTypoMatches(index, term, scores);
     }

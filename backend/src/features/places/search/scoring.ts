@@ -35,8 +35,8 @@ export interface SearchTerm {
   focus?: LatLng;
   /** Excludes places farther than this from `focus`. */
   radiusKm?: number;
-  /** Excludes matches that begin at a later word of a name. */
-  requiresNameStart?: boolean;
+  /** The part of a name that `key` must cover. By default it may be a prefix from any word on. */
+  requiredMatch?: 'nameStart' | 'wholeName';
   extraPoints?: number;
 }
 
@@ -57,10 +57,11 @@ export function scoreTypoMatches(index: SearchIndex, term: SearchTerm, scores: P
 
 function scoreRange(index: SearchIndex, range: EntryRange, term: SearchTerm, scores: PlaceScores) {
   const { names, table } = index;
-  const { focus, radiusKm = Infinity, extraPoints = 0 } = term;
+  const { focus, requiredMatch, radiusKm = Infinity, extraPoints = 0 } = term;
 
   for (const entry of selectEntries(index.groups, range, focus)) {
-    if (term.requiresNameStart && !(names.flags[entry]! & NAME_START_FLAG)) continue;
+    if (requiredMatch && !(names.flags[entry]! & NAME_START_FLAG)) continue;
+    if (requiredMatch === 'wholeName' && !isKeyEnd(names, entry, range.depth)) continue;
     const placeId = names.placeIds[entry]!;
     const distanceKm = focus ? getDistanceKm(focus, table.getPosition(placeId)) : Infinity;
     if (distanceKm > radiusKm) continue;
