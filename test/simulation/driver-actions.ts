@@ -9,7 +9,7 @@ import { buildRideRequest, getPointAtKm, ROUTE_150_KM } from '../support/rides';
 
 function publishRandomRide({ backend, random, drivers, callService }) {
   const driver = random.pickItem(drivers);
-  const leadMinutes = random.drawInteger(45, random.drawBoolean(0.2) ? 200 : 80);
+  const leadMinutes = random.drawInteger(38, random.drawBoolean(0.2) ? 180 : 55);
   const body = buildRideRequest(driver, {
     departAt: addMilliseconds(backend.context.clock.now(), leadMinutes * MINUTE_MS).toISOString(),
     seatsOffered: random.drawInteger(1, 6),

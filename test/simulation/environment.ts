@@ -40,5 +40,5 @@ function drawFaults(random) {
 function drawClockStepMs(random) {
   if (random.drawBoolean(0.008)) return random.drawInteger(DAY_MS, 7 * DAY_MS);
   if (random.drawBoolean(0.02)) return random.drawInteger(-HOUR_MS / 2, 3 * HOUR_MS);
-  return random.drawInteger(0, 5 * MINUTE_MS);
+  return random.drawInteger(0, 3 * MINUTE_MS);
 }

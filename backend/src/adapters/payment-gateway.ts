@@ -5,7 +5,10 @@ export interface GatewayOrder {
 }
 
 export interface GatewayOrderStatus {
-  /** `captured`, `released` and `failed` are final. An order that can still be paid is `pending`. */
+  /**
+   * An unpaid order is `pending` while it can still be paid, and `failed` once it cannot.
+   * `captured`, `released` and `failed` are final.
+   */
   state: 'pending' | 'authorized' | 'captured' | 'released' | 'failed';
   /** Authorised, and neither captured nor released. */
   heldInr: number;

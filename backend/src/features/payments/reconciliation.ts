@@ -2,7 +2,7 @@ import { isAwaitingConfirmation } from '@ekraah/core/bookings';
 import type { GatewayOrderStatus, PaymentGateway } from '../../adapters/payment-gateway';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
-import { getRetryDelayMs, MAX_UNPAID_ATTEMPT_COUNT } from './backoff';
+import { getRetryDelayMs } from './backoff';
 import { addGatewayTimeouts } from './gateway-timeouts';
 import {
   findDuePayment,
@@ -83,9 +83,7 @@ async function attemptReconciliation(
 
   let { booking } = payment;
   let order = await gateway.status(orderId);
-  if (order.state === 'pending') {
-    return booking.endedAt !== null && payment.attemptCount >= MAX_UNPAID_ATTEMPT_COUNT;
-  }
+  if (order.state === 'pending') return false;
   if (toPaymentStatus(order.state, booking) !== payment.status) {
     booking = await recordOrderState(context, booking, order.state, handleOrderState);
   }
@@ -93,7 +91,7 @@ async function attemptReconciliation(
   const action = order.state === 'authorized' ? getAuthorizationAction(booking) : 'hold';
   if (action !== 'hold') {
     order = await gateway[action](orderId);
-    if (order.state === 'authorized') return false;
+    if (order.state === 'authorized' || order.state === 'pending') return false;
     booking = await recordOrderState(context, booking, order.state, handleOrderState);
   }
   if (order.refundedInr < booking.refundedInr) {

@@ -1,0 +1,142 @@
+import { startTestBackend } from '@ekraah/test/backend';
+import { createBookedRide, createOfferedRide } from '@ekraah/test/booking-scenarios';
+import {
+  bookSeats,
+  completeRide,
+  getBooking,
+  getGatewayAmounts,
+  listNoticeKinds,
+  listWalletAmounts,
+  lockSeats,
+  pickUpRider,
+  postBookingAction,
+} from '@ekraah/test/bookings';
+import { publishRide } from '@ekraah/test/rides';
+import { describe, expect, it } from 'vitest';
+
+const backend = await startTestBackend();
+
+const cancelRide = (driver, ride, body?) => driver.post(`/rides/${ride.id}/cancel`, body);
+const getStrikeCount = async (driver) => (await driver.get('/me')).body.strikes;
+
+it('refunds a confirmed rider in full and gives one strike, however often it is repeated', async () => {
+  const { driver, rider, ride, booking } = await createBookedRide(backend);
+
+  await Promise.all([cancelRide(driver, ride), cancelRide(driver, ride)]);
+
+  expect(await getBooking(rider, booking)).toMatchObject({ status: 'cancelled', refundedInr: 80 });
+  expect(await getStrikeCount(driver)).toBe(1);
+});
+
+it('tells a waiting requester, and gives no strike', async () => {
+  const { driver, rider, ride, booking } = await createBookedRide(backend, { mode: 'approval' });
+
+  await cancelRide(driver, ride);
+
+  expect(await listNoticeKinds(rider)).toContain('ride_cancelled');
+  expect(await getStrikeCount(driver)).toBe(0);
+  await expect.poll(() => getGatewayAmounts(backend, booking)).toMatchObject({ heldInr: 0 });
+});
+
+it('refunds the other half to an earlier late canceller', async () => {
+  const { driver, rider, ride, booking } = await createBookedRide(backend, { pricePerSeatInr: 45 });
+  await backend.setClock('2027-01-10T17:00:00+05:30');
+  await postBookingAction(rider, booking, 'cancel');
+
+  await cancelRide(driver, ride);
+
+  expect(await listWalletAmounts(driver)).toEqual([
+    ['earning', 22],
+    ['earning', -22],
+  ]);
+  await expect.poll(() => getGatewayAmounts(backend, booking)).toMatchObject({ refundedInr: 45 });
+});
+
+it('refunds a rider who is aboard, but not one who was dropped', async () => {
+  const { driver, ride, booking: droppedBooking } = await createBookedRide(backend);
+  const aboardBooking = await bookSeats(await backend.createUser(), ride, { seatNos: [2] });
+  await completeRide(backend, driver, ride, [droppedBooking]);
+  await pickUpRider(driver, aboardBooking);
+
+  await cancelRide(driver, ride);
+
+  expect(await getBooking(driver, droppedBooking)).toMatchObject({ refundedInr: 0, earnedInr: 80 });
+  expect(await getBooking(driver, aboardBooking)).toMatchObject({ refundedInr: 80, earnedInr: 0 });
+});
+
+it('ends a seat lock on the ride', async () => {
+  const { driver, rider, ride } = await createOfferedRide(backend);
+  const { lockId } = await lockSeats(rider, ride);
+
+  await cancelRide(driver, ride);
+
+  expect((await rider.post('/bookings', { lockId })).status).toBe(409);
+});
+
+it('previews the refunds and the strike', async () => {
+  const { driver, ride } = await createBookedRide(backend);
+
+  expect((await driver.get(`/rides/${ride.id}/cancellation`)).body).toEqual({
+    riderCount: 1,
+    requestCount: 0,
+    refundInr: 80,
+    reversedEarningInr: 0,
+    givesStrike: true,
+    recentStrikeCount: 0,
+  });
+});
+
+it('is refused if a rider booked after the preview', async () => {
+  const { driver, ride } = await createBookedRide(backend);
+
+  const { body } = await cancelRide(driver, ride, { expectedRefundInr: 0 });
+
+  expect(body.error.code).toBe('refund_changed');
+});
+
+it('is refused for anyone but the driver', async () => {
+  const { rider, ride } = await createBookedRide(backend);
+
+  expect((await cancelRide(rider, ride)).status).toBe(403);
+});
+
+it.each([
+  [['01-10', '01-20', '02-08'], 1],
+  [['01-10', '01-20', '02-10'], 0],
+  [['01-10', '01-11', '01-12', '01-13'], 1],
+])('for strikes on %j, opens %i review case', async (dates, expectedCount) => {
+  const [driver, rider] = [await backend.createDriver(), await backend.createUser()];
+
+  for (const date of dates) {
+    await backend.setClock(`2027-${date}T12:00:00+05:30`);
+    const ride = await publishRide(driver, { departAt: `2027-${date}T18:00:00+05:30` });
+    await bookSeats(rider, ride);
+    await cancelRide(driver, ride);
+  }
+
+  const where = { kind: 'three_strikes', userId: driver.id };
+  expect(await backend.db.reviewCase.count({ where })).toBe(expectedCount);
+});
+
+describe('a ride that is never started', () => {
+  it.each([
+    ['19:59:59', 'scheduled'],
+    ['20:00:00', 'cancelled'],
+  ])('at %s, after a departure time of 18:00, is %s', async (time, status) => {
+    const { ride } = await createOfferedRide(backend);
+
+    await backend.setClock(`2027-01-10T${time}+05:30`);
+
+    expect(await backend.db.ride.findUnique({ where: { id: ride.id } })).toMatchObject({ status });
+  });
+
+  it('refunds its riders and gives a strike', async () => {
+    const { driver, booking } = await createBookedRide(backend);
+
+    await backend.setClock('2027-01-10T20:00:00+05:30');
+
+    expect(await getGatewayAmounts(backend, booking)).toMatchObject({ refundedInr: 80 });
+    expect(await getStrikeCount(driver)).toBe(1);
+    expect(await listNoticeKinds(driver)).toContain('ride_auto_cancelled');
+  });
+});
