@@ -37,6 +37,8 @@ export async function openPhonePage(
     locale: `${language}-IN`,
     colorScheme: 'dark',
     reducedMotion: 'reduce',
+    // A page that `setOffline` served counts as public, and needs this to call the backend.
+    permissions: ['local-network-access'],
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
     ...contextOptions,
   });
