@@ -3,6 +3,7 @@ import { PALETTES } from '@ekraah/core/tokens';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useRef } from 'react';
 import { toCssVariables } from '../theme/css-variables';
+import { useEdgePoints } from './label-clearance';
 import './map.css';
 import { MapCredits } from './MapCredits';
 import { MarkerView } from './MarkerView';
@@ -37,10 +38,13 @@ export function MapView({
   const containerRef = useRef<HTMLDivElement>(null);
   const map = useMapInstance(containerRef, { isInteractive, workerUrl });
   const metadata = useMapMetadata(apiUrl);
+  // The user can pan to a label that an interactive map cuts off.
+  const edgePoints = useEdgePoints(isInteractive ? null : map);
   useCamera(map, { camera, insets, onCenterChange });
 
   const fixedMarkers = markers.filter((marker) => marker.kind !== 'car');
-  const styleOptions = useStableValue({ apiUrl, colorScheme, metadata, lines, fixedMarkers });
+  const clearedPoints = [...fixedMarkers.map((marker) => marker.position), ...edgePoints];
+  const styleOptions = useStableValue({ apiUrl, colorScheme, metadata, lines, clearedPoints });
   useEffect(() => {
     // MapLibre applies only the difference from the current style.
     map?.setStyle(buildMapStyle(styleOptions));

@@ -1,6 +1,7 @@
 import { ROAD_CLASSES, TILE_LAYERS, type RoadClass } from '@ekraah/core/api/map-tiles';
-import type { Palette } from '@ekraah/core/tokens';
+import { PALETTES, type ColorScheme, type Palette } from '@ekraah/core/tokens';
 import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
+import { getPatternId } from './built-up-pattern';
 
 export const TILE_SOURCE_ID = 'tiles';
 
@@ -11,23 +12,35 @@ interface RoadStyle {
 }
 
 const ROAD_STYLES: Record<RoadClass, RoadStyle> = {
-  expressway: { color: 'highway', widths: [0.9, 2.4, 6, 20] },
-  highway: { color: 'highway', widths: [0.6, 1.8, 5, 18] },
-  arterial: { color: 'roadMajor', widths: [0.3, 1.1, 3.6, 15] },
-  collector: { color: 'roadMajor', widths: [0, 0.6, 2.2, 12] },
-  street: { color: 'roadMinor', widths: [0, 0.6, 1.2, 8] },
-  service: { color: 'roadMinor', widths: [0, 0, 0.5, 4] },
+  expressway: { color: 'highway', widths: [1.2, 3.4, 9, 24] },
+  highway: { color: 'highway', widths: [1, 2.8, 8, 22] },
+  arterial: { color: 'roadMajor', widths: [0.5, 1.9, 6, 18] },
+  collector: { color: 'roadMajor', widths: [0, 0.9, 3.6, 13] },
+  street: { color: 'roadMajor', widths: [0, 1.1, 2, 9] },
+  service: { color: 'roadMinor', widths: [0, 0, 0.8, 5] },
 };
 
-export function buildBaseLayers({ map: colors }: Palette): LayerSpecification[] {
+export function buildBaseLayers(colorScheme: ColorScheme): LayerSpecification[] {
+  const colors = PALETTES[colorScheme].map;
+  const builtUp = { source: TILE_SOURCE_ID, 'source-layer': TILE_LAYERS.builtUp };
   const drawOrder = ROAD_CLASSES.toReversed();
   return [
     {
+      ...builtUp,
+      id: 'built-up-fringe',
+      type: 'line',
+      layout: { 'line-join': 'round' },
+      paint: {
+        'line-color': colors.builtUp,
+        'line-width': ['interpolate', ['exponential', 1.4], ['zoom'], 4, 6, 12, 60],
+        'line-blur': ['interpolate', ['exponential', 1.4], ['zoom'], 4, 3, 12, 30],
+      },
+    },
+    {
+      ...builtUp,
       id: 'built-up',
       type: 'fill',
-      source: TILE_SOURCE_ID,
-      'source-layer': TILE_LAYERS.builtUp,
-      paint: { 'fill-color': colors.builtUp },
+      paint: { 'fill-pattern': getPatternId(colorScheme), 'fill-antialias': false },
     },
     ...drawOrder.map((roadClass) => buildRoadLayer(roadClass, 'casing', colors.roadCasing)),
     ...drawOrder.map((roadClass) =>
@@ -46,7 +59,7 @@ function buildRoadLayer(
   // prettier-ignore
   const width: ExpressionSpecification = [
     'interpolate', ['exponential', 1.3], ['zoom'],
-    4, country + casing,
+    4, country,
     9, region + casing * 1.4,
     13, city + casing * 2,
     17, street + casing * 3,

@@ -1,6 +1,6 @@
 import { TILE_LAYERS } from '@ekraah/core/api/map-tiles';
 import type { Palette } from '@ekraah/core/tokens';
-import type { LayerSpecification } from 'maplibre-gl';
+import type { LayerSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 import { TILE_SOURCE_ID } from './base-layers';
 
 export const LABEL_FONT_FAMILY = 'Inter Variable';
@@ -8,6 +8,23 @@ export const LABEL_FONT_FAMILY = 'Inter Variable';
 // MapLibre reads the weight from the first name of a font stack.
 const SEMIBOLD_FONT_STACK = [`${LABEL_FONT_FAMILY} Semibold`, LABEL_FONT_FAMILY];
 const MAX_CITY_RANK = 2;
+
+const PLACE_LAYOUT: SymbolLayerSpecification['layout'] = {
+  'symbol-sort-key': ['get', 'rank'],
+  'text-field': ['get', 'name'],
+  'text-max-width': 8,
+  // A name moves aside when a marker or the route is on its place.
+  // prettier-ignore
+  'text-variable-anchor-offset': [
+    'center', [0, 0],
+    'bottom', [0, -1.5],
+    'top', [0, 1.5],
+    'left', [1.6, 0],
+    'right', [-1.6, 0],
+    'bottom-left', [1, -1.2],
+    'top-right', [-1, 1.2],
+  ],
+};
 
 /** In ascending priority: where labels collide, the later layer's is kept. */
 export function buildLabelLayers({ colors, map }: Palette): LayerSpecification[] {
@@ -42,12 +59,10 @@ export function buildLabelLayers({ colors, map }: Palette): LayerSpecification[]
       'source-layer': TILE_LAYERS.places,
       filter: ['>', ['get', 'rank'], MAX_CITY_RANK],
       layout: {
-        'symbol-sort-key': ['get', 'rank'],
-        'text-field': ['get', 'name'],
+        ...PLACE_LAYOUT,
         'text-font': [LABEL_FONT_FAMILY],
-        'text-size': ['step', ['get', 'rank'], 12, 5, 11.5, 6, 10.5],
-        'text-max-width': 8,
-        'text-padding': 14,
+        'text-size': ['step', ['get', 'rank'], 11.5, 4, 11, 6, 10],
+        'text-padding': 7,
       },
       paint,
     },
@@ -59,14 +74,10 @@ export function buildLabelLayers({ colors, map }: Palette): LayerSpecification[]
       maxzoom: 12,
       filter: ['<=', ['get', 'rank'], MAX_CITY_RANK],
       layout: {
-        'symbol-sort-key': ['get', 'rank'],
-        'text-field': ['get', 'name'],
+        ...PLACE_LAYOUT,
         'text-font': SEMIBOLD_FONT_STACK,
         'text-size': ['step', ['get', 'rank'], 13, 2, 12],
-        'text-max-width': 8,
-        'text-padding': 8,
-        'text-variable-anchor': ['center', 'bottom', 'top', 'left', 'right'],
-        'text-radial-offset': 1.6,
+        'text-padding': 5,
       },
       paint: { ...paint, 'text-color': colors.neutral },
     },

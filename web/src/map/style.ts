@@ -1,10 +1,12 @@
 import { mapTileEndpoints, type MapMetadata } from '@ekraah/core/api/map-tiles';
-import type { MapLine, MapMarker } from '@ekraah/core/map-view';
+import type { LatLng } from '@ekraah/core/geometry';
+import type { MapLine } from '@ekraah/core/map-view';
 import { PALETTES, type ColorScheme } from '@ekraah/core/tokens';
 import type { StyleSpecification, VectorSourceSpecification } from 'maplibre-gl';
 import { buildBaseLayers, TILE_SOURCE_ID } from './base-layers';
+import { buildClearanceSource, CLEARANCE_LAYERS, CLEARANCE_SOURCE_ID } from './label-clearance';
 import { buildLabelLayers } from './label-layers';
-import { buildOverlaySources, buildRouteLayers, MARKER_CLEARANCE_LAYER } from './overlay-layers';
+import { buildRouteLayers, buildRouteSource, ROUTE_SOURCE_ID } from './route-layers';
 
 interface MapStyleOptions {
   apiUrl: string;
@@ -12,25 +14,26 @@ interface MapStyleOptions {
   /** Without it, as when offline, the style has only the route. */
   metadata: MapMetadata | undefined;
   lines: MapLine[];
-  /** The markers that labels keep clear of. */
-  fixedMarkers: MapMarker[];
+  /** Positions that no label may cover. */
+  clearedPoints: LatLng[];
 }
 
 export function buildMapStyle(options: MapStyleOptions): StyleSpecification {
-  const { apiUrl, metadata, lines, fixedMarkers } = options;
+  const { apiUrl, metadata, lines, clearedPoints } = options;
   const palette = PALETTES[options.colorScheme];
   return {
     version: 8,
     transition: { duration: 0 },
     sources: {
       ...(metadata && { [TILE_SOURCE_ID]: buildTileSource(apiUrl, metadata) }),
-      ...buildOverlaySources(lines, fixedMarkers),
+      [ROUTE_SOURCE_ID]: buildRouteSource(lines),
+      [CLEARANCE_SOURCE_ID]: buildClearanceSource(clearedPoints),
     },
     layers: [
-      ...(metadata ? buildBaseLayers(palette) : []),
+      ...(metadata ? buildBaseLayers(options.colorScheme) : []),
       ...buildRouteLayers(palette),
       ...(metadata ? buildLabelLayers(palette) : []),
-      MARKER_CLEARANCE_LAYER,
+      ...CLEARANCE_LAYERS,
     ],
   };
 }

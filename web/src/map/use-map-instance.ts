@@ -1,5 +1,6 @@
 import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import { useEffect, useState, type RefObject } from 'react';
+import { addBuiltUpPatterns } from './built-up-pattern';
 import { LABEL_FONT_FAMILY } from './label-layers';
 
 const MIN_ZOOM = 2;
@@ -22,7 +23,9 @@ export function useMapInstance(
     // Glyphs are rasterised once, so a label drawn before its font loads keeps the fallback font.
     const fontLoaded = document.fonts.load(`1em "${LABEL_FONT_FAMILY}"`);
     void Promise.allSettled([map.once('style.load'), fontLoaded]).then(() => {
-      if (!isRemoved) setReadyMap(map);
+      if (isRemoved) return;
+      addBuiltUpPatterns(map);
+      setReadyMap(map);
     });
     return () => {
       isRemoved = true;

@@ -6,20 +6,20 @@ import { findPlacesInBounds, type Place } from '../places';
 
 /** A street is labelled along its line, so its place is never shown. */
 const KIND_STYLES: Record<PlaceKind, { rank: number; minZoom: number }> = {
-  town: { rank: 3, minZoom: 9 },
-  locality: { rank: 4, minZoom: 10 },
+  town: { rank: 4, minZoom: 7 },
+  locality: { rank: 4, minZoom: 8 },
   airport: { rank: 5, minZoom: 10 },
   junction: { rank: 5, minZoom: 10 },
-  station: { rank: 5, minZoom: 12 },
-  office: { rank: 6, minZoom: 13 },
-  landmark: { rank: 6, minZoom: 13 },
+  station: { rank: 5, minZoom: 11 },
+  office: { rank: 6, minZoom: 12 },
+  landmark: { rank: 6, minZoom: 12 },
   stop: { rank: 6, minZoom: 14 },
   street: { rank: 6, minZoom: Infinity },
 };
 const LARGE_TOWN_STYLES = [
   { minPopulation: 2_000_000, rank: 1, minZoom: 0 },
-  { minPopulation: 300_000, rank: 2, minZoom: 5 },
-  { minPopulation: 50_000, rank: 3, minZoom: 7 },
+  { minPopulation: 300_000, rank: 2, minZoom: 4 },
+  { minPopulation: 50_000, rank: 3, minZoom: 5 },
 ];
 const MAX_LABEL_COUNT = 300;
 
