@@ -18,7 +18,6 @@ export function RootNavigator() {
   const { linkPrefixes } = getPlatform();
   // Onboarding is in both lists, so its screens stay on the stack when the profile is completed.
   const features = profileComplete ? FEATURES : [onboardingFeature];
-  const hasTabs = profileComplete || !onboardingFeature.screens;
 
   return (
     <NavigationContainer
@@ -27,7 +26,7 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {hasTabs && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        {profileComplete && <Stack.Screen name="Tabs" component={TabNavigator} />}
         {features.flatMap(renderScreens)}
       </Stack.Navigator>
       {features.map(({ Background }, index) => Background && <Background key={index} />)}

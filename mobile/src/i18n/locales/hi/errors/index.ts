@@ -5,6 +5,7 @@ import chat from './chat.json';
 import common from './common.json';
 import commutes from './commutes.json';
 import maps from './maps.json';
+import matching from './matching.json';
 import review from './review.json';
 import rides from './rides.json';
 import safety from './safety.json';
@@ -19,6 +20,7 @@ export const errorNamespaces = mergeErrorDomains([
   common,
   commutes,
   maps,
+  matching,
   review,
   rides,
   safety,
