@@ -31,9 +31,8 @@ export function useUploadImage() {
 }
 
 export function useSubmitDocument() {
-  return useApiMutation(verificationEndpoints.submitDocument, {
-    invalidates: VERIFICATION_ENDPOINTS,
-  });
+  // The write settles after the refresh, so the checklist never offers the step that was just done.
+  return useApiMutation(verificationEndpoints.submitDocument, { onSuccess: refreshVerification });
 }
 
 export function useAddVehicle(onError: ErrorHandler) {

@@ -2,8 +2,6 @@ import { GENDERS, type Gender } from '@ekraah/core/entities';
 import { useTranslation } from 'react-i18next';
 import { ChoiceGroup } from '../../../design-system';
 
-const CHOICES = [...GENDERS, 'unstated'] as const;
-
 interface GenderFieldProps {
   value: Gender | null;
   onChange: (gender: Gender | null) => void;
@@ -15,11 +13,11 @@ export function GenderField({ value, onChange, error }: GenderFieldProps) {
   return (
     <ChoiceGroup
       label={t('gender')}
-      hint={t('genderHint')}
+      hint={t(value === null ? 'genderHint' : 'genderClearHint')}
       error={error}
-      options={CHOICES.map((choice) => ({ value: choice, label: t(`genders.${choice}`) }))}
-      value={value ?? 'unstated'}
-      onChange={(choice) => onChange(choice === 'unstated' ? null : choice)}
+      options={GENDERS.map((gender) => ({ value: gender, label: t(`genders.${gender}`) }))}
+      value={value}
+      onChange={(gender) => onChange(gender === value ? null : gender)}
     />
   );
 }

@@ -12,21 +12,12 @@ export function ProfileHeader() {
   const user = useCurrentUser();
 
   return (
-    <Row gap="lg" paddingY="xs">
+    <Row gap="md" paddingY="xs">
       <Avatar person={user} size={AVATAR_SIZE} />
-      <Stack flex gap="none">
-        <Row>
-          <Text flex role="heading" variant="title" numberOfLines={1}>
-            {getFirstName(user.name)}
-          </Text>
-          <IconButton
-            icon="pencil"
-            variant="raised"
-            size={36}
-            label={t('details.title')}
-            onPress={() => navigation.navigate('EditProfile')}
-          />
-        </Row>
+      <Stack flex gap="xxs">
+        <Text role="heading" variant="title" numberOfLines={1}>
+          {getFirstName(user.name)}
+        </Text>
         <Row wrap>
           {user.verification === 'approved' && (
             <Pill tone="success" icon="shield-checkmark" label={t('common:people.verified')} />
@@ -39,6 +30,13 @@ export function ProfileHeader() {
           />
         </Row>
       </Stack>
+      <IconButton
+        icon="pencil"
+        variant="raised"
+        size={36}
+        label={t('details.title')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
     </Row>
   );
 }

@@ -13,7 +13,7 @@ import {
   useDiscardGuard,
 } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation';
-import { showToast } from '../../../services';
+import { getDevice } from '../../../services';
 import { useDocuments, useSubmitDocument } from '../queries';
 import { PhotoSlot } from './PhotoSlot';
 import { ReviewBanner } from './ReviewBanner';
@@ -48,13 +48,18 @@ export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
     imageId: (side in newImageIds ? newImageIds[side] : document?.imageIds[index]) ?? null,
   }));
 
+  function setSideImage(side: DocumentSide, imageId: string | null): void {
+    setNewImageIds((imageIds) => ({ ...imageIds, [side]: imageId }));
+    setIsSubmitAttempted(false);
+  }
+
   async function sendForReview(): Promise<void> {
     setIsSubmitAttempted(true);
     const imageIds = slots.map((slot) => slot.imageId).filter((imageId) => imageId !== null);
     if (imageIds.length < slots.length) return;
 
     await submitDocument.mutateAsync({ body: { type, vehicleId, imageIds } });
-    showToast(t('sent'));
+    getDevice().playHaptic('success');
     allowLeave();
     navigation.goBack();
   }
@@ -78,7 +83,7 @@ export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
             imageId={imageId}
             isReadOnly={isApproved}
             isMissing={isSubmitAttempted && imageId === null}
-            onChange={(newImageId) => setNewImageIds((ids) => ({ ...ids, [side]: newImageId }))}
+            onChange={(newImageId) => setSideImage(side, newImageId)}
           />
         ))}
         <Note icon="lock-closed-outline" message={t('privacy')} />

@@ -28,7 +28,7 @@ export function PhotoFrame({
 }: PhotoFrameProps) {
   const { t } = useTranslation('verification', { keyPrefix: 'slot' });
   const { colors } = useTheme();
-  const validColor = source ? colors.border : colors.track;
+  const validColor = source ? colors.border : colors.muted;
   const actionLabel = t(source ? 'retake' : 'add');
 
   return (
@@ -82,6 +82,7 @@ export function PhotoFrame({
       {overlay ? (
         <Stack
           justify="center"
+          paddingX="huge"
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         >
           {overlay}

@@ -3,6 +3,7 @@ import { verificationEndpoints } from '@ekraah/core/api/verification';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Card,
   Field,
   PhotoSheet,
   ProgressBar,
@@ -97,12 +98,12 @@ function UploadProgress({ fraction }: { fraction: number }) {
   const { t } = useTranslation('verification');
   const label = t('slot.uploading', { percent: Math.round(fraction * 100) });
   return (
-    <Stack gap="sm" paddingX="huge">
-      <Text variant="strong" color="onFill" align="center">
+    <Card>
+      <Text variant="strong" align="center">
         {label}
       </Text>
       <ProgressBar label={label} fraction={fraction} />
-    </Stack>
+    </Card>
   );
 }
 
