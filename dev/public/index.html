@@ -24,9 +24,20 @@
       #root {
         display: flex;
       }
+      /* Appears only while Metro keeps the page waiting. */
+      .build-status {
+        margin: auto;
+        font: 15px 'Inter Variable';
+        animation: reveal 0s 3s backwards;
+      }
+      @keyframes reveal {
+        from {
+          visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="build-status">Building the app…</p></div>
   </body>
 </html>

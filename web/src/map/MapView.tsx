@@ -43,8 +43,14 @@ export function MapView({
   useCamera(map, { camera, insets, onCenterChange });
 
   const fixedMarkers = markers.filter((marker) => marker.kind !== 'car');
-  const clearedPoints = [...fixedMarkers.map((marker) => marker.position), ...edgePoints];
-  const styleOptions = useStableValue({ apiUrl, colorScheme, metadata, lines, clearedPoints });
+  const styleOptions = useStableValue({
+    apiUrl,
+    colorScheme,
+    metadata,
+    lines,
+    fixedMarkers,
+    edgePoints,
+  });
   useEffect(() => {
     // MapLibre applies only the difference from the current style.
     map?.setStyle(buildMapStyle(styleOptions));

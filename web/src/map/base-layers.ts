@@ -14,9 +14,9 @@ interface RoadStyle {
 const ROAD_STYLES: Record<RoadClass, RoadStyle> = {
   expressway: { color: 'highway', widths: [1.2, 3.4, 9, 24] },
   highway: { color: 'highway', widths: [1, 2.8, 8, 22] },
-  arterial: { color: 'roadMajor', widths: [0.5, 1.9, 6, 18] },
-  collector: { color: 'roadMajor', widths: [0, 0.9, 3.6, 13] },
-  street: { color: 'roadMajor', widths: [0, 1.1, 2, 9] },
+  arterial: { color: 'roadMajor', widths: [0.5, 1.8, 5, 17] },
+  collector: { color: 'roadMajor', widths: [0, 0.8, 3, 12] },
+  street: { color: 'roadMajor', widths: [0, 1.1, 1.6, 8] },
   service: { color: 'roadMinor', widths: [0, 0, 0.8, 5] },
 };
 

@@ -3,6 +3,7 @@ import type { Map as MapLibreMap } from 'maplibre-gl';
 
 const PIXEL_RATIO = 2;
 const TILE_SIZE = 8 * PIXEL_RATIO;
+const DOT_OPACITY = 0.7;
 const DOT_RADIUS = 0.8 * PIXEL_RATIO;
 
 export function getPatternId(colorScheme: string): string {
@@ -17,6 +18,7 @@ export function addBuiltUpPatterns(map: MapLibreMap): void {
     context.fillStyle = colors.builtUp;
     context.fillRect(0, 0, TILE_SIZE, TILE_SIZE);
     context.fillStyle = colors.roadMinor;
+    context.globalAlpha = DOT_OPACITY;
     for (const center of [TILE_SIZE / 4, (3 * TILE_SIZE) / 4]) {
       context.beginPath();
       context.arc(center, center, DOT_RADIUS, 0, 2 * Math.PI);

@@ -1,4 +1,5 @@
 import type { LatLng } from '@ekraah/core/geometry';
+import type { MapMarker } from '@ekraah/core/map-view';
 import type {
   GeoJSONSourceSpecification,
   LayerSpecification,
@@ -44,10 +45,40 @@ export const CLEARANCE_LAYERS: LayerSpecification[] = [
     layout: { ...SYMBOL_LAYOUT, 'text-size': 9 },
     paint: { 'text-opacity': 0 },
   },
+  {
+    id: 'caption-clearance',
+    type: 'symbol',
+    source: CLEARANCE_SOURCE_ID,
+    filter: ['has', 'caption'],
+    layout: {
+      ...SYMBOL_LAYOUT,
+      'text-field': ['get', 'caption'],
+      'text-size': 15,
+      'text-offset': [0, -1.7],
+    },
+    paint: { 'text-opacity': 0 },
+  },
 ];
 
-export function buildClearanceSource(points: LatLng[]): GeoJSONSourceSpecification {
-  return { type: 'geojson', data: { type: 'MultiPoint', coordinates: points.map(toCoordinates) } };
+export function buildClearanceSource(
+  markers: MapMarker[],
+  edgePoints: LatLng[],
+): GeoJSONSourceSpecification {
+  const obstacles: Pick<MapMarker, 'position' | 'caption'>[] = [
+    ...markers,
+    ...edgePoints.map((position) => ({ position })),
+  ];
+  return {
+    type: 'geojson',
+    data: {
+      type: 'FeatureCollection',
+      features: obstacles.map(({ position, caption }) => ({
+        type: 'Feature',
+        properties: caption ? { caption } : {},
+        geometry: { type: 'Point', coordinates: toCoordinates(position) },
+      })),
+    },
+  };
 }
 
 /** Positions along the edges of the map, updated after each move. Empty without a map. */

@@ -13,16 +13,20 @@ const PLACE_LAYOUT: SymbolLayerSpecification['layout'] = {
   'symbol-sort-key': ['get', 'rank'],
   'text-field': ['get', 'name'],
   'text-max-width': 8,
-  // A name moves aside when a marker or the route is on its place.
+  // A name moves aside when a marker or the route is on its place. In a view of the whole country
+  // that would put it hundreds of kilometres off.
   // prettier-ignore
   'text-variable-anchor-offset': [
-    'center', [0, 0],
-    'bottom', [0, -1.5],
-    'top', [0, 1.5],
-    'left', [1.6, 0],
-    'right', [-1.6, 0],
-    'bottom-left', [1, -1.2],
-    'top-right', [-1, 1.2],
+    'step', ['zoom'], ['literal', ['center', [0, 0]]],
+    4, ['literal', [
+      'center', [0, 0],
+      'bottom', [0, -1.5],
+      'top', [0, 1.5],
+      'left', [1.6, 0],
+      'right', [-1.6, 0],
+      'bottom-left', [1, -1.2],
+      'top-right', [-1, 1.2],
+    ]],
   ],
 };
 
@@ -62,7 +66,7 @@ export function buildLabelLayers({ colors, map }: Palette): LayerSpecification[]
         ...PLACE_LAYOUT,
         'text-font': [LABEL_FONT_FAMILY],
         'text-size': ['step', ['get', 'rank'], 11.5, 4, 11, 6, 10],
-        'text-padding': 7,
+        'text-padding': 9,
       },
       paint,
     },

@@ -1,6 +1,6 @@
 import { mapTileEndpoints, type MapMetadata } from '@ekraah/core/api/map-tiles';
 import type { LatLng } from '@ekraah/core/geometry';
-import type { MapLine } from '@ekraah/core/map-view';
+import type { MapLine, MapMarker } from '@ekraah/core/map-view';
 import { PALETTES, type ColorScheme } from '@ekraah/core/tokens';
 import type { StyleSpecification, VectorSourceSpecification } from 'maplibre-gl';
 import { buildBaseLayers, TILE_SOURCE_ID } from './base-layers';
@@ -14,12 +14,13 @@ interface MapStyleOptions {
   /** Without it, as when offline, the style has only the route. */
   metadata: MapMetadata | undefined;
   lines: MapLine[];
-  /** Positions that no label may cover. */
-  clearedPoints: LatLng[];
+  /** Labels keep clear of these markers, and of `edgePoints`. */
+  fixedMarkers: MapMarker[];
+  edgePoints: LatLng[];
 }
 
 export function buildMapStyle(options: MapStyleOptions): StyleSpecification {
-  const { apiUrl, metadata, lines, clearedPoints } = options;
+  const { apiUrl, metadata, lines, fixedMarkers, edgePoints } = options;
   const palette = PALETTES[options.colorScheme];
   return {
     version: 8,
@@ -27,7 +28,7 @@ export function buildMapStyle(options: MapStyleOptions): StyleSpecification {
     sources: {
       ...(metadata && { [TILE_SOURCE_ID]: buildTileSource(apiUrl, metadata) }),
       [ROUTE_SOURCE_ID]: buildRouteSource(lines),
-      [CLEARANCE_SOURCE_ID]: buildClearanceSource(clearedPoints),
+      [CLEARANCE_SOURCE_ID]: buildClearanceSource(fixedMarkers, edgePoints),
     },
     layers: [
       ...(metadata ? buildBaseLayers(options.colorScheme) : []),
