@@ -83,6 +83,8 @@ export interface Device {
   shareText: (text: string) => Promise<void>;
   shareFile: (file: TextFile) => Promise<void>;
   pickPhoto: (request: PhotoRequest) => Promise<PhotoResult>;
+  /** Deletes downloaded photos and the copies of picked ones, which may show an ID. */
+  clearPhotoCache: () => Promise<void>;
   speakText: (text: string, language: Language) => void;
   stopSpeech: () => void;
   /** Keeps the screen on until the returned function is called. */

@@ -24,5 +24,6 @@ export async function startSession(token: string): Promise<void> {
 /** Removes the token and the account's cached data from this device. */
 export async function endSession(): Promise<void> {
   sessionStore.setState({ token: null });
-  await Promise.all([getDevice().tokenStore.clearToken(), clearQueryCache()]);
+  const { tokenStore, clearPhotoCache } = getDevice();
+  await Promise.all([tokenStore.clearToken(), clearQueryCache(), clearPhotoCache()]);
 }

@@ -16,6 +16,8 @@ export function createBrowserDevice(apiUrl: string, phoneId: string): Device {
     storage: createStorage(phoneId),
     location: createLocation(phoneId),
     pickPhoto,
+    // A picked photo is only held in memory, and a page cannot clear the browser's own cache.
+    clearPhotoCache: () => Promise.resolve(),
 
     composeSms: (recipients, text) =>
       showSystemScreen('SMS composer', { To: recipients.join(', '), Message: text }),

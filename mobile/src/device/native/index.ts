@@ -14,6 +14,7 @@ import { playHaptic } from './haptics';
 import { nativeLocation } from './location';
 import { NativeMapView } from './map/NativeMapView';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
+import { clearPhotoCache } from './photo-cache';
 import { pickPhoto } from './pick-photo';
 
 const TOKEN_KEY = 'session-token';
@@ -24,6 +25,7 @@ export const nativeDevice: Device = {
   storage: AsyncStorage,
   location: nativeLocation,
   pickPhoto,
+  clearPhotoCache,
   playHaptic,
   openSettings: Linking.openSettings,
 

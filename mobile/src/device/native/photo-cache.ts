@@ -1,0 +1,13 @@
+import { Directory, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+// expo-image-picker and expo-image-manipulator each write a copy of a picked photo to the cache.
+const PICKED_PHOTO_DIRECTORIES = ['ImagePicker', 'ImageManipulator'];
+
+export async function clearPhotoCache(): Promise<void> {
+  for (const name of PICKED_PHOTO_DIRECTORIES) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+  await Image.clearDiskCache();
+}
