@@ -59,4 +59,12 @@ export const rideEndpoints = {
     body: timedOfferInputSchema.partial(),
     response: rideSchema,
   }),
+  setSeatsOffered: defineEndpoint({
+    method: 'PUT',
+    path: '/rides/:id/seats-offered',
+    summary: 'Add seats to a scheduled ride or withdraw free ones, even if it has riders.',
+    access: 'rideDriver',
+    body: offerInputSchema.pick(['seatsOffered']),
+    response: rideSchema,
+  }),
 };

@@ -4,6 +4,7 @@ export const RIDE_ERRORS = {
   schedule_conflict: 409,
   ride_not_editable: 409,
   ride_has_riders: 409,
+  seat_in_use: 409,
   series_ended: 409,
   idempotency_key_reused: 409,
 } as const;

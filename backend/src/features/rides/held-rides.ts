@@ -19,13 +19,14 @@ export async function findHeldRideIds(
   return new Set([...claims, ...bookings].map(({ rideId }) => rideId));
 }
 
-/** Refuses a ride that is not scheduled, or on which somebody holds a seat. */
-export async function assertRideEditable(
-  context: DataContext,
-  { id, status }: Row.Ride,
-): Promise<void> {
+export function assertRideScheduled({ id, status }: Row.Ride): void {
   if (status !== 'scheduled') throw new ApiError('ride_not_editable', `Ride ${id} is ${status}`);
-  if ((await findHeldRideIds(context, [id])).has(id)) {
-    throw new ApiError('ride_has_riders', `Ride ${id} has a live booking, request or seat lock`);
+}
+
+/** Refuses a ride that is not scheduled, or on which somebody holds a seat. */
+export async function assertRideEditable(context: DataContext, ride: Row.Ride): Promise<void> {
+  assertRideScheduled(ride);
+  if ((await findHeldRideIds(context, [ride.id])).has(ride.id)) {
+    throw new ApiError('ride_has_riders', `Ride ${ride.id} has a live booking, request or seat lock`);
   }
 }

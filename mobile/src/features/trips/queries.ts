@@ -1,10 +1,11 @@
 import { bookingEndpoints } from '@ekraah/core/api/bookings';
 import { rideLifecycleEndpoints } from '@ekraah/core/api/ride-lifecycle';
+import { rideEndpoints } from '@ekraah/core/api/rides';
 import { seriesEndpoints } from '@ekraah/core/api/series';
 import { tripEndpoints, type TripPeriod } from '@ekraah/core/api/trips';
 import { userEndpoints } from '@ekraah/core/api/users';
 import { SECOND_MS } from '@ekraah/core/time';
-import { useApiMutation, useApiQuery, usePagedQuery } from '../../services';
+import { invalidateEndpoints, useApiMutation, useApiQuery, usePagedQuery } from '../../services';
 
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -19,6 +20,10 @@ export const TRIP_ENDPOINTS = [
   seriesEndpoints.listSeries,
   seriesEndpoints.getSeries,
 ];
+
+export function refreshTrips(): Promise<void> {
+  return invalidateEndpoints(...TRIP_ENDPOINTS);
+}
 
 export function useTrips(when: TripPeriod) {
   const isUpcoming = when === 'upcoming';
@@ -55,6 +60,11 @@ export function useAcceptRequest() {
 
 export function useDeclineRequest() {
   return useApiMutation(bookingEndpoints.declineRequest, { invalidates: TRIP_ENDPOINTS });
+}
+
+export function useSetSeatsOffered() {
+  // Awaiting the refetch keeps the mutation pending until the roster shows the new count.
+  return useApiMutation(rideEndpoints.setSeatsOffered, { onSuccess: refreshTrips });
 }
 
 /** A null `rideId` disables the query. */

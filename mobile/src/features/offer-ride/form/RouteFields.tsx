@@ -109,11 +109,13 @@ export function RouteFields({ form }: { form: OfferForm }) {
 }
 
 function RouteLength({ form: { route, isRouting } }: { form: OfferForm }) {
+  const { t } = useTranslation('offerRide');
   if (isRouting) return <Skeleton width={96} />;
   if (!route) return null;
+  const length = `${formatDistance(route.distanceKm)} · ${formatDuration(route.durationMin)}`;
   return (
     <Text variant="caption" color="muted" align="right">
-      {`${formatDistance(route.distanceKm)} · ${formatDuration(route.durationMin)}`}
+      {route.source === 'streets' ? length : t('route.approximate', { length })}
     </Text>
   );
 }
@@ -131,8 +133,8 @@ function RouteNotice({ form: { route, routeQuery, errors } }: { form: OfferForm 
       />
     );
   }
-  if (!route || route.source === 'streets' || errors.destination) return null;
-  return <Note message={t(`route.approximate.${route.source}`)} />;
+  if (route?.source !== 'direct' || errors.destination) return null;
+  return <Note message={t('route.directHint')} />;
 }
 
 function getSlotName(slot: RouteSlot | null) {

@@ -11,18 +11,14 @@ import {
 } from '../../../design-system';
 import { formatDay } from '../../../i18n';
 import { useRefetchOnFocus } from '../../../navigation';
-import { invalidateEndpoints, useNow } from '../../../services';
-import { TRIP_ENDPOINTS, useTrips } from '../queries';
+import { useNow } from '../../../services';
+import { refreshTrips, useTrips } from '../queries';
 import { getTripLeg } from '../trip-text';
 import { CompactTripCard } from './CompactTripCard';
 import { NoTrips } from './NoTrips';
 import { RequestsSection } from './RequestsSection';
 import { SeriesSection } from './SeriesSection';
 import { TripCard } from './TripCard';
-
-function refreshTrips(): Promise<void> {
-  return invalidateEndpoints(...TRIP_ENDPOINTS);
-}
 
 export function TripsScreen() {
   const { t } = useTranslation('trips');

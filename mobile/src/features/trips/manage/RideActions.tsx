@@ -6,6 +6,7 @@ import { Button, ListGroup, ListRow, Note } from '../../../design-system';
 import { formatRoute } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { CancelRideSheet } from './CancelRideSheet';
+import { SeatsOfferedRow } from './SeatsOfferedRow';
 
 export function RideActions({ roster }: { roster: Roster }) {
   const { t } = useTranslation('trips', { keyPrefix: 'actions' });
@@ -13,6 +14,7 @@ export function RideActions({ roster }: { roster: Roster }) {
   const [isCancelling, setIsCancelling] = useState(false);
   const { ride, isEditable } = roster;
   const { id: rideId, seriesId } = ride;
+  const hasFixedTerms = ride.status === 'scheduled' && !isEditable;
 
   function offerReturnTrip(): void {
     const { departAt, durationMin } = ride;
@@ -31,6 +33,7 @@ export function RideActions({ roster }: { roster: Roster }) {
             onPress={() => navigation.navigate('EditRide', { rideId })}
           />
         )}
+        {hasFixedTerms && <SeatsOfferedRow roster={roster} />}
         {seriesId !== null && (
           <ListRow
             icon="repeat"
@@ -46,7 +49,7 @@ export function RideActions({ roster }: { roster: Roster }) {
           onPress={offerReturnTrip}
         />
       </ListGroup>
-      {ride.status === 'scheduled' && !isEditable && (
+      {hasFixedTerms && (
         <Note icon="lock-closed-outline" message={t('notEditable')} />
       )}
       {ride.endedAt === null && (
