@@ -28,10 +28,16 @@ test('a driver declines a request with a reason', async ({ backend, openPhone })
   await phone.getByRole('button', { name: 'Decline request' }).click();
 
   await expect(phone.getByText("You declined Meera's request")).toBeVisible();
-  expect(await getBooking(rider, booking)).toMatchObject({ status: 'declined', declineReason: 'The car is full' });
+  expect(await getBooking(rider, booking)).toMatchObject({
+    status: 'declined',
+    declineReason: 'The car is full',
+  });
 });
 
-test('a driver sees the refund and the strike before cancelling', async ({ backend, openPhone }) => {
+test('a driver sees the refund and the strike before cancelling', async ({
+  backend,
+  openPhone,
+}) => {
   const { driver } = await createBookedRide(backend);
   const phone = await openTrips(openPhone, driver);
   await phone.getByRole('button', { name: '1 of 3 booked' }).click();
@@ -44,7 +50,10 @@ test('a driver sees the refund and the strike before cancelling', async ({ backe
   await expect(phone.getByText('This ride was cancelled')).toBeVisible();
 });
 
-test('a driver corrects a price above the cap, and saves the ride', async ({ backend, openPhone }) => {
+test('a driver corrects a price above the cap, and saves the ride', async ({
+  backend,
+  openPhone,
+}) => {
   const driver = await backend.createDriver();
   await publishRide(driver);
   const phone = await openTrips(openPhone, driver);
@@ -59,7 +68,10 @@ test('a driver corrects a price above the cap, and saves the ride', async ({ bac
   await expect(phone.getByText('3 at ₹120 each')).toBeVisible();
 });
 
-test('a driver skips a date of a series and moves the unbooked ones', async ({ backend, openPhone }) => {
+test('a driver skips a date of a series and moves the unbooked ones', async ({
+  backend,
+  openPhone,
+}) => {
   const driver = await backend.createDriver();
   const { rides } = await publishSeries(driver, { endDate: '2027-01-13' });
   await bookSeats(await backend.createUser(), rides[1]);

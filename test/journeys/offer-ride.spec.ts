@@ -18,7 +18,9 @@ test('Acceptance check 2: Publishing without verification', async ({ backend, op
 
 test('Acceptance check 3: Recurring ride', async ({ backend, openPhone }) => {
   // The list is virtualised, so it renders every ride only in a tall viewport.
-  const phone = await openPhone(await backend.createDriver(), { viewport: { width: 390, height: 2000 } });
+  const phone = await openPhone(await backend.createDriver(), {
+    viewport: { width: 390, height: 2000 },
+  });
   await openFormWithRoute(phone);
   await phone.getByLabel('Leaves').fill('08:00');
   await phone.getByRole('radio', { name: 'Repeat' }).click();
@@ -27,7 +29,16 @@ test('Acceptance check 3: Recurring ride', async ({ backend, openPhone }) => {
   await phone.getByRole('button', { name: 'Done' }).click();
 
   await expect(phone.getByRole('heading', { name: /^(Tomorrow|\w+ \d+ Jan)$/ })).toHaveText([
-    'Tomorrow', 'Tue 12 Jan', 'Wed 13 Jan', 'Thu 14 Jan', 'Fri 15 Jan', 'Mon 18 Jan', 'Tue 19 Jan', 'Wed 20 Jan', 'Thu 21 Jan', 'Fri 22 Jan',
+    'Tomorrow',
+    'Tue 12 Jan',
+    'Wed 13 Jan',
+    'Thu 14 Jan',
+    'Fri 15 Jan',
+    'Mon 18 Jan',
+    'Tue 19 Jan',
+    'Wed 20 Jan',
+    'Thu 21 Jan',
+    'Fri 22 Jan',
   ]);
   await expect(phone.getByRole('button', { name: /^8:00 am/ })).toHaveCount(10);
 });
@@ -36,8 +47,13 @@ test('a double-tapped Publish makes one ride', async ({ backend, openPhone }) =>
   const driver = await backend.createDriver();
   const phone = await openPhone(driver);
   await openFormWithRoute(phone);
+  // Holding the request makes sure that both taps land on the form.
+  let releaseRequests;
+  const released = new Promise((resolve) => (releaseRequests = resolve));
+  await phone.route('**/rides', (route) => released.then(() => route.fallback()));
 
   await phone.getByRole('button', { name: 'Publish ride' }).dblclick();
+  releaseRequests();
 
   await expect(phone.getByRole('heading', { name: 'Your ride is live' })).toBeVisible();
   expect(await listTrips(driver)).toHaveLength(1);
@@ -56,7 +72,10 @@ test('one tap publishes the return trip', async ({ backend, openPhone }) => {
   expect(await listDepartures(driver)).toEqual(['01-10 18:00', '01-11 08:30']);
 });
 
-test('a ride from the current location starts at a public point', async ({ backend, openPhone }) => {
+test('a ride from the current location starts at a public point', async ({
+  backend,
+  openPhone,
+}) => {
   const driver = await backend.createDriver();
   const home = { lat: 18.59731, lng: 73.76894 };
   const phone = await openPhone(driver, { location: home });

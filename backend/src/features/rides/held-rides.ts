@@ -27,6 +27,9 @@ export function assertRideScheduled({ id, status }: Row.Ride): void {
 export async function assertRideEditable(context: DataContext, ride: Row.Ride): Promise<void> {
   assertRideScheduled(ride);
   if ((await findHeldRideIds(context, [ride.id])).has(ride.id)) {
-    throw new ApiError('ride_has_riders', `Ride ${ride.id} has a live booking, request or seat lock`);
+    throw new ApiError(
+      'ride_has_riders',
+      `Ride ${ride.id} has a live booking, request or seat lock`,
+    );
   }
 }

@@ -11,7 +11,12 @@ const backend = await startTestBackend();
 async function countJobsAfterInsertAndEdit(changes) {
   const driver = await backend.createDriver();
   const departAt = new Date(DEFAULT_DEPART_AT);
-  const routedOffer = await routeOffer(backend.context, buildRideRequest(driver), driver.user.preferences, departAt);
+  const routedOffer = await routeOffer(
+    backend.context,
+    buildRideRequest(driver),
+    driver.user.preferences,
+    departAt,
+  );
   const fields = buildRideFields(routedOffer, departAt);
 
   return runTransaction(backend.context, async (transaction) => {

@@ -10,7 +10,8 @@ async function publishBookedRide() {
   const driver = await backend.createDriver();
   const ride = await publishRide(driver);
   await bookSeats(await backend.createUser(), ride, { seatNos: [2] });
-  const setSeatsOffered = (seatsOffered, caller = driver) => caller.put(`/rides/${ride.id}/seats-offered`, { seatsOffered });
+  const setSeatsOffered = (seatsOffered, caller = driver) =>
+    caller.put(`/rides/${ride.id}/seats-offered`, { seatsOffered });
   return { ride, setSeatsOffered };
 }
 
@@ -38,7 +39,9 @@ it('refuses to withdraw a booked seat', async () => {
 it('refuses more seats than the vehicle has', async () => {
   const { setSeatsOffered } = await publishBookedRide();
 
-  expect((await setSeatsOffered(5)).body.error.fields).toEqual({ seatsOffered: 'above_vehicle_seats' });
+  expect((await setSeatsOffered(5)).body.error.fields).toEqual({
+    seatsOffered: 'above_vehicle_seats',
+  });
 });
 
 it('refuses another driver', async () => {

@@ -8,7 +8,12 @@ import { requireDrivableVehicle } from './driver-eligibility';
 import { assertRideScheduled } from './held-rides';
 import { toRide } from './serializers';
 
-export function setSeatsOffered(context: Context, driverId: string, rideId: string, seatsOffered: number): Promise<Ride> {
+export function setSeatsOffered(
+  context: Context,
+  driverId: string,
+  rideId: string,
+  seatsOffered: number,
+): Promise<Ride> {
   return runTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
     const driver = await lockUser(transaction, driverId);
@@ -21,9 +26,18 @@ export function setSeatsOffered(context: Context, driverId: string, rideId: stri
 
     assertRideScheduled(ride);
     const claim = await db.seatClaim.findFirst({
-      where: { rideId, seatNo: { gt: seatsOffered }, OR: [{ expiresAt: null }, { expiresAt: { gt: clock.now() } }] },
+      where: {
+        rideId,
+        seatNo: { gt: seatsOffered },
+        OR: [{ expiresAt: null }, { expiresAt: { gt: clock.now() } }],
+      },
     });
     if (claim) throw new ApiError('seat_in_use', `Seat ${claim.seatNo} of ride ${rideId} is held`);
-    return toRide(await db.ride.update({ where: { id: rideId }, data: { seatsOffered, editedAt: clock.now() } }));
+    return toRide(
+      await db.ride.update({
+        where: { id: rideId },
+        data: { seatsOffered, editedAt: clock.now() },
+      }),
+    );
   });
 }

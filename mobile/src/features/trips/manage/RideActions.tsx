@@ -49,9 +49,7 @@ export function RideActions({ roster }: { roster: Roster }) {
           onPress={offerReturnTrip}
         />
       </ListGroup>
-      {hasFixedTerms && (
-        <Note icon="lock-closed-outline" message={t('notEditable')} />
-      )}
+      {hasFixedTerms && <Note icon="lock-closed-outline" message={t('notEditable')} />}
       {ride.endedAt === null && (
         <Button variant="danger" label={t('cancel')} onPress={() => setIsCancelling(true)} />
       )}
