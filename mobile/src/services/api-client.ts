@@ -6,6 +6,7 @@ import {
 } from '@ekraah/core/api/endpoint';
 import { SERVER_TIME_HEADER } from '@ekraah/core/api/health';
 import type { ErrorBody } from '@ekraah/core/errors';
+import type { Page } from '@ekraah/core/schema';
 import { SECOND_MS } from '@ekraah/core/time';
 import axios, { type AxiosResponse } from 'axios';
 import type { PickedPhoto } from '../device/types';
@@ -29,7 +30,7 @@ interface RequestOptions {
 
 interface UntypedRequest extends RequestOptions {
   params?: Record<string, string>;
-  query?: unknown;
+  query?: object;
   body?: unknown;
 }
 
@@ -38,16 +39,30 @@ export type ApiRequest<E extends Endpoint> = RequestOf<E> &
   (E extends { acceptsFile: true } ? { file: PickedPhoto } : unknown);
 
 /** Calls an endpoint, and throws an `ApiError` unless it succeeds. */
-export async function callApi<E extends Endpoint>(
+export function callApi<E extends Endpoint>(
   endpoint: E,
   request: ApiRequest<E>,
 ): Promise<ResponseOf<E>> {
+  return fetchJson(endpoint, request) as Promise<ResponseOf<E>>;
+}
+
+/** Calls a list endpoint for the page at `cursor`, or for its first page if that is null. */
+export function fetchPage<Item>(
+  endpoint: Endpoint,
+  request: UntypedRequest,
+  cursor: string | null,
+): Promise<Page<Item>> {
+  const query = { ...request.query, cursor: cursor ?? undefined };
+  return fetchJson(endpoint, { ...request, query }) as Promise<Page<Item>>;
+}
+
+async function fetchJson(endpoint: Endpoint, request: UntypedRequest): Promise<unknown> {
   const token = getSessionToken();
   const { status, headers, data } = await sendRequest(endpoint, request);
 
   const serverTime: unknown = headers[SERVER_TIME_HEADER.toLowerCase()];
   if (typeof serverTime === 'string') recordServerTime(serverTime);
-  if (status < 300) return data as ResponseOf<E>;
+  if (status < 300) return data;
 
   // A late reply to an earlier session's request must not end the current one.
   const isCurrentSession = token !== null && token === getSessionToken();
@@ -100,6 +115,6 @@ async function sendRequest(
 function createFormData(file: PickedPhoto): FormData {
   const formData = new FormData();
   // React Native's FormData also accepts a file descriptor, which the standard type omits.
-  formData.append('file', file.formPart as Blob);
+  formData.append('file', file.formPart);
   return formData;
 }

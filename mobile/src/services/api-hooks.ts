@@ -1,5 +1,5 @@
 import type { Endpoint, ResponseOf } from '@ekraah/core/api/endpoint';
-import type { Page, PageQuery } from '@ekraah/core/schema';
+import type { Page } from '@ekraah/core/schema';
 import {
   keepPreviousData,
   skipToken,
@@ -10,7 +10,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { callApi, type ApiRequest } from './api-client';
+import { callApi, fetchPage, type ApiRequest } from './api-client';
 import { ApiError } from './api-error';
 import { checkConnectivity, isOnline } from './connectivity';
 import { getQueryKey, invalidateEndpoints, PERSISTENT_QUERY_OPTIONS } from './query-client';
@@ -67,14 +67,7 @@ export function usePagedQuery<E extends Endpoint>(
   return useInfiniteQuery({
     queryKey: [...getQueryKey(endpoint, request ?? {}), 'pages'],
     queryFn: request
-      ? async ({ pageParam, signal }) => {
-          const query = {
-            ...(request.query as PageQuery | undefined),
-            cursor: pageParam ?? undefined,
-          };
-          const page: unknown = await callApi(endpoint, { ...request, query, signal });
-          return page as Page<ItemOf<E>>;
-        }
+      ? ({ pageParam, signal }) => fetchPage<ItemOf<E>>(endpoint, { ...request, signal }, pageParam)
       : skipToken,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,

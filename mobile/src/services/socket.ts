@@ -81,7 +81,7 @@ export function useSocketEvent<Event extends SocketEvent>(
   handler: (payload: PayloadOf<Event>) => void,
 ): void {
   const handleEvent = useEffectEvent(handler);
-  const eventName: string = event.name;
+  const eventName = event.name;
 
   useEffect(() => {
     const listener = (payload: PayloadOf<Event>) => handleEvent(payload);

@@ -69,8 +69,7 @@ export function MapArt() {
           return (
             <Text
               key={name}
-              x={x}
-              y={y}
+              transform={`translate(${x} ${y})`}
               textAnchor="middle"
               fill={map.label}
               fontFamily={fontFamily}
