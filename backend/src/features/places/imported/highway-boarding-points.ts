@@ -1,20 +1,22 @@
-import { createPath, getPointAlongPath, projectOntoPath, type LatLng } from '@ekraah/core/geometry';
+import { createPath, getDistanceKm, getPointAlongPath, projectOntoPath, type LatLng } from '@ekraah/core/geometry';
 import { loadBundledMap } from '../bundled/bundled-map';
+import { MIN_SPACING_KM } from '../lookup/boarding-points';
 import { PlaceTable } from '../lookup/place-table';
 import type { ImportedPlace } from './place-store';
 
 /** A highway nearer than this serves the town's centre itself. */
 const MIN_GAP_KM = 1;
 const MAX_GAP_KM = 8;
+const SUBURB_RADIUS_KM = 6;
 
-export interface Highway {
+interface Highway {
   /** A route number or name, such as "NH 48". */
   name: string;
   points: readonly LatLng[];
 }
 
+/** The point of a highway that is nearest to a town. */
 interface Approach extends LatLng {
-  townLabel: string;
   highwayName: string;
   gapKm: number;
 }
@@ -22,34 +24,48 @@ interface Approach extends LatLng {
 /** For each bundled town, the nearest point of each highway that bypasses it. */
 export function deriveBoardingPoints(highways: Iterable<Highway>): ImportedPlace[] {
   const towns = new PlaceTable(loadBundledMap().places.filter(({ kind }) => kind === 'town'));
-  const approaches = new Map<string, Approach>();
+  return [...findApproachesByTown(towns, highways)]
+    .filter(([townId]) => !isSuburb(towns, townId))
+    .flatMap(([townId, approaches]) => toBoardingPoints(towns.getLabel(townId), [...approaches.values()]));
+}
 
+function findApproachesByTown(towns: PlaceTable, highways: Iterable<Highway>) {
+  const approachesByTown = new Map<number, Map<string, Approach>>();
   for (const { name, points } of highways) {
     const path = createPath(points);
     const center = getPointAlongPath(path, path.lengthKm / 2);
     for (const { placeId } of towns.findWithin(center, path.lengthKm / 2 + MAX_GAP_KM)) {
+      const approaches = approachesByTown.get(placeId) ?? new Map<string, Approach>();
       const { alongKm, gapKm } = projectOntoPath(path, towns.getPosition(placeId));
-      const key = `${placeId} ${name}`;
-      if (gapKm >= (approaches.get(key)?.gapKm ?? MAX_GAP_KM)) continue;
-      approaches.set(key, {
-        ...getPointAlongPath(path, alongKm),
-        townLabel: towns.getLabel(placeId),
-        highwayName: name,
-        gapKm,
-      });
+      if (gapKm >= (approaches.get(name)?.gapKm ?? MAX_GAP_KM)) continue;
+      approaches.set(name, { ...getPointAlongPath(path, alongKm), highwayName: name, gapKm });
+      approachesByTown.set(placeId, approaches);
     }
   }
+  return approachesByTown;
+}
 
-  return [...approaches.values()]
-    .filter(({ gapKm }) => gapKm >= MIN_GAP_KM)
-    .sort((first, second) => first.gapKm - second.gapKm)
-    .map(({ lat, lng, townLabel, highwayName }) => ({
-      lat,
-      lng,
+/** A bypass should be named after its town, not after a suburb that it runs through. */
+function isSuburb(towns: PlaceTable, townId: number): boolean {
+  return towns
+    .findWithin(towns.getPosition(townId), SUBURB_RADIUS_KM)
+    .some(({ placeId }) => towns.populations[placeId]! > towns.populations[townId]!);
+}
+
+function toBoardingPoints(townLabel: string, approaches: Approach[]): ImportedPlace[] {
+  const points: ImportedPlace[] = [];
+  const nearestFirst = approaches.toSorted((first, second) => first.gapKm - second.gapKm);
+  for (const { highwayName, gapKm, ...position } of nearestFirst) {
+    const isDistinct = points.every((point) => getDistanceKm(point, position) > MIN_SPACING_KM);
+    if (gapKm < MIN_GAP_KM || !isDistinct) continue;
+    points.push({
+      ...position,
       kind: 'stop',
       label: `${highwayName} at ${townLabel}`,
       aliases: [],
       canStop: true,
       boardingTown: townLabel,
-    }));
+    });
+  }
+  return points;
 }

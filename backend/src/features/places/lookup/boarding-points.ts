@@ -5,7 +5,7 @@ import type { NearbyPlace } from './nearby-places';
 
 /** Separates towns that share a name. */
 const MAX_DISTANCE_KM = 35;
-const MIN_SPACING_KM = 0.5;
+export const MIN_SPACING_KM = 0.5;
 const MAX_BOARDING_POINT_COUNT = 8;
 
 /** Where to join a ride that passes `town`: compiled points first, then those of imported roads. */

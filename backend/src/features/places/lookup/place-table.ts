@@ -25,28 +25,16 @@ export class PlaceTable {
   private readonly boardingPointIds = new Map<string, number[]>();
 
   constructor(places: readonly Place[]) {
-    this.lats = new Float64Array(places.map((place) => place.lat));
-    this.lngs = new Float64Array(places.map((place) => place.lng));
-    this.populations = new Uint32Array(places.map((place) => place.population ?? 0));
-    this.kindCodes = new Uint8Array(places.map((place) => PLACE_KINDS.indexOf(place.kind)));
-    this.stopFlags = new Uint8Array(places.map((place) => Number(place.canStop)));
+    this.lats = new Float64Array(places.length);
+    this.lngs = new Float64Array(places.length);
+    this.populations = new Uint32Array(places.length);
+    this.kindCodes = new Uint8Array(places.length);
+    this.stopFlags = new Uint8Array(places.length);
     this.textOffsets = new Uint32Array(places.length + 1);
     this.spatialIndex = new KDBush(places.length);
 
-    const records = places.map(({ label, hindiLabel, area, aliases }) =>
-      [label, hindiLabel, area, ...aliases].join(FIELD_SEPARATOR),
-    );
+    const records = places.map((place, placeId) => this.storePlace(place, placeId));
     this.text = records.join('');
-    places.forEach(({ lat, lng, boardingTown }, placeId) => {
-      this.textOffsets[placeId + 1] = this.textOffsets[placeId]! + records[placeId]!.length;
-      this.spatialIndex.add(lng, lat);
-      if (boardingTown) {
-        this.boardingPointIds.set(boardingTown, [
-          ...this.getBoardingPointIds(boardingTown),
-          placeId,
-        ]);
-      }
-    });
     this.spatialIndex.finish();
   }
 
@@ -116,5 +104,22 @@ export class PlaceTable {
       if (distanceKm <= radiusKm) neighbors.push({ placeId, distanceKm });
     }
     return neighbors;
+  }
+
+  /** Fills the place's row of each column, and returns its text record. */
+  private storePlace(place: Place, placeId: number): string {
+    const { lat, lng, label, hindiLabel, area, aliases, boardingTown } = place;
+    const record = [label, hindiLabel, area, ...aliases].join(FIELD_SEPARATOR);
+    this.lats[placeId] = lat;
+    this.lngs[placeId] = lng;
+    this.populations[placeId] = place.population ?? 0;
+    this.kindCodes[placeId] = PLACE_KINDS.indexOf(place.kind);
+    this.stopFlags[placeId] = Number(place.canStop);
+    this.textOffsets[placeId + 1] = this.textOffsets[placeId]! + record.length;
+    this.spatialIndex.add(lng, lat);
+    if (boardingTown) {
+      this.boardingPointIds.set(boardingTown, [...this.getBoardingPointIds(boardingTown), placeId]);
+    }
+    return record;
   }
 }

@@ -46,7 +46,14 @@ export function findTypoRanges(names: NameIndex, key: string): EntryRange[] {
     }
     parent = narrowRange(names, parent, character);
   }
-  return ranges.filter(({ start, end }) => start < end);
+
+  // Several edits can give one prefix, and some give `key` itself or an extension of it.
+  const distinctRanges = new Map(
+    ranges
+      .filter(({ start, end }) => start < end && (start < parent.start || end > parent.end))
+      .map((range) => [`${range.start} ${range.depth}`, range]),
+  );
+  return [...distinctRanges.values()];
 }
 
 export function isKeyEnd(names: NameIndex, entry: number, depth: number): boolean {
