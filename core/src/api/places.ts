@@ -1,4 +1,4 @@
-import { array, object, string, type InferType } from 'yup';
+import { array, string, type InferType } from 'yup';
 import {
   createEnumSchema,
   createPageSchema,

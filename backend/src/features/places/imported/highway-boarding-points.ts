@@ -1,4 +1,10 @@
-import { createPath, getDistanceKm, getPointAlongPath, projectOntoPath, type LatLng } from '@ekraah/core/geometry';
+import {
+  createPath,
+  getDistanceKm,
+  getPointAlongPath,
+  projectOntoPath,
+  type LatLng,
+} from '@ekraah/core/geometry';
 import { loadBundledMap } from '../bundled/bundled-map';
 import { MIN_SPACING_KM } from '../lookup/boarding-points';
 import { PlaceTable } from '../lookup/place-table';
@@ -26,7 +32,9 @@ export function deriveBoardingPoints(highways: Iterable<Highway>): ImportedPlace
   const towns = new PlaceTable(loadBundledMap().places.filter(({ kind }) => kind === 'town'));
   return [...findApproachesByTown(towns, highways)]
     .filter(([townId]) => !isSuburb(towns, townId))
-    .flatMap(([townId, approaches]) => toBoardingPoints(towns.getLabel(townId), [...approaches.values()]));
+    .flatMap(([townId, approaches]) =>
+      toBoardingPoints(towns.getLabel(townId), [...approaches.values()]),
+    );
 }
 
 function findApproachesByTown(towns: PlaceTable, highways: Iterable<Highway>) {
