@@ -1,7 +1,7 @@
 import { getPriceCapInr, getSuggestedPriceInr, MINIMUM_FARE_INR } from '@ekraah/core/fares';
 import { SPACE } from '@ekraah/core/tokens';
 import { useTranslation } from 'react-i18next';
-import { Card, Field, ListGroup, ListRow, Note, useTheme } from '../../../design-system';
+import { Card, Field, ListGroup, ListRow, Note, Row, Text, useTheme } from '../../../design-system';
 import { formatRupees } from '../../../i18n';
 import { PriceStepper } from './PriceStepper';
 import type { OfferForm } from './use-offer-form';
@@ -26,27 +26,23 @@ export function PriceField({ form: { route, offer, errors, setField } }: { form:
   return (
     <>
       <Field isLabelHidden label={label} error={errors.price}>
-        <Card
-          paddingY="xs"
-          style={[{ paddingRight: SPACE.sm }, hasError && { borderColor: colors.danger }]}
-        >
-          <ListRow
-            title={label}
-            subtitle={t('range', {
-              suggested: formatRupees(suggestedInr),
-              cap: formatRupees(capInr),
-            })}
-            action={
-              <PriceStepper
-                label={label}
-                priceInr={priceInr}
-                suggestedInr={suggestedInr}
-                capInr={capInr}
-                hasError={hasError}
-                onChange={(newPriceInr) => setField('pricePerSeatInr', newPriceInr)}
-              />
-            }
-          />
+        <Card gap="xxs" paddingY="md" style={hasError && { borderColor: colors.danger }}>
+          <Row gap="none" style={{ marginRight: -SPACE.sm }}>
+            <Text flex variant="strong">
+              {label}
+            </Text>
+            <PriceStepper
+              label={label}
+              priceInr={priceInr}
+              suggestedInr={suggestedInr}
+              capInr={capInr}
+              hasError={hasError}
+              onChange={(newPriceInr) => setField('pricePerSeatInr', newPriceInr)}
+            />
+          </Row>
+          <Text variant="caption" color="muted">
+            {t('range', { suggested: formatRupees(suggestedInr), cap: formatRupees(capInr) })}
+          </Text>
         </Card>
       </Field>
       {priceInr > 0 && priceInr < MINIMUM_FARE_INR && !hasError && (
