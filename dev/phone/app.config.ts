@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   // The manifest is read at each launch, so the port is not part of the cached bundle.
-  extra: { backendPort: process.env.BACKEND_PORT },
+  extra: { backendPort: Number(process.env.BACKEND_PORT) },
 };
 
 export default config;

@@ -1,5 +1,6 @@
 import { CommandError } from '@ekraah/backend/lib/command';
 import { addDefaultRole } from '@ekraah/backend/lib/database-url';
+import { readEnvironmentVariable } from '../setup/environment';
 
 export const DATABASE_URL_FORMAT = 'postgresql://USER:PASSWORD@HOST:5432/ekraah_dev';
 
@@ -10,7 +11,7 @@ const INVALID_ESCAPE_PATTERN = /%(?![\da-f]{2})/i;
 
 /** `DATABASE_URL`, or else a database on the local server, as the operating system's user. */
 export function getDatabaseUrl(): string {
-  const value = process.env.DATABASE_URL?.trim() || DEFAULT_SERVER_URL;
+  const value = readEnvironmentVariable('DATABASE_URL', DEFAULT_SERVER_URL);
   if (!SCHEME_PATTERN.test(value) || INVALID_ESCAPE_PATTERN.test(value) || !URL.canParse(value)) {
     throw new CommandError(
       `DATABASE_URL is malformed: write it as ${DATABASE_URL_FORMAT}, with special characters in the password percent-encoded.`,

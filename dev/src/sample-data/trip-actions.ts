@@ -112,7 +112,7 @@ export async function completeTrip(seeder: Seeder, { driver, ride, passengers }:
       recordStop: () =>
         driver.callApi(bookingEndpoints.pickUpRider, {
           params: { id },
-          body: { code: boardingCode ?? undefined },
+          body: { code: boardingCode },
         }),
     },
     {

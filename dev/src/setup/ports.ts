@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { CommandError } from '@ekraah/backend/lib/command';
+import { readEnvironmentVariable } from './environment';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -12,7 +13,7 @@ export async function readAvailablePort(
   variable: keyof typeof DEFAULT_PORTS,
   host: string,
 ): Promise<number> {
-  const value = process.env[variable] || String(DEFAULT_PORTS[variable]);
+  const value = readEnvironmentVariable(variable, String(DEFAULT_PORTS[variable]));
   const port = Number(value);
   const rangeAdvice = `set ${variable} to a number from 1024 to ${MAX_PORT}`;
   if (!/^\d+$/.test(value) || port > MAX_PORT) {

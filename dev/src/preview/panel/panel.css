@@ -2,6 +2,8 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 10px;
+  align-content: start;
+  min-height: 100%;
   padding: 16px;
 }
 
@@ -134,6 +136,7 @@
   border-radius: 12px 12px 12px 4px;
   background: var(--color-raised);
   overflow-wrap: anywhere;
+  white-space: pre-line;
 }
 
 @media (pointer: coarse) {

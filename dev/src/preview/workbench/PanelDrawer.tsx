@@ -11,7 +11,15 @@ export function PanelDrawer({ children }: { children: ReactNode }) {
       >
         Dev
       </button>
-      <dialog ref={dialogRef} className="drawer" aria-label="Dev panel" closedby="any">
+      <dialog
+        ref={dialogRef}
+        className="drawer"
+        aria-label="Dev panel"
+        onClick={({ currentTarget, target }) => {
+          // A click on the backdrop targets the dialog itself.
+          if (target === currentTarget) currentTarget.close();
+        }}
+      >
         <button className="panel-button drawer-close" onClick={() => dialogRef.current?.close()}>
           Close
         </button>
