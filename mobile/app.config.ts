@@ -33,6 +33,7 @@ const config: ExpoConfig = {
     versionCode: 1,
     // The offline cache holds boarding codes and the emergency contact.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
