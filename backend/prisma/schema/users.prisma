@@ -75,6 +75,7 @@ model User {
   blocksReceived Block[]                @relation("blocked")
   reviewCases    ReviewCase[]
   sosEvents      SosEvent[]
+  savedSearches  SavedSearch[]
 
   @@index([reviewQueuedAt, id])
   @@map("users")

@@ -2,6 +2,7 @@ import type { Feature } from '../lib/feature';
 import { airFeature } from './air';
 import { authFeature } from './auth';
 import { bookingsFeature } from './bookings';
+import { commutesFeature } from './commutes';
 import { healthFeature } from './health';
 import { mapTilesFeature } from './map-tiles';
 import { noticesFeature } from './notices';
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   airFeature,
   authFeature,
   bookingsFeature,
+  commutesFeature,
   healthFeature,
   mapTilesFeature,
   noticesFeature,

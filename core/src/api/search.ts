@@ -54,7 +54,7 @@ const quotedRideSchema = object({
 });
 export type QuotedRide = InferType<typeof quotedRideSchema>;
 
-const searchResultSchema = quotedRideSchema.shape({
+export const searchResultSchema = quotedRideSchema.shape({
   score: number().required(),
   points: object({
     overlap: number().required(),
