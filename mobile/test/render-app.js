@@ -37,6 +37,10 @@ export const TEST_USER = {
   deletionRequestedAt: null,
 };
 
+// A pending garbage collection timer would keep Jest from exiting.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
+queryClient.getDefaultOptions().mutations.gcTime = Infinity;
+
 // Background queries settle at any point in a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
