@@ -50,6 +50,17 @@ test('a driver sees the refund and the strike before cancelling', async ({
   await expect(phone.getByText('This ride was cancelled')).toBeVisible();
 });
 
+test('a driver adds a seat to a booked ride', async ({ backend, openPhone }) => {
+  const { driver } = await createBookedRide(backend);
+  const phone = await openTrips(openPhone, driver);
+  await phone.getByRole('button', { name: '1 of 3 booked' }).click();
+
+  await phone.getByRole('button', { name: 'Increase Seats offered' }).click();
+  await phone.getByRole('button', { name: 'Back' }).click();
+
+  await expect(phone.getByRole('button', { name: '1 of 4 booked' })).toBeVisible();
+});
+
 test('a driver corrects a price above the cap, and saves the ride', async ({
   backend,
   openPhone,

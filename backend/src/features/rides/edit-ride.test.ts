@@ -60,6 +60,21 @@ it('accepts an edit once the lock has expired', async () => {
   expect((await editRide({ pricePerSeatInr: 95 })).status).toBe(200);
 });
 
+it("quotes the ride's final price to a lock that races an edit", async () => {
+  const { ride, editRide } = await publishEditableRide();
+  const rider = await backend.createUser();
+
+  const [lock, edit] = await Promise.all([
+    lockSeats(rider, ride),
+    editRide({ pricePerSeatInr: 95 }),
+  ]);
+
+  expect([
+    [200, 95],
+    [409, 80],
+  ]).toContainEqual([edit.status, lock.quote.farePerSeatInr]);
+});
+
 it('refuses a cancelled ride', async () => {
   const { driver, ride, editRide } = await publishEditableRide();
   await driver.post(`/rides/${ride.id}/cancel`);
