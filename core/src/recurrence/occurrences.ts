@@ -72,7 +72,9 @@ export function listOccurrences(
 
 export function isScheduledDate(schedule: SeriesSchedule, date: string): boolean {
   const { weekday } = toIndiaTime(parseIndiaDateTime(date));
-  return date >= schedule.startDate && date <= schedule.endDate && schedule.weekdays.includes(weekday);
+  return (
+    date >= schedule.startDate && date <= schedule.endDate && schedule.weekdays.includes(weekday)
+  );
 }
 
 /** When the next occurrence enters the window, or null if all of them already have. */

@@ -20,7 +20,8 @@ export function findNewScheduleErrors(
 ): FieldErrors {
   const startAt = parseIndiaDateTime(schedule.startDate, schedule.departTime);
   if (schedule.startDate < toIndiaDate(now)) return { departAt: 'departure_in_past' };
-  if (startAt > addMilliseconds(now, MAX_DEPARTURE_LEAD_MS)) return { departAt: 'departure_too_far' };
+  if (startAt > addMilliseconds(now, MAX_DEPARTURE_LEAD_MS))
+    return { departAt: 'departure_too_far' };
 
   const { endDate: endDateError } = findEndDateErrors(schedule, now);
   if (endDateError) return { 'recurrence.endDate': endDateError };
