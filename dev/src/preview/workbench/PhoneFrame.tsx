@@ -24,7 +24,8 @@ export function PhoneFrame({ phoneId, isFramed, scale }: PhoneFrameProps) {
   const frameStyle = {
     ...FRAME_SIZE,
     borderWidth: BEZEL_WIDTH,
-    scale,
+    // Playwright misplaces clicks in an iframe that is scaled by the `scale` property.
+    transform: `scale(${scale})`,
     // A scaled element keeps its layout size, so the margins take back the difference.
     marginInline: (FRAME_SIZE.width * (scale - 1)) / 2,
     marginBlock: (FRAME_SIZE.height * (scale - 1)) / 2,
