@@ -17,11 +17,20 @@ export function getPriceCapInr(distanceKm: number): number {
   return Math.floor(PRICE_CAP_FACTOR * getSuggestedPriceInr(distanceKm));
 }
 
+interface PricedRide {
+  pricePerSeatInr: number;
+  distanceKm: number;
+}
+
+function getShareInr(ride: PricedRide, segmentKm: number): number {
+  return roundHalfUp((ride.pricePerSeatInr * segmentKm) / ride.distanceKm);
+}
+
 /** The minimum fare applies even when it exceeds the price of the whole ride. */
-export function getFarePerSeatInr(
-  ride: { pricePerSeatInr: number; distanceKm: number },
-  segmentKm: number,
-): number {
-  const shareInr = roundHalfUp((ride.pricePerSeatInr * segmentKm) / ride.distanceKm);
-  return Math.max(MINIMUM_FARE_INR, shareInr);
+export function getFarePerSeatInr(ride: PricedRide, segmentKm: number): number {
+  return Math.max(MINIMUM_FARE_INR, getShareInr(ride, segmentKm));
+}
+
+export function isMinimumFareApplied(ride: PricedRide, segmentKm: number): boolean {
+  return getShareInr(ride, segmentKm) < MINIMUM_FARE_INR;
 }

@@ -22,8 +22,10 @@ interface CardProps extends PropsWithChildren {
   gap?: Spacing;
   padding?: Spacing;
   paddingY?: Spacing;
-  /** Makes the whole card one button, so its children must hold no control. */
+  /** Makes the whole card one button, so a control inside it needs `nestedAction`. */
   onPress?: () => void;
+  /** Offers a nested control to screen readers, which treat a pressable card as one element. */
+  nestedAction?: { label: string; onPress: () => void };
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -34,6 +36,7 @@ export function Card({
   padding = 'lg',
   paddingY = padding,
   onPress,
+  nestedAction,
   accessibilityLabel,
   style,
   children,
@@ -53,7 +56,13 @@ export function Card({
   ];
 
   return onPress ? (
-    <ScalingButton aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
+    <ScalingButton
+      aria-label={accessibilityLabel}
+      accessibilityActions={nestedAction && [{ name: 'nested', label: nestedAction.label }]}
+      onAccessibilityAction={nestedAction?.onPress}
+      onPress={onPress}
+      style={cardStyle}
+    >
       {children}
     </ScalingButton>
   ) : (

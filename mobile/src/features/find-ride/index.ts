@@ -1,3 +1,4 @@
 import type { AppFeature } from '../../navigation';
+import { FindRideScreen } from './FindRideScreen';
 
-export const findRideFeature: AppFeature = {};
+export const findRideFeature: AppFeature = { screens: { FindRide: FindRideScreen } };

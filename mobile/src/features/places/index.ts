@@ -1,5 +1,6 @@
-export type { PickedPlace } from './picked-place';
+export { toNamedPoint, type PickedPlace } from './picked-place';
 export { PlaceField } from './PlaceField';
 export { PlacePicker } from './PlacePicker';
-export { useKnownPosition } from './queries';
+export { PlaceRow } from './PlaceRow';
+export { useKnownPosition, useNearestPlace } from './queries';
 export { SavedPlaceList } from './SavedPlaceList';

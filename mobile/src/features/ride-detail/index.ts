@@ -1,3 +1,9 @@
 import type { AppFeature } from '../../navigation';
+import { RideDetailScreen } from './RideDetailScreen';
 
-export const rideDetailFeature: AppFeature = {};
+export { FareCard } from './FareCard';
+export { useLockSeats, useRideDetail } from './queries';
+export { getQuoteStops } from './route/quote-stops';
+export { useFindAnotherRide } from './use-find-another-ride';
+
+export const rideDetailFeature: AppFeature = { screens: { RideDetail: RideDetailScreen } };

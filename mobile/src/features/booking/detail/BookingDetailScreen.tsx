@@ -1,0 +1,60 @@
+import { MEMBER_BOOKING_STATUSES } from '@ekraah/core/entities';
+import { SPACE } from '@ekraah/core/tokens';
+import { useEffect } from 'react';
+import { QueryFallback, Screen, Stack, StatusHeader } from '../../../design-system';
+import { formatDayTime } from '../../../i18n';
+import { useRefetchOnFocus, type ScreenProps } from '../../../navigation';
+import { useCurrentUser } from '../../../services';
+import { CancelBookingButton } from '../cancel/CancelBookingButton';
+import { CancellationTerms } from '../CancellationTerms';
+import { describeBooking } from '../describe-booking';
+import { TripSummaryCard } from '../TripSummaryCard';
+import { BookingActionBar } from './BookingActionBar';
+import { BookingLinks } from './BookingLinks';
+import { MoneySection } from './MoneySection';
+import { StatusCard } from './StatusCard';
+import { useBookedTrip } from './use-booked-trip';
+
+export function BookingDetailScreen({ route, navigation }: ScreenProps<'BookingDetail'>) {
+  const user = useCurrentUser();
+  const { bookingQuery, booking, trip } = useBookedTrip(route.params.bookingId);
+  useRefetchOnFocus(bookingQuery.refetch);
+
+  // A link can bring the ride's driver here, but this screen is worded for the rider.
+  const drivenRideId = booking && booking.riderId !== user.id ? booking.rideId : null;
+  useEffect(() => {
+    if (drivenRideId !== null) navigation.replace('ManageRide', { rideId: drivenRideId });
+  }, [drivenRideId, navigation]);
+
+  if (!booking || drivenRideId !== null) {
+    return (
+      <Screen>
+        <QueryFallback query={bookingQuery} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen footer={<BookingActionBar booking={booking} />} onRefresh={bookingQuery.refetch}>
+      <Stack style={{ marginBottom: SPACE.xs }}>
+        <StatusHeader {...describeBooking(booking)} />
+      </Stack>
+      <StatusCard booking={booking} driver={trip?.driver} />
+      <TripSummaryCard
+        title={booking.endedAt === null ? undefined : formatDayTime(booking.pickupAt)}
+        stops={[
+          { kind: 'pickup', title: booking.pickup.label, at: booking.pickupAt },
+          { kind: 'drop', title: booking.drop.label, at: booking.dropAt },
+        ]}
+        car={trip}
+        showsPlate={MEMBER_BOOKING_STATUSES.includes(booking.status)}
+      />
+      {booking.status === 'confirmed' && trip && (
+        <CancellationTerms amountInr={booking.paidInr} departAt={trip.ride.departAt} />
+      )}
+      <MoneySection booking={booking} />
+      <BookingLinks booking={booking} />
+      <CancelBookingButton booking={booking} />
+    </Screen>
+  );
+}

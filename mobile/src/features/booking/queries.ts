@@ -1,0 +1,62 @@
+import { bookingEndpoints } from '@ekraah/core/api/bookings';
+import { noticeEvents } from '@ekraah/core/api/notices';
+import { rideDetailEndpoints } from '@ekraah/core/api/ride-detail';
+import { walletEndpoints } from '@ekraah/core/api/wallet';
+import { SECOND_MS } from '@ekraah/core/time';
+import { useEffect } from 'react';
+import { invalidateEndpoints, useApiMutation, useApiQuery, useSocketEvent } from '../../services';
+import { TRIP_ENDPOINTS } from '../trips';
+
+const PAYMENT_POLL_INTERVAL_MS = SECOND_MS;
+const STATUS_POLL_INTERVAL_MS = 15 * SECOND_MS;
+
+/** The other reads that a change of a booking's status makes stale. */
+const DEPENDENT_ENDPOINTS = [
+  ...TRIP_ENDPOINTS,
+  rideDetailEndpoints.getRideDetail,
+  walletEndpoints.listEntries,
+  walletEndpoints.getSummary,
+];
+
+export function refreshBookings(): Promise<void> {
+  return invalidateEndpoints(bookingEndpoints.getBooking);
+}
+
+/** A null `bookingId` disables the query. */
+export function useBooking(bookingId: string | null) {
+  const query = useApiQuery(
+    bookingEndpoints.getBooking,
+    bookingId === null ? null : { params: { id: bookingId } },
+    {
+      refetchInterval: ({ state }) =>
+        state.data?.status === 'created' ? PAYMENT_POLL_INTERVAL_MS : STATUS_POLL_INTERVAL_MS,
+    },
+  );
+  useSocketEvent(noticeEvents.noticeCreated, () => void refreshBookings());
+
+  // The gateway, the driver and deadlines all change the status without a write from this device.
+  const status = query.data?.status;
+  useEffect(() => {
+    if (status) void invalidateEndpoints(...DEPENDENT_ENDPOINTS);
+  }, [status]);
+
+  return query;
+}
+
+export function useCreateBooking() {
+  return useApiMutation(bookingEndpoints.createBooking, { invalidates: DEPENDENT_ENDPOINTS });
+}
+
+export function useCancelBooking() {
+  return useApiMutation(bookingEndpoints.cancelBooking, {
+    invalidates: [bookingEndpoints.getBooking, ...DEPENDENT_ENDPOINTS],
+  });
+}
+
+export function useReleaseSeatLock() {
+  return useApiMutation(bookingEndpoints.releaseSeatLock, {
+    invalidates: [rideDetailEndpoints.getRideDetail],
+    // The lock expires by itself, so a failure needs no action from the rider.
+    onError: () => undefined,
+  });
+}
