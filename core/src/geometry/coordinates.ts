@@ -25,8 +25,35 @@ const EARTH_RADIUS_KM = 6371.0088;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
-/** Great-circle distance by the haversine formula. */
+// Within this span, the planar distance is much cheaper and differs by at most a few millimetres.
+const MAX_PLANAR_DEGREES = 0.1;
+
+/** Equivalent to `Math.hypot`, which is many times slower because it guards against overflow. */
+export function getVectorLength(x: number, y: number): number {
+  return Math.sqrt(x * x + y * y);
+}
+
+/** Great-circle distance. */
 export function getDistanceKm(from: LatLng, to: LatLng): number {
+  return getCoordinateDistanceKm(from.lat, from.lng, to.lat, to.lng);
+}
+
+export function getCoordinateDistanceKm(
+  fromLat: number,
+  fromLng: number,
+  toLat: number,
+  toLng: number,
+): number {
+  const deltaLat = toLat - fromLat;
+  const deltaLng = toLng - fromLng;
+  if (Math.abs(deltaLat) + Math.abs(deltaLng) > MAX_PLANAR_DEGREES) {
+    return getHaversineKm({ lat: fromLat, lng: fromLng }, { lat: toLat, lng: toLng });
+  }
+  const eastKm = deltaLng * getKmPerDegreeLng((fromLat + toLat) / 2);
+  return getVectorLength(eastKm, deltaLat * KM_PER_DEGREE);
+}
+
+function getHaversineKm(from: LatLng, to: LatLng): number {
   const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
   const lngSine = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2);
   const cosines = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
@@ -34,7 +61,11 @@ export function getDistanceKm(from: LatLng, to: LatLng): number {
 }
 
 export function getKmPerDegreeLng(lat: number): number {
-  return KM_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+  // The cosine's series is several times faster than Math.cos, and within 1e-10 of it in India.
+  const x2 = (lat * RADIANS_PER_DEGREE) ** 2;
+  const cosine =
+    1 + x2 * (-1 / 2 + x2 * (1 / 24 + x2 * (-1 / 720 + x2 * (1 / 40_320 + x2 * (-1 / 3_628_800)))));
+  return KM_PER_DEGREE * cosine;
 }
 
 /** Compass bearing in [0, 360), clockwise from north. */

@@ -1,5 +1,5 @@
-import { getDistanceKm, type LatLng } from './coordinates';
-import { decodePolyline } from './polyline';
+import { getCoordinateDistanceKm, type LatLng } from './coordinates';
+import { decodeCoordinates } from './polyline';
 
 /** A polyline with the cumulative distance at each vertex. */
 export interface Path {
@@ -10,24 +10,38 @@ export interface Path {
 }
 
 export function createPath(points: readonly LatLng[]): Path {
-  if (points.length < 2) {
-    throw new RangeError(`points must hold at least 2 vertices, received ${points.length}`);
-  }
-  const lats = new Float64Array(points.length);
-  const lngs = new Float64Array(points.length);
-  const vertexKm = new Float64Array(points.length);
-  let lengthKm = 0;
-  points.forEach((point, index) => {
-    lengthKm += index === 0 ? 0 : getDistanceKm(points[index - 1]!, point);
-    lats[index] = point.lat;
-    lngs[index] = point.lng;
-    vertexKm[index] = lengthKm;
-  });
-  return { lats, lngs, vertexKm, lengthKm };
+  const coordinates = [];
+  for (const { lat, lng } of points) coordinates.push(lat, lng);
+  return createCoordinatePath(coordinates);
 }
 
 export function decodePath(polyline: string): Path {
-  return createPath(decodePolyline(polyline));
+  return createCoordinatePath(decodeCoordinates(polyline));
+}
+
+/** `coordinates` holds alternating latitudes and longitudes. */
+export function createCoordinatePath(coordinates: readonly number[]): Path {
+  const vertexCount = coordinates.length >> 1;
+  if (vertexCount < 2) {
+    throw new RangeError(`A path must hold at least 2 vertices, received ${vertexCount}`);
+  }
+  // The arrays share one buffer, since allocating one costs as much as measuring a short path.
+  const byteCount = vertexCount * Float64Array.BYTES_PER_ELEMENT;
+  const buffer = new ArrayBuffer(3 * byteCount);
+  const lats = new Float64Array(buffer, 0, vertexCount);
+  const lngs = new Float64Array(buffer, byteCount, vertexCount);
+  const vertexKm = new Float64Array(buffer, 2 * byteCount, vertexCount);
+  let lengthKm = 0;
+  for (let index = 0; index < vertexCount; index++) {
+    const lat = coordinates[2 * index]!;
+    const lng = coordinates[2 * index + 1]!;
+    if (index > 0)
+      lengthKm += getCoordinateDistanceKm(lats[index - 1]!, lngs[index - 1]!, lat, lng);
+    lats[index] = lat;
+    lngs[index] = lng;
+    vertexKm[index] = lengthKm;
+  }
+  return { lats, lngs, vertexKm, lengthKm };
 }
 
 /** Index of the segment that contains `alongKm`, clamped to the first and last segments. */
@@ -35,7 +49,7 @@ export function findSegmentIndex(path: Path, alongKm: number): number {
   let low = 0;
   let high = path.vertexKm.length - 2;
   while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
+    const middle = (low + high + 1) >> 1;
     if (path.vertexKm[middle]! <= alongKm) low = middle;
     else high = middle - 1;
   }
@@ -47,8 +61,8 @@ export function interpolateAlongPath(
   path: Path,
   vertexValues: ArrayLike<number>,
   alongKm: number,
+  index = findSegmentIndex(path, alongKm),
 ): number {
-  const index = findSegmentIndex(path, alongKm);
   const startKm = path.vertexKm[index]!;
   const segmentKm = path.vertexKm[index + 1]! - startKm;
   const fraction = segmentKm === 0 ? 0 : clampFraction((alongKm - startKm) / segmentKm);
@@ -56,9 +70,10 @@ export function interpolateAlongPath(
 }
 
 export function getPointAlongPath(path: Path, alongKm: number): LatLng {
+  const index = findSegmentIndex(path, alongKm);
   return {
-    lat: interpolateAlongPath(path, path.lats, alongKm),
-    lng: interpolateAlongPath(path, path.lngs, alongKm),
+    lat: interpolateAlongPath(path, path.lats, alongKm, index),
+    lng: interpolateAlongPath(path, path.lngs, alongKm, index),
   };
 }
 

@@ -1,4 +1,4 @@
-import { getKmPerDegreeLng, KM_PER_DEGREE, type LatLng } from './coordinates';
+import { getKmPerDegreeLng, getVectorLength, KM_PER_DEGREE, type LatLng } from './coordinates';
 import { clampFraction, findSegmentIndex, type Path } from './path';
 
 // Distances in this file are planar, in kilometres, with the source point at the origin.
@@ -10,8 +10,9 @@ export interface PathProjection {
   gapKm: number;
 }
 
-// Across India's latitudes, a planar distance is at most this multiple of the true one.
-const MAX_PLANAR_DISTORTION = 1.3;
+// Across India's latitudes, a true distance is at least this share of the planar one.
+const MIN_KM_PER_PLANAR_KM = 0.78;
+const SKIP_STRIDE = 8;
 
 // Where a stretch uses one road twice, the first pass wins instead of floating-point error.
 const GAP_EPSILON_KM = 1e-9;
@@ -69,11 +70,6 @@ export function getNearestFraction(
   return clampFraction(-(startX * deltaX + startY * deltaY) / squaredLength);
 }
 
-/** Equivalent to `Math.hypot`, which is many times slower because it guards against overflow. */
-export function getVectorLength(x: number, y: number): number {
-  return Math.sqrt(x * x + y * y);
-}
-
 function findNearestPoint(
   path: Path,
   point: LatLng,
@@ -112,8 +108,11 @@ function projectOntoSegment(path: Path, index: number, point: LatLng, kmPerDegre
 
 /** The first segment from `startIndex` on that can end `distanceKm` away from that vertex. */
 function skipSegments({ vertexKm }: Path, startIndex: number, distanceKm: number): number {
-  const targetKm = vertexKm[startIndex]! + distanceKm / MAX_PLANAR_DISTORTION;
+  const targetKm = vertexKm[startIndex]! + distanceKm * MIN_KM_PER_PLANAR_KM;
   let index = startIndex;
+  while (index + SKIP_STRIDE < vertexKm.length && vertexKm[index + SKIP_STRIDE]! < targetKm) {
+    index += SKIP_STRIDE;
+  }
   while (index < vertexKm.length - 1 && vertexKm[index + 1]! < targetKm) index++;
   return index;
 }

@@ -1,6 +1,5 @@
-import { getKmPerDegreeLng, KM_PER_DEGREE } from './coordinates';
+import { getKmPerDegreeLng, getVectorLength, KM_PER_DEGREE } from './coordinates';
 import type { Path } from './path';
-import { getVectorLength } from './projection';
 
 /**
  * Douglas-Peucker, with each vertex measured against where the simplified path is at the same

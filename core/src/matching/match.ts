@@ -85,14 +85,14 @@ export function scoreMatch<Ride extends MatchableRide>(
   riderPreferences: Preferences,
   trip: RoutedTrip,
 ): ScoredMatch<Ride> {
-  const { ride, offsetMs } = match;
+  const { ride, fit, offsetMs, freeSeatCount } = match;
   const points = {
     overlap: getOverlapPoints(getOverlapShare(trip.path, ride.path)),
     time: getTimePoints(offsetMs, trip.toleranceMs),
     preferences: getPreferencePoints(riderPreferences, ride.preferences),
     rating: getRatingPoints(ride.driver),
   };
-  return { ...match, points, score: sumPoints(points) };
+  return { ride, fit, offsetMs, freeSeatCount, points, score: sumPoints(points) };
 }
 
 // Equal scores that are sums of different points can differ by floating-point error.

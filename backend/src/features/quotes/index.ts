@@ -2,7 +2,9 @@ export { assertCanJoinRide, createRefusalError } from './eligibility';
 export {
   BLOCKED_USER_IDS_SQL,
   loadOccupancy,
-  OCCUPANCY_COLUMNS_SQL,
+  OCCUPANCY_SQL,
+  toOccupancy,
   type Occupancy,
+  type OccupancyRow,
 } from './occupancy';
 export { labelRouteFit, quoteRide } from './quote-ride';

@@ -14,22 +14,29 @@ export interface Occupancy {
   carProgressKm: number | null;
 }
 
-/** The columns of `Occupancy`, for the current row of `rides`. */
-export const OCCUPANCY_COLUMNS_SQL = `
-  (SELECT to_json(driver) FROM (
-    SELECT id, name, gender, verification, photo_id AS "photoId", rating_avg AS "ratingAvg",
-      rating_count AS "ratingCount", trip_count AS "tripCount",
-      suspended_at IS NULL AND deletion_requested_at IS NULL AS "isActive"
-    FROM users WHERE id = rides.driver_id
-  ) driver) AS driver,
-  (SELECT coalesce(json_agg(claim), '[]') FROM (
-    SELECT seat_no AS "seatNo", from_metres AS "fromMetres", to_metres AS "toMetres",
-      (SELECT json_build_object('id', id, 'gender', gender, 'preferences', preferences)
-        FROM users WHERE id = seat_claims.rider_id) AS rider
-    FROM seat_claims
-    WHERE ride_id = rides.id AND (expires_at IS NULL OR expires_at > $2::timestamptz)
-  ) claim) AS claims,
-  (SELECT progress_km FROM car_positions WHERE ride_id = rides.id) AS "carProgressKm"`;
+export interface OccupancyRow extends Omit<Occupancy['driver'], 'id'> {
+  driverId: string;
+  claims: Occupancy['claims'] | null;
+  carProgressKm: number | null;
+}
+
+/**
+ * An `OccupancyRow` for the current row of `rides`. LIMIT keeps it a lookup per ride, and ANY makes
+ * the planner use the B-tree on seat_claims instead of the exclusion constraint's slower GiST index.
+ */
+export const OCCUPANCY_SQL = `
+  SELECT id AS "driverId", name, gender, verification, photo_id AS "photoId",
+    rating_avg AS "ratingAvg", rating_count AS "ratingCount", trip_count AS "tripCount",
+    suspended_at IS NULL AND deletion_requested_at IS NULL AS "isActive",
+    (SELECT progress_km FROM car_positions WHERE ride_id = rides.id) AS "carProgressKm",
+    (SELECT json_agg(claim) FROM (
+      SELECT seat_no AS "seatNo", from_metres AS "fromMetres", to_metres AS "toMetres",
+        (SELECT json_build_object('id', id, 'gender', gender, 'preferences', preferences)
+          FROM users WHERE id = seat_claims.rider_id) AS rider
+      FROM seat_claims
+      WHERE ride_id = ANY(ARRAY[rides.id]) AND (expires_at IS NULL OR expires_at > $2::timestamptz)
+    ) claim) AS claims
+  FROM users WHERE id = rides.driver_id LIMIT 1`;
 
 /** A JSON array of the users whom the rider blocked or was blocked by. */
 export const BLOCKED_USER_IDS_SQL = `
@@ -39,21 +46,37 @@ export const BLOCKED_USER_IDS_SQL = `
     SELECT blocker_id FROM blocks WHERE blocked_id = $1::uuid
   ))`;
 
-const OCCUPANCY_SQL = `
-  SELECT ${OCCUPANCY_COLUMNS_SQL}, ${BLOCKED_USER_IDS_SQL} AS "blockedUserIds"
-  FROM rides WHERE id = $3::uuid`;
+const RIDE_OCCUPANCY_SQL = `
+  SELECT occupancy.*, ${BLOCKED_USER_IDS_SQL} AS "blockedUserIds"
+  FROM rides, LATERAL (${OCCUPANCY_SQL}) occupancy
+  WHERE rides.id = $3::uuid`;
+
+export function toOccupancy(row: OccupancyRow): Occupancy {
+  const driver = {
+    id: row.driverId,
+    name: row.name,
+    gender: row.gender,
+    verification: row.verification,
+    photoId: row.photoId,
+    ratingAvg: row.ratingAvg,
+    ratingCount: row.ratingCount,
+    tripCount: row.tripCount,
+    isActive: row.isActive,
+  };
+  return { driver, claims: row.claims ?? [], carProgressKm: row.carProgressKm };
+}
 
 export async function loadOccupancy(
   { db, clock }: DataContext,
   rideId: string,
   riderId: string,
 ): Promise<Occupancy & { blockedUserIds: Set<string> }> {
-  const rows = await db.$queryRawUnsafe<(Occupancy & { blockedUserIds: string[] })[]>(
-    OCCUPANCY_SQL,
+  const rows = await db.$queryRawUnsafe<(OccupancyRow & { blockedUserIds: string[] })[]>(
+    RIDE_OCCUPANCY_SQL,
     riderId,
     clock.now(),
     rideId,
   );
   const row = requireFound(rows[0], `Ride ${rideId}`);
-  return { ...row, blockedUserIds: new Set(row.blockedUserIds) };
+  return { ...toOccupancy(row), blockedUserIds: new Set(row.blockedUserIds) };
 }

@@ -38,7 +38,8 @@ export class CandidateQueue {
 
   /** Removes up to `maxCount` rides whose bounds reach `minScore`. No ride is returned twice. */
   takeRideIds(maxCount: number, minScore: number): string[] {
-    const { tightenScoreBound } = this.bounds;
+    const takesEveryRide = minScore === -Infinity && this.heap.length <= maxCount;
+    const tightenScoreBound = takesEveryRide ? undefined : this.bounds.tightenScoreBound;
     const rideIds: string[] = [];
     while (rideIds.length < maxCount) {
       const candidate = this.heap.peek();

@@ -2,7 +2,13 @@ import { decodePath, type Path } from '@ekraah/core/geometry';
 import type { JoiningRider } from '@ekraah/core/matching';
 import type { Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
-import { BLOCKED_USER_IDS_SQL, OCCUPANCY_COLUMNS_SQL, type Occupancy } from '../quotes';
+import {
+  BLOCKED_USER_IDS_SQL,
+  OCCUPANCY_SQL,
+  toOccupancy,
+  type Occupancy,
+  type OccupancyRow,
+} from '../quotes';
 import { buildChangesSql, type OutlineChanges } from './ride-index/outline-queries';
 
 type RideColumns = Pick<
@@ -11,7 +17,7 @@ type RideColumns = Pick<
   | 'origin'
   | 'destination'
   | 'via'
-  | 'polyline'
+  | 'departAt'
   | 'vertexSeconds'
   | 'distanceKm'
   | 'seatsOffered'
@@ -24,12 +30,15 @@ type RideColumns = Pick<
 >;
 
 export interface CandidateRide extends RideColumns, Occupancy {
-  departAt: Date;
   path: Path;
 }
 
-interface CandidateRow extends OutlineChanges {
-  rides: (RideColumns & Occupancy & { departAt: string })[] | null;
+interface RideRow extends RideColumns, OccupancyRow {
+  polyline: string;
+}
+
+interface SummaryRow extends OutlineChanges {
+  id: null;
   blockedUserIds: string[];
 }
 
@@ -41,38 +50,60 @@ interface CandidateRequest {
   changedSince: string | null;
 }
 
-// The subquery around $3 hides its length from the planner, which then reuses one generic plan.
+// Joining on false returns one summary row beside the ride rows, which is cheaper than nesting them
+// in JSON. The subquery around $3 hides its length from the planner, which then reuses one plan.
 const CANDIDATES_SQL = `
-  SELECT changes.*, ${BLOCKED_USER_IDS_SQL} AS "blockedUserIds", (
-    SELECT json_agg(ride) FROM (
-      SELECT id, origin, destination, via, polyline, mode, status, preferences,
-        vertex_seconds AS "vertexSeconds", distance_km AS "distanceKm", depart_at AS "departAt",
-        seats_offered AS "seatsOffered", price_per_seat_inr AS "pricePerSeatInr",
-        reuse_seats AS "reuseSeats", verified_riders_only AS "verifiedRidersOnly",
-        ${OCCUPANCY_COLUMNS_SQL}
-      FROM rides WHERE id = ANY((SELECT $3::uuid[])::uuid[])
-    ) ride
-  ) AS rides
-  FROM (${buildChangesSql('$4')}) changes`;
+  SELECT * FROM (
+    SELECT id, origin, destination, via, polyline, mode, status, preferences,
+      to_json(vertex_seconds) AS "vertexSeconds", distance_km AS "distanceKm",
+      depart_at AS "departAt", seats_offered AS "seatsOffered",
+      price_per_seat_inr AS "pricePerSeatInr", reuse_seats AS "reuseSeats",
+      verified_riders_only AS "verifiedRidersOnly", occupancy.*
+    FROM rides, LATERAL (${OCCUPANCY_SQL}) occupancy
+    WHERE id = ANY((SELECT $3::uuid[])::uuid[])
+  ) ride
+  FULL JOIN (
+    SELECT *, ${BLOCKED_USER_IDS_SQL} AS "blockedUserIds" FROM (${buildChangesSql('$4')}) changes
+  ) summary ON false`;
 
 /** Reads everything that can change, from one snapshot and in one round trip. */
 export async function loadCandidateRides(
   { pool }: Context,
   { user, now, rideIds, changedSince }: CandidateRequest,
 ): Promise<{ rides: CandidateRide[]; rider: JoiningRider; changes: OutlineChanges }> {
-  const { rows } = await pool.query<CandidateRow>({
+  const { rows } = await pool.query<RideRow | SummaryRow>({
     name: 'load-candidate-rides',
     text: CANDIDATES_SQL,
     values: [user.id, now, rideIds, changedSince],
   });
-  const { rides, blockedUserIds, ...changes } = rows[0]!;
+  const summary = rows.find((row) => row.id === null)!;
   return {
-    rides: (rides ?? []).map((ride) => ({
-      ...ride,
-      departAt: new Date(ride.departAt),
-      path: decodePath(ride.polyline),
-    })),
-    rider: { ...user, blockedUserIds: new Set(blockedUserIds) },
-    changes,
+    rides: rows.filter((row) => row.id !== null).map(toCandidateRide),
+    rider: { ...user, blockedUserIds: new Set(summary.blockedUserIds) },
+    changes: summary,
+  };
+}
+
+function toCandidateRide(row: RideRow): CandidateRide {
+  const { driver, claims, carProgressKm } = toOccupancy(row);
+  return {
+    id: row.id,
+    origin: row.origin,
+    destination: row.destination,
+    via: row.via,
+    path: decodePath(row.polyline),
+    vertexSeconds: row.vertexSeconds,
+    distanceKm: row.distanceKm,
+    departAt: row.departAt,
+    seatsOffered: row.seatsOffered,
+    pricePerSeatInr: row.pricePerSeatInr,
+    mode: row.mode,
+    status: row.status,
+    preferences: row.preferences,
+    reuseSeats: row.reuseSeats,
+    verifiedRidersOnly: row.verifiedRidersOnly,
+    driver,
+    claims,
+    carProgressKm,
   };
 }

@@ -12,7 +12,9 @@ import { loadCandidateRides, type CandidateRide } from './candidate-rides';
 import { getRideIndex } from './ride-index/ride-index';
 
 // Bounds overestimate and some rides are full, so a batch takes extra rides to save a round trip.
-const FIRST_BATCH_FACTOR = 1.5;
+const FIRST_BATCH_FACTOR = 1.4;
+const NEXT_BATCH_FACTOR = 0.4;
+const MIN_BATCH_SIZE = 8;
 const MAX_BATCH_SIZE = 256;
 
 /** Which rides to consider, and how to order them. */
@@ -45,12 +47,11 @@ export async function rankRides<Result extends RankedMatch>(
 
   const rideIndex = getRideIndex(context);
   const { buckets, snapshot } = await rideIndex.readWindow(window);
-  const queue = new CandidateQueue({ window, points: [trip.from, trip.to], radiusKm }, ranking);
+  const queue = new CandidateQueue({ window, from: trip.from, to: trip.to, radiusKm }, ranking);
   for (const bucket of buckets) queue.addOutlines(bucket);
 
   let results: Result[] = [];
-  let batchSize = Math.min(Math.ceil(count * FIRST_BATCH_FACTOR), MAX_BATCH_SIZE);
-  let rideIds = queue.takeRideIds(batchSize, -Infinity);
+  let rideIds = queue.takeRideIds(clampBatchSize(count * FIRST_BATCH_FACTOR), -Infinity);
   // The first round trip also returns the rides that the index has yet to see.
   let changedSince: string | null = snapshot;
   do {
@@ -67,8 +68,11 @@ export async function rankRides<Result extends RankedMatch>(
     );
     results = [...results, ...evaluated].sort(compareMatches).slice(0, count);
     const minScore = (results[count - 1]?.score ?? -Infinity) - SCORE_EPSILON;
-    batchSize = Math.min(2 * batchSize, MAX_BATCH_SIZE, maxEvaluationCount - queue.takenCount);
-    rideIds = queue.takeRideIds(batchSize, minScore);
-  } while (rideIds.length > 0);
+    rideIds = queue.takeRideIds(clampBatchSize(queue.takenCount * NEXT_BATCH_FACTOR), minScore);
+  } while (rideIds.length > 0 && queue.takenCount <= maxEvaluationCount);
   return results;
+}
+
+function clampBatchSize(rideCount: number): number {
+  return Math.min(Math.max(Math.ceil(rideCount), MIN_BATCH_SIZE), MAX_BATCH_SIZE);
 }

@@ -1,4 +1,4 @@
-import { getDistanceKm, type Path } from '@ekraah/core/geometry';
+import { getDistanceKm, type LatLng, type Path } from '@ekraah/core/geometry';
 import { getOverlapShare, MAX_GAP_KM, OVERLAP_RADIUS_KM, type Trip } from '@ekraah/core/matching';
 import type { Interval, Outline } from './outline';
 
@@ -16,10 +16,12 @@ export function getMinOffsetMs(outline: Outline, trip: Trip): number {
   const drops = outline.findIntervalNear(trip.to, reachKm);
   if (drops.end < pickups.start) return Infinity;
 
-  const possiblePickups = findNearestPickups(outline, trip) ?? {
-    start: pickups.start,
-    end: Math.min(pickups.end, drops.end),
-  };
+  // The two nearest points have the least detour, so they win if they are a whole segment apart.
+  const nearestPickups = narrowToNearest(outline, pickups, trip.from);
+  const nearestDrops = narrowToNearest(outline, drops, trip.to);
+  const possiblePickups = isWholeSegmentApart(outline, nearestPickups.end, nearestDrops.start)
+    ? nearestPickups
+    : { start: pickups.start, end: Math.min(pickups.end, drops.end) };
   return getIntervalOffsetMs(outline, possiblePickups, trip.at);
 }
 
@@ -36,15 +38,14 @@ export function getIntervalOffsetMs(outline: Outline, interval: Interval, at: Da
   return Math.max(0, earliestMs - at.getTime(), at.getTime() - latestMs);
 }
 
-/**
- * Where the route may be nearest to the origin, provided that the point nearest to the destination
- * is certainly a whole segment later. That pair has the least detour, so it holds the pickup.
- */
-function findNearestPickups(outline: Outline, { from, to }: Trip): Interval | null {
-  const marginKm = 2 * outline.errorKm;
-  const pickups = outline.findIntervalNear(from, outline.getGapKm(from) + marginKm);
-  const drops = outline.findIntervalNear(to, outline.getGapKm(to) + marginKm);
-  if (drops.start <= pickups.end) return null;
-  const separationKm = getDistanceKm(outline.getPoint(pickups.end), outline.getPoint(drops.start));
-  return separationKm - marginKm >= outline.minSegmentKm ? pickups : null;
+/** The part of `interval` in which the exact route may be nearest to `point`. */
+function narrowToNearest(outline: Outline, interval: Interval, point: LatLng): Interval {
+  const radiusKm = outline.getGapKm(point, interval) + 2 * outline.errorKm;
+  return outline.findIntervalNear(point, radiusKm, interval);
+}
+
+function isWholeSegmentApart(outline: Outline, start: number, end: number): boolean {
+  if (end <= start) return false;
+  const separationKm = getDistanceKm(outline.getPoint(start), outline.getPoint(end));
+  return separationKm - 2 * outline.errorKm >= outline.minSegmentKm;
 }

@@ -1,7 +1,8 @@
-import { getBounds, offsetPoint, type LatLng } from '@ekraah/core/geometry';
+import type { LatLng } from '@ekraah/core/geometry';
 import { SECOND_MS } from '@ekraah/core/time';
 import { Outline, readDepartSeconds } from './outline';
-import { CELLS_PER_DEGREE, getOutlineWordCount, HEADER } from './outline-format';
+import { getOutlineWordCount, HEADER } from './outline-format';
+import { getTileBlock, intersectsBlock, MASK_ROW_COUNT, writeMask } from './tile-masks';
 
 const GROWTH_FACTOR = 1.25;
 
@@ -10,69 +11,75 @@ export interface TimeWindow {
   endMs: number;
 }
 
-/** Selects rides that are under way during `window`, with a bounding box near all `points`. */
+/** Selects rides that are under way during `window`, and may pass within `radiusKm` of both ends. */
 export interface OutlineFilter {
   window: TimeWindow;
-  points: LatLng[];
+  from: LatLng;
+  to: LatLng;
   radiusKm: number;
 }
 
 /** Outlines packed into one array, so that the garbage collector has no object per ride. */
 export class OutlineList {
-  private words = new Uint16Array(0);
-  private wordCount = 0;
+  private words: Uint16Array = new Uint16Array(0);
+  private masks: Uint16Array = new Uint16Array(0);
   private readonly offsets: number[] = [];
+  private wordCount = 0;
 
   get byteLength(): number {
-    return this.words.byteLength + this.offsets.length * Float64Array.BYTES_PER_ELEMENT;
+    const offsetByteCount = this.offsets.length * Float64Array.BYTES_PER_ELEMENT;
+    return this.words.byteLength + this.masks.byteLength + offsetByteCount;
   }
 
   /** `bytes` holds any number of whole outlines. */
   appendOutlines(bytes: Uint8Array): void {
-    const newWordCount = this.wordCount + bytes.length / this.words.BYTES_PER_ELEMENT;
-    if (newWordCount > this.words.length) {
-      const capacity = Math.max(newWordCount, Math.ceil(this.wordCount * GROWTH_FACTOR));
-      const words = new Uint16Array(capacity);
-      words.set(this.words);
-      this.words = words;
-    }
-    new Uint8Array(this.words.buffer).set(bytes, this.wordCount * this.words.BYTES_PER_ELEMENT);
+    const newWordCount = this.wordCount + bytes.length / Uint16Array.BYTES_PER_ELEMENT;
+    this.words = ensureCapacity(this.words, newWordCount);
+    new Uint8Array(this.words.buffer).set(bytes, this.wordCount * Uint16Array.BYTES_PER_ELEMENT);
+
+    const firstNewIndex = this.offsets.length;
     while (this.wordCount < newWordCount) {
       this.offsets.push(this.wordCount);
       this.wordCount += getOutlineWordCount(this.words[this.wordCount + HEADER.vertexCount]!);
     }
+    this.masks = ensureCapacity(this.masks, this.offsets.length * MASK_ROW_COUNT);
+    for (let index = firstNewIndex; index < this.offsets.length; index++) {
+      writeMask(this.masks, index * MASK_ROW_COUNT, this.words, this.offsets[index]!);
+    }
   }
 
-  findOutlines({ window, points, radiusKm }: OutlineFilter): Outline[] {
-    const { words } = this;
-    const startSeconds = Math.floor(window.startMs / SECOND_MS);
-    const endSeconds = Math.ceil(window.endMs / SECOND_MS);
-    const northEastCorners = getBounds(
-      points.map((point) => offsetPoint(point, radiusKm, radiusKm)),
-    );
-    const southWestCorners = getBounds(
-      points.map((point) => offsetPoint(point, -radiusKm, -radiusKm)),
-    );
-    const maxSouth = Math.floor(northEastCorners.south * CELLS_PER_DEGREE);
-    const maxWest = Math.floor(northEastCorners.west * CELLS_PER_DEGREE);
-    const minNorth = Math.floor(southWestCorners.north * CELLS_PER_DEGREE);
-    const minEast = Math.floor(southWestCorners.east * CELLS_PER_DEGREE);
-
+  findOutlines({ window, from, to, radiusKm }: OutlineFilter): Outline[] {
+    const { words, masks, offsets } = this;
+    const fromBlock = getTileBlock(from, radiusKm);
+    const toBlock = getTileBlock(to, radiusKm);
     const outlines = [];
-    for (const offset of this.offsets) {
-      const isNearPoints =
-        words[offset + HEADER.south]! <= maxSouth &&
-        words[offset + HEADER.west]! <= maxWest &&
-        words[offset + HEADER.north]! >= minNorth &&
-        words[offset + HEADER.east]! >= minEast;
-      if (!isNearPoints) continue;
-      const departSeconds = readDepartSeconds(words, offset);
-      const durationSeconds =
-        words[offset + HEADER.durationTicks]! * words[offset + HEADER.secondsPerTick]!;
-      if (departSeconds <= endSeconds && departSeconds + durationSeconds >= startSeconds) {
-        outlines.push(new Outline(words, offset));
+    for (let index = 0; index < offsets.length; index++) {
+      const maskOffset = index * MASK_ROW_COUNT;
+      if (
+        intersectsBlock(masks, maskOffset, fromBlock) &&
+        intersectsBlock(masks, maskOffset, toBlock) &&
+        isUnderWay(words, offsets[index]!, window)
+      ) {
+        outlines.push(new Outline(words, offsets[index]!));
       }
     }
     return outlines;
   }
+}
+
+function isUnderWay(words: Uint16Array, offset: number, window: TimeWindow): boolean {
+  const departSeconds = readDepartSeconds(words, offset);
+  const durationSeconds =
+    words[offset + HEADER.durationTicks]! * words[offset + HEADER.secondsPerTick]!;
+  return (
+    departSeconds <= Math.ceil(window.endMs / SECOND_MS) &&
+    departSeconds + durationSeconds >= Math.floor(window.startMs / SECOND_MS)
+  );
+}
+
+function ensureCapacity(array: Uint16Array, minLength: number): Uint16Array {
+  if (minLength <= array.length) return array;
+  const grownArray = new Uint16Array(Math.max(minLength, Math.ceil(array.length * GROWTH_FACTOR)));
+  grownArray.set(array);
+  return grownArray;
 }

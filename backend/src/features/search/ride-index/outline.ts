@@ -1,5 +1,5 @@
 import {
-  createPath,
+  createCoordinatePath,
   getKmPerDegreeLng,
   getNearestFraction,
   KM_PER_DEGREE,
@@ -56,19 +56,27 @@ export class Outline {
     return this.readHeader(HEADER.minSegmentMetres) / METRES_PER_KM;
   }
 
+  /** Without hyphens, a form that PostgreSQL accepts. */
   readRideId(): string {
     const byteOffset = this.words.byteOffset + this.offset * this.words.BYTES_PER_ELEMENT;
-    return Buffer.from(this.words.buffer, byteOffset, RIDE_ID_BYTE_COUNT)
-      .toString('hex')
-      .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+    return Buffer.from(this.words.buffer, byteOffset, RIDE_ID_BYTE_COUNT).toString('hex');
   }
 
-  getGapKm(point: LatLng): number {
+  get wholeInterval(): Interval {
+    return { start: 0, end: this.readHeader(HEADER.vertexCount) - 1 };
+  }
+
+  /** The distance from `point` to the segments that `interval` touches. */
+  getGapKm(point: LatLng, interval = this.wholeInterval): number {
     const { words } = this;
     const { originX, originY, scaleX, scaleY } = this.getPlanarFrame(point);
-    const lastOffset = this.getVertexOffset(this.readHeader(HEADER.vertexCount) - 1);
     let minSquaredKm = Infinity;
-    for (let start = this.getVertexOffset(0); start < lastOffset; start += VERTEX_WORD_COUNT) {
+    for (
+      let index = this.getSegmentIndex(interval.start);
+      index <= this.getSegmentIndex(interval.end);
+      index++
+    ) {
+      const start = this.getVertexOffset(index);
       const end = start + VERTEX_WORD_COUNT;
       const startX = originX + words[start + VERTEX.x]! * scaleX;
       const startY = originY + words[start + VERTEX.y]! * scaleY;
@@ -81,33 +89,41 @@ export class Outline {
     return Math.sqrt(minSquaredKm);
   }
 
-  /** From the first to the last position within `radiusKm` of `point`. */
-  findIntervalNear(point: LatLng, radiusKm: number): Interval {
+  /** From the first to the last position within `radiusKm` of `point`, on the segments of `interval`. */
+  findIntervalNear(point: LatLng, radiusKm: number, interval = this.wholeInterval): Interval {
     const { words } = this;
     const { originX, originY, scaleX, scaleY } = this.getPlanarFrame(point);
-    const segmentCount = this.readHeader(HEADER.vertexCount) - 1;
-    const interval = { start: Infinity, end: -Infinity };
-    for (let index = 0; index < segmentCount; index++) {
-      const start = this.getVertexOffset(index);
-      const end = start + VERTEX_WORD_COUNT;
-      const startX = originX + words[start + VERTEX.x]! * scaleX;
-      const startY = originY + words[start + VERTEX.y]! * scaleY;
-      const deltaX = originX + words[end + VERTEX.x]! * scaleX - startX;
-      const deltaY = originY + words[end + VERTEX.y]! * scaleY - startY;
+    const firstIndex = this.getSegmentIndex(interval.start);
+    const lastIndex = this.getSegmentIndex(interval.end);
+    let offset = this.getVertexOffset(firstIndex);
+    let endX = originX + words[offset + VERTEX.x]! * scaleX;
+    let endY = originY + words[offset + VERTEX.y]! * scaleY;
+    let start = Infinity;
+    let end = -Infinity;
+
+    for (let index = firstIndex; index <= lastIndex; index++) {
+      const startX = endX;
+      const startY = endY;
+      offset += VERTEX_WORD_COUNT;
+      endX = originX + words[offset + VERTEX.x]! * scaleX;
+      endY = originY + words[offset + VERTEX.y]! * scaleY;
+      if (isBeyondRadius(startX, endX, radiusKm) || isBeyondRadius(startY, endY, radiusKm))
+        continue;
 
       // Solves |start + fraction * delta| = radius. A segment of no length is treated as tiny.
+      const deltaX = endX - startX;
+      const deltaY = endY - startY;
       const squaredLength = deltaX * deltaX + deltaY * deltaY || Number.EPSILON;
       const middle = -(startX * deltaX + startY * deltaY) / squaredLength;
       const startExcess = startX * startX + startY * startY - radiusKm * radiusKm;
-      const squaredHalfChord = middle * middle - startExcess / squaredLength;
-      if (squaredHalfChord < 0) continue;
-      const entry = Math.max(0, middle - Math.sqrt(squaredHalfChord));
-      const exit = Math.min(1, middle + Math.sqrt(squaredHalfChord));
-      if (entry > exit) continue;
-      interval.start = Math.min(interval.start, index + entry);
-      interval.end = index + exit;
+      const halfChord = Math.sqrt(middle * middle - startExcess / squaredLength);
+      // Both comparisons are false for NaN, when the line misses the circle.
+      if (middle - halfChord <= 1 && middle + halfChord >= 0) {
+        start = Math.min(start, index + Math.max(0, middle - halfChord));
+        end = index + Math.min(1, middle + halfChord);
+      }
     }
-    return interval;
+    return { start, end };
   }
 
   getTimeMs(position: number): number {
@@ -124,11 +140,16 @@ export class Outline {
   }
 
   toPath(): Path {
-    const points = [];
+    const { words } = this;
+    const coordinates = [];
     for (let index = 0; index < this.readHeader(HEADER.vertexCount); index++) {
-      points.push(this.getPoint(index));
+      const offset = this.getVertexOffset(index);
+      coordinates.push(
+        this.toDegrees(words[offset + VERTEX.y]!, HEADER.south, HEADER.north),
+        this.toDegrees(words[offset + VERTEX.x]!, HEADER.west, HEADER.east),
+      );
     }
-    return createPath(points);
+    return createCoordinatePath(coordinates);
   }
 
   /** Converts vertex words to planar kilometres, with `point` at (0, 0). */
@@ -151,10 +172,14 @@ export class Outline {
   }
 
   private interpolateField(position: number, field: number): number {
-    const index = Math.min(Math.floor(position), this.readHeader(HEADER.vertexCount) - 2);
+    const index = this.getSegmentIndex(position);
     const startWord = this.words[this.getVertexOffset(index) + field]!;
     const endWord = this.words[this.getVertexOffset(index + 1) + field]!;
     return startWord + (position - index) * (endWord - startWord);
+  }
+
+  private getSegmentIndex(position: number): number {
+    return Math.min(Math.floor(position), this.readHeader(HEADER.vertexCount) - 2);
   }
 
   private getVertexOffset(index: number): number {
@@ -164,4 +189,9 @@ export class Outline {
   private readHeader(field: number): number {
     return this.words[this.offset + field]!;
   }
+}
+
+/** Whether both ends of a segment are outside the radius on the same side, along one axis. */
+function isBeyondRadius(startKm: number, endKm: number, radiusKm: number): boolean {
+  return (startKm > radiusKm && endKm > radiusKm) || (startKm < -radiusKm && endKm < -radiusKm);
 }
