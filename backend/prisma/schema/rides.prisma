@@ -68,6 +68,8 @@ model Ride {
   outline     RideOutline?
   reviewCases ReviewCase[]
   sosEvents   SosEvent[]
+  tripLinks   TripLink[]
+  chatThread  ChatThread?
 
   @@unique([seriesId, seriesDate])
   @@index([driverId, status, departAt, id])

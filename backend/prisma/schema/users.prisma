@@ -74,9 +74,13 @@ model User {
   blocksMade     Block[]                @relation("blocker")
   blocksReceived Block[]                @relation("blocked")
   reviewCases    ReviewCase[]
-  sosEvents      SosEvent[]
+  sosEvents      SosEvent[]             @relation("sender")
+  takenSosEvents SosEvent[]             @relation("responder")
+  tripLinks      TripLink[]
+  messages       Message[]
   savedSearches  SavedSearch[]
 
   @@index([reviewQueuedAt, id])
+  @@index([email])
   @@map("users")
 }

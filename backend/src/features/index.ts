@@ -2,6 +2,7 @@ import type { Feature } from '../lib/feature';
 import { airFeature } from './air';
 import { authFeature } from './auth';
 import { bookingsFeature } from './bookings';
+import { chatFeature } from './chat';
 import { commutesFeature } from './commutes';
 import { healthFeature } from './health';
 import { mapTilesFeature } from './map-tiles';
@@ -15,11 +16,13 @@ import { rideLifecycleFeature } from './ride-lifecycle';
 import { rideDetailFeature } from './ride-detail';
 import { ridesFeature } from './rides';
 import { routingFeature } from './routing';
+import { safetyFeature } from './safety';
 import { savedPlacesFeature } from './saved-places';
 import { seatLocksFeature } from './seat-locks';
 import { searchFeature } from './search';
 import { seriesFeature } from './series';
 import { smsFeature } from './sms';
+import { tripSharingFeature } from './trip-sharing';
 import { tripsFeature } from './trips';
 import { usersFeature } from './users';
 import { vehiclesFeature } from './vehicles';
@@ -31,6 +34,7 @@ export const features: Feature[] = [
   airFeature,
   authFeature,
   bookingsFeature,
+  chatFeature,
   commutesFeature,
   healthFeature,
   mapTilesFeature,
@@ -44,11 +48,13 @@ export const features: Feature[] = [
   rideDetailFeature,
   ridesFeature,
   routingFeature,
+  safetyFeature,
   savedPlacesFeature,
   seatLocksFeature,
   searchFeature,
   seriesFeature,
   smsFeature,
+  tripSharingFeature,
   tripsFeature,
   usersFeature,
   vehiclesFeature,

@@ -1,0 +1,12 @@
+import type { Feature } from '../../lib/feature';
+import { escalateUntakenIncidents } from './alerts';
+import { safetyRoutes } from './routes';
+
+export { announceSosChange } from './alerts';
+export { closeSosIncident, takeSosIncident } from './incident-actions';
+export { getSosIncident, listSosIncidents } from './incident-queries';
+
+export const safetyFeature: Feature = {
+  routes: safetyRoutes,
+  sweepTasks: [escalateUntakenIncidents],
+};

@@ -1,0 +1,31 @@
+import type { CarPosition, ContactSms, SosPosition } from '@ekraah/core/api/trip-sharing';
+import type { DataContext } from '../../lib/context';
+import type { Row } from '../../lib/database';
+
+export function describeCar({ colour, make, model, plate }: Row.Vehicle): string {
+  return `${colour} ${make} ${model}, ${plate}`;
+}
+
+export function toCarPosition({ lat, lng, progressKm, at }: Row.CarPosition): CarPosition {
+  return { lat, lng, progressKm, at: at.toISOString() };
+}
+
+export function toSosPosition(event: Row.SosEvent): SosPosition | null {
+  const { lat, lng, positionAt, positionSource } = event;
+  if (lat === null || lng === null || !positionAt || !positionSource) return null;
+  return { lat, lng, at: positionAt.toISOString(), source: positionSource };
+}
+
+export function toContactSms({ to, sentAt, expiresAt }: Row.SmsMessage, now: Date): ContactSms {
+  if (sentAt) return { phone: to, status: 'sent', sentAt: sentAt.toISOString() };
+  return { phone: to, status: now < expiresAt ? 'sending' : 'failed', sentAt: null };
+}
+
+export async function loadContactSms(
+  { db, clock }: DataContext,
+  smsId: string | null,
+): Promise<ContactSms | null> {
+  if (smsId === null) return null;
+  const sms = await db.smsMessage.findUnique({ where: { id: smsId } });
+  return sms && toContactSms(sms, clock.now());
+}

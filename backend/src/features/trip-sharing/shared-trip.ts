@@ -1,0 +1,87 @@
+import type { SharedTrip } from '@ekraah/core/api/trip-sharing';
+import { getFirstName } from '@ekraah/core/entities';
+import { getDrivingTimeMs } from '@ekraah/core/eta';
+import { decodePath } from '@ekraah/core/geometry';
+import { OVERDUE_DELAY_MS } from '@ekraah/core/lifecycle';
+import { getSosState } from '@ekraah/core/safety';
+import { addMilliseconds, HOUR_MS } from '@ekraah/core/time';
+import type { Context } from '../../lib/context';
+import { hashToken } from '../../lib/crypto';
+import type { Row } from '../../lib/database';
+import { ApiError } from '../../lib/errors';
+import { toCarPosition, toSosPosition } from './serializers';
+import { getDriverLeg, getRiderLeg, type TripLeg } from './trip-leg';
+
+/** A link outlasts its trip or incident by this long, so that the contact can see how it ended. */
+const EXPIRY_DELAY_MS = HOUR_MS;
+
+export async function getSharedTrip({ db, clock }: Context, token: string): Promise<SharedTrip> {
+  const link = await db.tripLink.findUnique({
+    where: { tokenHash: hashToken(token), revokedAt: null },
+    include: {
+      user: { select: { name: true } },
+      sosEvent: true,
+      ride: { include: { driver: { select: { name: true } }, vehicle: true, carPosition: true } },
+    },
+  });
+  if (!link) throw createInvalidLinkError();
+
+  const { ride, rideId, userId, bookingId } = link;
+  const leg = bookingId
+    ? getRiderLeg(ride, await db.booking.findUniqueOrThrow({ where: { id: bookingId } }))
+    : getDriverLeg(ride);
+  const openIncident = await db.sosEvent.findFirst({ where: { rideId, userId, status: 'open' } });
+  const now = clock.now();
+  // An open incident keeps alive every link that had not expired when it was raised.
+  const expiresAt = link.sosEvent ? getSosLinkExpiry(link.sosEvent) : getShareExpiry(ride, leg);
+  if (expiresAt && (openIncident?.at ?? now) >= expiresAt) throw createInvalidLinkError();
+
+  const incident = openIncident ?? link.sosEvent;
+  const isCarVisible = !leg.endedAt && incident?.status !== 'handled';
+  const { make, model, colour, plate } = ride.vehicle;
+  return {
+    ...leg,
+    name: getFirstName(link.user.name),
+    driverName: getFirstName(ride.driver.name),
+    vehicle: { make, model, colour, plate },
+    polyline: ride.polyline,
+    distanceKm: ride.distanceKm,
+    startAt: leg.startAt.toISOString(),
+    endedAt: leg.endedAt?.toISOString() ?? null,
+    etaAt: leg.endedAt ? null : estimateArrival(ride, ride.carPosition, leg, now).toISOString(),
+    carPosition: isCarVisible && ride.carPosition ? toCarPosition(ride.carPosition) : null,
+    sos: incident && toSharedSos(incident),
+  };
+}
+
+function createInvalidLinkError(): ApiError {
+  return new ApiError('not_found', 'The trip link is unknown, revoked or expired');
+}
+
+function getSosLinkExpiry({ closedAt }: Row.SosEvent): Date | null {
+  return closedAt && addMilliseconds(closedAt, EXPIRY_DELAY_MS);
+}
+
+function getShareExpiry(ride: Row.Ride, { endedAt }: TripLeg): Date {
+  return endedAt
+    ? addMilliseconds(endedAt, EXPIRY_DELAY_MS)
+    : addMilliseconds(ride.arriveAt, OVERDUE_DELAY_MS);
+}
+
+function estimateArrival(ride: Row.Ride, car: Row.CarPosition | null, leg: TripLeg, now: Date) {
+  const { progressKm, at } = car ?? {
+    progressKm: 0,
+    at: now > ride.departAt ? now : ride.departAt,
+  };
+  const route = { ...ride, path: decodePath(ride.polyline) };
+  return addMilliseconds(at, getDrivingTimeMs(route, progressKm, leg.toKm));
+}
+
+function toSharedSos(incident: Row.SosEvent): SharedTrip['sos'] {
+  return {
+    state: getSosState(incident),
+    at: incident.at.toISOString(),
+    takenAt: incident.takenAt?.toISOString() ?? null,
+    position: incident.status === 'open' ? toSosPosition(incident) : null,
+  };
+}
