@@ -48,6 +48,8 @@ model User {
   fuelSavedLitres     Float              @default(0) @map("fuel_saved_litres")
   createdAt           DateTime           @map("created_at") @db.Timestamptz(3)
   suspendedAt         DateTime?          @map("suspended_at") @db.Timestamptz(3)
+  /// The reviewer's note on the current suspension, which only reviewers see.
+  suspensionNote      String?            @map("suspension_note")
   deletionRequestedAt DateTime?          @map("deletion_requested_at") @db.Timestamptz(3)
   purgedAt            DateTime?          @map("purged_at") @db.Timestamptz(3)
   /// When the user's oldest pending document was submitted. Null while none is pending.
@@ -74,6 +76,9 @@ model User {
   blocksMade     Block[]                @relation("blocker")
   blocksReceived Block[]                @relation("blocked")
   reviewCases    ReviewCase[]
+  decidedCases   ReviewCase[]           @relation("caseReviewer")
+  auditEntries   AuditEntry[]           @relation("auditSubject")
+  auditedActions AuditEntry[]           @relation("auditReviewer")
   sosEvents      SosEvent[]             @relation("sender")
   takenSosEvents SosEvent[]             @relation("responder")
   tripLinks      TripLink[]
@@ -82,5 +87,6 @@ model User {
 
   @@index([reviewQueuedAt, id])
   @@index([email])
+  @@index([name(ops: raw("gin_trgm_ops"))], type: Gin)
   @@map("users")
 }

@@ -30,5 +30,6 @@ model Vehicle {
   registration VerificationDocument?
 
   @@index([ownerId])
+  @@index([plate])
   @@map("vehicles")
 }
