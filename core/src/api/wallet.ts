@@ -44,7 +44,7 @@ const ifscSchema = createNormalizedSchema('invalid_ifsc', (text) => {
   return /^[A-Z]{4}0[A-Z\d]{6}$/.test(ifsc) ? ifsc : null;
 });
 
-const accountNumberSchema = createNormalizedSchema('invalid_account_number', (text) => {
+export const accountNumberSchema = createNormalizedSchema('invalid_account_number', (text) => {
   const digits = text.replace(SEPARATOR_PATTERN, '');
   return /^\d{9,18}$/.test(digits) ? digits : null;
 });
@@ -102,9 +102,16 @@ export type Receipt = InferType<typeof receiptSchema>;
 
 const walletSummarySchema = object({
   weekEarnedInr: number().integer().required(),
+  weekPaidInr: number().integer().required(),
+  weekRefundedInr: number().integer().required(),
   /** Monday to Sunday of the current Indian week, net of earnings taken back. */
   days: array(
-    object({ date: dateSchema.required(), earnedInr: number().integer().required() }),
+    object({
+      date: dateSchema.required(),
+      earnedInr: number().integer().required(),
+      paidInr: number().integer().required(),
+      refundedInr: number().integer().required(),
+    }),
   ).required(),
   /** Earned on rides that have not ended, or ended less than 24 hours ago. */
   pendingInr: number().integer().required(),
@@ -128,7 +135,7 @@ export const walletEndpoints = {
   getSummary: defineEndpoint({
     method: 'GET',
     path: '/me/wallet/summary',
-    summary: "Get this week's earnings, the unpaid earnings and the masked bank account.",
+    summary: "Get this week's totals, the unpaid earnings and the masked bank account.",
     access: 'signedIn',
     response: walletSummarySchema,
   }),

@@ -1,4 +1,4 @@
-import type { WalletSummary } from '@ekraah/core/api/wallet';
+import type { WalletEntry, WalletSummary } from '@ekraah/core/api/wallet';
 import { DISPUTE_WINDOW_MS, getNextPayoutTime } from '@ekraah/core/bookings';
 import { addMilliseconds, DAY_MS, toIndiaDate, toIndiaTime } from '@ekraah/core/time';
 import type { DataContext } from '../../lib/context';
@@ -13,12 +13,14 @@ export async function getWalletSummary(
   userId: string,
 ): Promise<WalletSummary> {
   const [days, unpaidTotals, bankAccount] = await Promise.all([
-    listWeekEarnings(context, userId),
+    listDailyTotals(context, userId),
     getUnpaidTotals(context, userId),
     findBankAccount(context, userId),
   ]);
   return {
     weekEarnedInr: days.reduce((sum, day) => sum + day.earnedInr, 0),
+    weekPaidInr: days.reduce((sum, day) => sum + day.paidInr, 0),
+    weekRefundedInr: days.reduce((sum, day) => sum + day.refundedInr, 0),
     days,
     ...unpaidTotals,
     nextPayoutDate: toIndiaDate(getNextPayoutTime(context.clock.now())),
@@ -52,22 +54,29 @@ export async function getUnpaidTotals(
   return totals;
 }
 
-async function listWeekEarnings(
+async function listDailyTotals(
   { db, clock }: DataContext,
   userId: string,
 ): Promise<WalletSummary['days']> {
   const weekStart = toIndiaTime(clock.now()).startOf('week').toJSDate();
   const weekEnd = addMilliseconds(weekStart, DAYS_PER_WEEK * DAY_MS);
-  const totals = await db.$queryRaw<{ dayIndex: number; earnedInr: number }[]>`
+  const totals = await db.$queryRaw<
+    { dayIndex: number; kind: WalletEntry['kind']; amountInr: number }[]
+  >`
     SELECT
       extract(day FROM at - ${weekStart}::timestamptz)::integer AS "dayIndex",
-      sum(amount_inr)::integer AS "earnedInr"
+      kind,
+      sum(amount_inr)::integer AS "amountInr"
     FROM ledger_entries
-    WHERE user_id = ${userId}::uuid AND kind = 'earning' AND at >= ${weekStart} AND at < ${weekEnd}
-    GROUP BY 1`;
+    WHERE user_id = ${userId}::uuid AND at >= ${weekStart} AND at < ${weekEnd}
+    GROUP BY 1, 2`;
+  const getTotalInr = (dayIndex: number, kind: WalletEntry['kind']) =>
+    totals.find((total) => total.dayIndex === dayIndex && total.kind === kind)?.amountInr ?? 0;
 
   return Array.from({ length: DAYS_PER_WEEK }, (_value, dayIndex) => ({
     date: toIndiaDate(addMilliseconds(weekStart, dayIndex * DAY_MS)),
-    earnedInr: totals.find((total) => total.dayIndex === dayIndex)?.earnedInr ?? 0,
+    earnedInr: getTotalInr(dayIndex, 'earning'),
+    paidInr: getTotalInr(dayIndex, 'payment'),
+    refundedInr: getTotalInr(dayIndex, 'refund'),
   }));
 }

@@ -85,6 +85,16 @@ describe('the summary', () => {
     expect([days[0].date, weekEarnedInr]).toEqual(['2027-01-11', 80]);
   });
 
+  it("totals a rider's payments and refunds for the week", async () => {
+    const { rider } = await createLateCancellation();
+
+    expect(await getSummary(rider)).toMatchObject({
+      weekEarnedInr: 0,
+      weekPaidInr: 80,
+      weekRefundedInr: 40,
+    });
+  });
+
   it('moves an earning from pending to payable 24 hours after the ride', async () => {
     const { driver } = await createCompletedRide(backend);
     await backend.advanceClock(DAY_MS - 1);

@@ -1,3 +1,5 @@
 export type WalletParams = {
+  Receipt: { entryId: string };
   PayoutAccount: undefined;
+  EditPayoutAccount: undefined;
 };
