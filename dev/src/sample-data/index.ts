@@ -2,7 +2,9 @@ import type { Context } from '@ekraah/backend/lib/context';
 import type { StandIns } from '../stand-ins';
 import { Seeder } from './seeder';
 import { addAccounts } from './topics/accounts';
+import { addAirReadings } from './topics/air-readings';
 import { addCancelledTrips } from './topics/cancelled-trips';
+import { addCommutes } from './topics/commutes';
 import { addPastTrips } from './topics/past-trips';
 import { markNoticesRead } from './topics/read-notices';
 import { addSearchableRides } from './topics/searchable-rides';
@@ -15,7 +17,9 @@ const TOPICS: ((seeder: Seeder) => Promise<void>)[] = [
   addCancelledTrips,
   markNoticesRead,
   addUpcomingTrips,
+  addCommutes,
   addSearchableRides,
+  addAirReadings,
 ];
 
 /** Adds the sample data through the real API, then restores the clock and the payment outcome. */

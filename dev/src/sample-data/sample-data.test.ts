@@ -4,6 +4,7 @@ import { startTestBackend } from '@ekraah/test/backend';
 import { TEST_START_TIME } from '@ekraah/test/start-time';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { TEST_LOGINS } from '../test-logins/accounts';
+import { SAMPLE_PLACES } from './places';
 import { SAMPLE_ROUTES } from './routes';
 
 const SEEDING_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -74,6 +75,29 @@ describe('the test logins', () => {
     const entries = await listItems(user, '/me/wallet', { limit: 100 });
 
     expect(new Set(entries.map((entry) => entry.kind))).toEqual(new Set(expectedKinds));
+  });
+});
+
+describe('the next commute', () => {
+  async function getNextCommute(login) {
+    const rider = await backend.signIn(TEST_LOGINS[login].claims);
+    return (await requireSuccess(rider.get('/me/commutes/next'))).next;
+  }
+
+  it('is booked for the verified rider', async () => {
+    expect((await getNextCommute('verifiedRider')).bookingId).not.toBeNull();
+  });
+
+  it('has matches for the other rider', async () => {
+    expect((await getNextCommute('rider')).matches).not.toEqual([]);
+  });
+});
+
+describe('the air quality', () => {
+  it.each(Object.values(SAMPLE_PLACES))('is fresh at $label', async ({ lat, lng }) => {
+    const user = await backend.signIn(TEST_LOGINS.rider.claims);
+
+    expect((await user.get('/air', { lat, lng })).status).toBe(200);
   });
 });
 

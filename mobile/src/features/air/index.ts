@@ -1,3 +1,6 @@
 import type { AppFeature } from '../../navigation';
+import { AirQualityScreen } from './AirQualityScreen';
 
-export const airFeature: AppFeature = {};
+export { AirChip } from './AirChip';
+
+export const airFeature: AppFeature = { screens: { AirQuality: AirQualityScreen } };

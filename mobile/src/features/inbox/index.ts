@@ -1,3 +1,10 @@
 import type { AppFeature } from '../../navigation';
+import { InboxScreen } from './InboxScreen';
+import { NoticeListener } from './NoticeListener';
 
-export const inboxFeature: AppFeature = {};
+export { InboxButton } from './InboxButton';
+
+export const inboxFeature: AppFeature = {
+  screens: { Inbox: InboxScreen },
+  Background: NoticeListener,
+};

@@ -2,5 +2,5 @@ export { toNamedPoint, type PickedPlace } from './picked-place';
 export { PlaceField } from './PlaceField';
 export { PlacePicker } from './PlacePicker';
 export { PlaceRow } from './PlaceRow';
-export { useKnownPosition, useNearestPlace } from './queries';
+export { useAddSavedPlace, useKnownPosition, useNearestPlace, useSavedPlaces } from './queries';
 export { SavedPlaceList } from './SavedPlaceList';

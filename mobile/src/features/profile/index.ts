@@ -11,6 +11,7 @@ import { CreditsScreen } from './settings/CreditsScreen';
 import { HelpScreen } from './settings/HelpScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 
+export { EcoCard } from './eco/EcoCard';
 export { EmergencyContactForm } from './forms/EmergencyContactForm';
 export { PersonalDetailsForm } from './forms/PersonalDetailsForm';
 export { PhoneForm } from './forms/PhoneForm';

@@ -1,11 +1,10 @@
 import type { AppFeature } from '../../navigation';
 import { VerificationScreen } from './checklist/VerificationScreen';
-import { DecisionListener } from './DecisionListener';
 import { DocumentScreen } from './documents/DocumentScreen';
 import { AddVehicleScreen } from './vehicles/AddVehicleScreen';
 import { EditVehicleScreen } from './vehicles/EditVehicleScreen';
 
-export { useVehicles } from './queries';
+export { useVehicles, VERIFICATION_ENDPOINTS } from './queries';
 
 export const verificationFeature: AppFeature = {
   screens: {
@@ -14,5 +13,4 @@ export const verificationFeature: AppFeature = {
     AddVehicle: AddVehicleScreen,
     EditVehicle: EditVehicleScreen,
   },
-  Background: DecisionListener,
 };

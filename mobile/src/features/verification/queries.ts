@@ -4,7 +4,7 @@ import { verificationEndpoints } from '@ekraah/core/api/verification';
 import { invalidateEndpoints, useApiMutation, usePagedQuery } from '../../services';
 
 /** The server derives the user's and each vehicle's state from the documents. */
-const VERIFICATION_ENDPOINTS = [
+export const VERIFICATION_ENDPOINTS = [
   verificationEndpoints.listDocuments,
   vehicleEndpoints.listVehicles,
   userEndpoints.getMe,

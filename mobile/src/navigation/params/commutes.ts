@@ -1,3 +1,7 @@
+import type { Commute } from '@ekraah/core/api/commutes';
+
 export type CommutesParams = {
   Commutes: undefined;
+  AddCommute: undefined;
+  EditCommute: { commute: Commute };
 };

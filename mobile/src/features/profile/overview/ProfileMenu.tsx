@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../../navigation';
 import { useCurrentUser } from '../../../services';
 
 export function ProfileMenu() {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'commutes']);
   const navigation = useAppNavigation();
   const { verification } = useCurrentUser();
 
@@ -14,6 +14,11 @@ export function ProfileMenu() {
         icon="options-outline"
         title={t('preferences.title')}
         onPress={() => navigation.navigate('EditPreferences')}
+      />
+      <ListRow
+        icon="repeat-outline"
+        title={t('commutes:title')}
+        onPress={() => navigation.navigate('Commutes')}
       />
       <ListRow
         icon="car-outline"

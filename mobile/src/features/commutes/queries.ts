@@ -1,0 +1,49 @@
+import { commuteEndpoints } from '@ekraah/core/api/commutes';
+import { MINUTE_MS } from '@ekraah/core/time';
+import { invalidateEndpoints, useApiMutation, useApiQuery } from '../../services';
+
+const COMMUTE_ENDPOINTS = [commuteEndpoints.listCommutes, commuteEndpoints.getNextCommute];
+
+type ErrorHandler = (error: Error) => void;
+
+export function refreshCommutes(): Promise<void> {
+  return invalidateEndpoints(...COMMUTE_ENDPOINTS, commuteEndpoints.listRideAlerts);
+}
+
+// The limit on saved searches keeps each of these two lists within its first page.
+export function useCommutes() {
+  return useApiQuery(commuteEndpoints.listCommutes, { query: {} }, { isPersistent: true });
+}
+
+export function useRideAlerts() {
+  return useApiQuery(commuteEndpoints.listRideAlerts, { query: {} });
+}
+
+export function useNextCommute() {
+  return useApiQuery(
+    commuteEndpoints.getNextCommute,
+    {},
+    { isPersistent: true, refetchInterval: MINUTE_MS },
+  );
+}
+
+export function useAddCommute(onError: ErrorHandler) {
+  return useApiMutation(commuteEndpoints.addCommute, { invalidates: COMMUTE_ENDPOINTS, onError });
+}
+
+export function useReplaceCommute(onError: ErrorHandler) {
+  return useApiMutation(commuteEndpoints.replaceCommute, {
+    invalidates: COMMUTE_ENDPOINTS,
+    onError,
+  });
+}
+
+export function useRemoveCommute() {
+  return useApiMutation(commuteEndpoints.removeCommute, { invalidates: COMMUTE_ENDPOINTS });
+}
+
+export function useRemoveRideAlert() {
+  return useApiMutation(commuteEndpoints.removeRideAlert, {
+    invalidates: [commuteEndpoints.listRideAlerts],
+  });
+}

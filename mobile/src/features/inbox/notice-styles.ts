@@ -1,0 +1,37 @@
+import type { NoticeKind } from '@ekraah/core/entities';
+import type { Tone } from '@ekraah/core/tokens';
+import type { IconName } from '../../design-system';
+
+export const NOTICE_STYLES: Record<NoticeKind, { icon: IconName; tone: Tone }> = {
+  seat_booked: { icon: 'person-add', tone: 'success' },
+  request_received: { icon: 'hand-right', tone: 'warning' },
+  request_withdrawn: { icon: 'arrow-undo', tone: 'neutral' },
+  request_missed: { icon: 'time', tone: 'warning' },
+  booking_cancelled: { icon: 'person-remove', tone: 'danger' },
+  ride_auto_cancelled: { icon: 'close', tone: 'danger' },
+  series_ride_skipped: { icon: 'repeat', tone: 'warning' },
+  dispute_opened: { icon: 'flag', tone: 'warning' },
+  payout_sent: { icon: 'business', tone: 'violet' },
+  payout_account_needed: { icon: 'business', tone: 'warning' },
+  booking_confirmed: { icon: 'checkmark', tone: 'success' },
+  request_accepted: { icon: 'checkmark', tone: 'success' },
+  request_declined: { icon: 'close', tone: 'danger' },
+  request_expired: { icon: 'time', tone: 'danger' },
+  payment_failed: { icon: 'card', tone: 'danger' },
+  ride_cancelled: { icon: 'close', tone: 'danger' },
+  ride_started: { icon: 'navigate', tone: 'accent' },
+  picked_up_without_code: { icon: 'key', tone: 'warning' },
+  marked_no_show: { icon: 'alert', tone: 'danger' },
+  refund_issued: { icon: 'return-down-back', tone: 'accent' },
+  commute_match: { icon: 'repeat', tone: 'accent' },
+  search_match: { icon: 'search', tone: 'accent' },
+  trip_completed: { icon: 'leaf', tone: 'success' },
+  dispute_refunded: { icon: 'flag', tone: 'accent' },
+  dispute_dismissed: { icon: 'flag', tone: 'neutral' },
+  verification_approved: { icon: 'shield-checkmark', tone: 'success' },
+  verification_rejected: { icon: 'document-text', tone: 'danger' },
+  sos_taken: { icon: 'headset', tone: 'danger' },
+  sos_handled: { icon: 'shield-checkmark', tone: 'success' },
+  account_suspended: { icon: 'ban', tone: 'danger' },
+  account_reinstated: { icon: 'lock-open', tone: 'success' },
+};
