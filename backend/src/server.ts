@@ -8,7 +8,7 @@ import { Server } from 'socket.io';
 import { features } from './features';
 import { AdvisoryLocks } from './lib/advisory-locks';
 import type { Context, ServerDependencies } from './lib/context';
-import { createPool, createPrismaClient } from './lib/database';
+import { createPool, createPrismaClient, releaseEndedClients } from './lib/database';
 import { JOB_POOL_SIZE, startJobRunner } from './lib/jobs';
 import { assertDatabaseReady } from './lib/migrations';
 import { Realtime } from './lib/realtime';
@@ -43,6 +43,8 @@ export async function createBackend(dependencies: ServerDependencies): Promise<B
     sockets: createPool(config.databaseUrl, { max: SOCKET_POOL_SIZE }, logConnectionError),
     locks: createPool(config.databaseUrl, { max: 1, idleTimeoutMillis: 0 }, logConnectionError),
   };
+  // The Socket.IO adapter replaces a dropped listener without releasing it, which would fill its pool.
+  releaseEndedClients(pools.sockets);
   const io: SocketServer = new Server({
     adapter: createAdapter(pools.sockets, { errorHandler: logConnectionError }),
     transports: ['websocket'],

@@ -1,5 +1,5 @@
 import { PrismaPg } from '@prisma/adapter-pg';
-import { Pool, type PoolConfig } from 'pg';
+import { Pool, type PoolClient, type PoolConfig } from 'pg';
 import { Prisma, PrismaClient } from '../generated/prisma/client';
 import './json-columns';
 
@@ -26,6 +26,18 @@ export function createPool(
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', onError));
   return pool;
+}
+
+/** Frees the slot of a checked-out client whose connection ends, for a holder that never does. */
+export function releaseEndedClients(pool: Pool): void {
+  const checkedOutClients = new WeakSet<PoolClient>();
+  pool.on('acquire', (client) => checkedOutClients.add(client));
+  pool.on('release', (_error, client) => checkedOutClients.delete(client));
+  pool.on('connect', (client) =>
+    client.once('end', () => {
+      if (checkedOutClients.has(client)) client.release(true);
+    }),
+  );
 }
 
 export function createPrismaClient(pool: Pool): PrismaClient {
