@@ -46,7 +46,6 @@ export const mapTileEndpoints = {
     path: '/map/tiles/:version/:z/:x/:y',
     summary: 'Get a Mapbox vector tile. `version` only separates cached copies of different maps.',
     access: 'public',
-    rateLimit: 'unlimited',
     file: {
       contentType: 'application/vnd.mapbox-vector-tile',
       cacheControl: 'public, max-age=86400',

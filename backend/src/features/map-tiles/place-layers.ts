@@ -32,7 +32,13 @@ const OUTLINE_VERTEX_COUNT = 48;
 
 export function buildLabelFeatures(context: Context, bounds: Bounds, zoom: number): Feature[] {
   const kinds = PLACE_KINDS.filter((kind) => kind === 'town' || zoom >= KIND_STYLES[kind].minZoom);
-  return findPlacesInBounds(context, bounds, kinds)
+  // The bundled map and an import can both hold a place.
+  const placesByName = new Map(
+    findPlacesInBounds(context, bounds, kinds)
+      .sort((a, b) => (a.population ?? 0) - (b.population ?? 0))
+      .map((place) => [`${place.kind} ${place.label}`, place]),
+  );
+  return [...placesByName.values()]
     .map((place) => ({ place, ...getLabelStyle(place) }))
     .filter(({ minZoom }) => zoom >= minZoom)
     .sort((a, b) => a.rank - b.rank || (b.place.population ?? 0) - (a.place.population ?? 0))

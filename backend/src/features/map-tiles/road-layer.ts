@@ -107,8 +107,8 @@ function isCovered(network: RoadNetwork, corridor: Road, point: LatLng): boolean
     network.hasEdgeNear(point, STREET_COVER_KM) ||
     [-RURAL_COVER_KM, RURAL_COVER_KM].every(
       (km) =>
-        network.hasEdgeNear(offsetPoint(point, km, 0), RURAL_COVER_KM) &&
-        network.hasEdgeNear(offsetPoint(point, 0, km), RURAL_COVER_KM),
+        network.hasEdgeNear(offsetPoint(point, km, km), RURAL_COVER_KM) &&
+        network.hasEdgeNear(offsetPoint(point, km, -km), RURAL_COVER_KM),
     )
   );
 }

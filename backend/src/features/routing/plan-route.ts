@@ -52,6 +52,6 @@ export function findLegs(context: Context, waypoints: LatLng[]): Leg[] {
 /** A route is exact only if all of it is. A repeated waypoint does not count as a leg. */
 function getRouteSource(legs: Leg[]): RouteSource {
   const sources = legs.filter(({ straightKm }) => straightKm > 0).map(({ source }) => source);
-  if (sources.every((source) => source === 'direct')) return 'direct';
-  return sources.every((source) => source === 'streets') ? 'streets' : 'corridors';
+  if (sources.includes('corridors')) return 'corridors';
+  return sources.includes('streets') && !sources.includes('direct') ? 'streets' : 'direct';
 }

@@ -1,19 +1,12 @@
 import FlatQueue from 'flatqueue';
-import { NO_INDEX, type Graph, type Hierarchy } from '../network/network-data';
+import type { Graph, Hierarchy } from '../network/network-data';
 import { AdjacencyLists } from './adjacency-lists';
-import { Frontier } from './frontier';
+import { WitnessSearch, type Shortcut } from './witness-search';
 
-/** A witness search that stops early only adds a needless shortcut. Routes stay exact. */
-const MAX_WITNESS_SETTLED_COUNT = 120;
-const GROWTH_WEIGHT = 4;
+const GROWTH_WEIGHT = 8;
+/** A state that is this near to being the least important is not worth queueing again. */
+const PRIORITY_TOLERANCE = 2;
 const PROGRESS_INTERVAL = 1000;
-
-interface Shortcut {
-  source: number;
-  target: number;
-  costMs: number;
-  hopCount: number;
-}
 
 /**
  * Builds a contraction hierarchy: removes the states one by one, least important first, and adds
@@ -24,15 +17,15 @@ export function buildHierarchy(graph: Graph, onProgress?: (fraction: number) => 
   const contractor = new Contractor(graph);
   const queue = new FlatQueue<number>(stateCount);
   for (let state = 0; state < stateCount; state++) {
-    queue.push(state, contractor.getPriority(state, contractor.findShortcuts(state)));
+    queue.push(state, contractor.getPriority(state, contractor.witnesses.findShortcuts(state)));
   }
 
   while (queue.length > 0) {
     const state = queue.pop()!;
     // Contracting a neighbour changes a state's priority, so it is checked again at its turn.
-    const shortcuts = contractor.findShortcuts(state);
+    const shortcuts = contractor.witnesses.findShortcuts(state);
     const priority = contractor.getPriority(state, shortcuts);
-    if (priority > (queue.peekValue() ?? Infinity)) {
+    if (priority - PRIORITY_TOLERANCE > (queue.peekValue() ?? Infinity)) {
       queue.push(state, priority);
       continue;
     }
@@ -46,17 +39,14 @@ class Contractor {
   readonly outgoing: AdjacencyLists;
   readonly incoming: AdjacencyLists;
   private readonly levels: Int32Array;
-  private readonly witnesses: Frontier;
-  /** During a witness search, the cost to beat at each target, and -1 at other states. */
-  private readonly targetCostsMs: Int32Array;
+  readonly witnesses: WitnessSearch;
 
   constructor({ offsets, targets, costsMs }: Graph) {
     const stateCount = offsets.length - 1;
     this.outgoing = new AdjacencyLists(stateCount);
     this.incoming = new AdjacencyLists(stateCount);
     this.levels = new Int32Array(stateCount);
-    this.witnesses = new Frontier(stateCount);
-    this.targetCostsMs = new Int32Array(stateCount).fill(-1);
+    this.witnesses = new WitnessSearch(this.outgoing, this.incoming);
     for (let state = 0; state < stateCount; state++) {
       for (let link = offsets[state]!; link < offsets[state + 1]!; link++) {
         if (targets[link] === state) continue;
@@ -64,25 +54,6 @@ class Contractor {
         this.incoming.upsertLink(targets[link]!, state, costsMs[link]!);
       }
     }
-  }
-
-  /** The shortcuts that removing `state` would need. */
-  findShortcuts(state: number): Shortcut[] {
-    const { incoming, outgoing } = this;
-    const shortcuts = [];
-    for (let inLink = incoming.starts[state]!; inLink < incoming.ends[state]!; inLink++) {
-      const source = incoming.targets[inLink]!;
-      this.searchWitnesses(source, state, incoming.costsMs[inLink]!);
-      for (let outLink = outgoing.starts[state]!; outLink < outgoing.ends[state]!; outLink++) {
-        const target = outgoing.targets[outLink]!;
-        const costMs = incoming.costsMs[inLink]! + outgoing.costsMs[outLink]!;
-        this.targetCostsMs[target] = -1;
-        if (this.witnesses.costsMs[target]! <= costMs) continue;
-        const hopCount = incoming.hopCounts[inLink]! + outgoing.hopCounts[outLink]!;
-        shortcuts.push({ source, target, costMs, hopCount });
-      }
-    }
-    return shortcuts;
   }
 
   /** Low for a state whose removal keeps the graph sparse and the hierarchy shallow. */
@@ -114,41 +85,5 @@ class Contractor {
   private detachNeighbor(lists: AdjacencyLists, neighbor: number, state: number): void {
     lists.removeLink(neighbor, state);
     this.levels[neighbor] = Math.max(this.levels[neighbor]!, this.levels[state]! + 1);
-  }
-
-  /** Looks for paths from `source` to the targets of `bypassedState` that avoid that state. */
-  private searchWitnesses(source: number, bypassedState: number, entryCostMs: number): void {
-    const { witnesses, targetCostsMs } = this;
-    const { starts, ends, targets, costsMs } = this.outgoing;
-    witnesses.clear();
-    witnesses.relax(source, 0);
-    let maxCostMs = this.updateTargetCosts(bypassedState, entryCostMs);
-
-    for (let settledCount = 0; settledCount < MAX_WITNESS_SETTLED_COUNT; settledCount++) {
-      const state = witnesses.settleNext(maxCostMs);
-      if (state === NO_INDEX) return;
-      const stateCostMs = witnesses.costsMs[state]!;
-      for (let link = starts[state]!; link < ends[state]!; link++) {
-        const target = targets[link]!;
-        const costMs = stateCostMs + costsMs[link]!;
-        if (costMs > maxCostMs || target === bypassedState) continue;
-        witnesses.relax(target, costMs);
-        if (targetCostsMs[target] === maxCostMs) {
-          maxCostMs = this.updateTargetCosts(bypassedState, entryCostMs);
-        }
-      }
-    }
-  }
-
-  /** Returns the highest cost that a witness still has to beat, or -1 if none is missing. */
-  private updateTargetCosts(bypassedState: number, entryCostMs: number): number {
-    const { starts, ends, targets, costsMs } = this.outgoing;
-    let maxCostMs = -1;
-    for (let link = starts[bypassedState]!; link < ends[bypassedState]!; link++) {
-      const costMs = entryCostMs + costsMs[link]!;
-      this.targetCostsMs[targets[link]!] = costMs;
-      if (this.witnesses.costsMs[targets[link]!]! > costMs) maxCostMs = Math.max(maxCostMs, costMs);
-    }
-    return maxCostMs;
   }
 }

@@ -7,7 +7,9 @@ import { buildTurnGraph } from './turn-graph';
 
 /** A smaller component is an island, unless it is the largest of its network. */
 const MIN_COMPONENT_STATE_COUNT = 2000;
-const MAX_HIGHWAY_SHARE = 0.9;
+const MAX_MAIN_ROAD_SHARE = 0.9;
+/** A smaller extract can consist of arterial roads by chance, without having been filtered. */
+const MIN_FILTERED_EDGE_COUNT = 1000;
 
 /** Preprocesses roads for routing. Returns null if `data` holds no road with two known nodes. */
 export function buildNetworkData(
@@ -19,19 +21,25 @@ export function buildNetworkData(
   if (edges.roadIndexes.length === 0) return null;
 
   const turns = buildTurnGraph(topology, data);
-  const highwayCount = edges.roadIndexes.filter((index) => isHighway(edges.roads[index]!)).length;
   return {
     edges,
     turns,
     connectedEdges: findConnectedEdges(edges, turns),
     spatialIndex: buildSpatialIndex(edges).data,
-    hasLocalRoads: highwayCount < MAX_HIGHWAY_SHARE * edges.roadIndexes.length,
+    hasLocalRoads: hasLocalRoads(edges),
     hierarchy: buildHierarchy(turns, onProgress),
   };
 }
 
 export function isHighway({ roadClass }: Road): boolean {
   return roadClass === 'expressway' || roadClass === 'highway';
+}
+
+function hasLocalRoads({ roads, roadIndexes }: Edges): boolean {
+  const isLarge = roadIndexes.length >= MIN_FILTERED_EDGE_COUNT;
+  const isMainRoad = (road: Road) => isHighway(road) || (isLarge && road.roadClass === 'arterial');
+  const mainRoadCount = roadIndexes.filter((index) => isMainRoad(roads[index]!)).length;
+  return mainRoadCount < MAX_MAIN_ROAD_SHARE * roadIndexes.length;
 }
 
 function findConnectedEdges(edges: Edges, turns: Graph): Uint8Array {

@@ -97,7 +97,7 @@ export interface RoadNetworkData {
   connectedEdges: Uint8Array;
   /** A Flatbush index of the edges' bounding boxes. */
   spatialIndex: ArrayBufferLike;
-  /** False for a network of little but highways, which cannot reach most addresses. */
+  /** False for a network of little but main roads, which cannot reach most addresses. */
   hasLocalRoads: boolean;
 }
 
