@@ -23,6 +23,7 @@ import { searchFeature } from './search';
 import { seriesFeature } from './series';
 import { smsFeature } from './sms';
 import { tripSharingFeature } from './trip-sharing';
+import { trackingFeature } from './tracking';
 import { tripsFeature } from './trips';
 import { usersFeature } from './users';
 import { vehiclesFeature } from './vehicles';
@@ -55,6 +56,7 @@ export const features: Feature[] = [
   seriesFeature,
   smsFeature,
   tripSharingFeature,
+  trackingFeature,
   tripsFeature,
   usersFeature,
   vehiclesFeature,

@@ -1,5 +1,6 @@
 import type * as Entities from '@ekraah/core/entities';
 import type * as Geometry from '@ekraah/core/geometry';
+import type * as Tracking from '@ekraah/core/tracking';
 
 // prisma-json-types-generator resolves each `/// [Name]` comment of the schema in this namespace.
 declare global {
@@ -9,6 +10,7 @@ declare global {
     type NamedPoints = Geometry.NamedPoint[];
     type NoticeDetails = Entities.NoticeDetails;
     type NoticeKind = Entities.NoticeKind;
+    type Outlier = Tracking.Outlier;
     type Preferences = Entities.Preferences;
     type Segment = Entities.Segment;
   }

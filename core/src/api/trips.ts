@@ -24,7 +24,7 @@ const rideTotalsSchema = object({
   expectedInr: number().integer().required(),
 });
 
-const tripSchema = object({
+export const tripSchema = object({
   role: createEnumSchema(['driver', 'rider']).required(),
   ride: rideSchema,
   driver: publicProfileSchema,

@@ -5,6 +5,7 @@ import { rideLifecycleRoutes } from './routes';
 export { refundDisputedBooking } from './cancel-booking';
 export { cancelLockedRide } from './cancel-ride';
 export { recordPickupArrivals } from './pickup-arrivals';
+export { assertRideStarted } from './ride-transitions';
 export { cancelUserTrips, previewUserTripCancellation } from './user-trips';
 
 export const rideLifecycleFeature: Feature = {

@@ -1,3 +1,4 @@
+import { trackingEvents } from '@ekraah/core/api/tracking';
 import { MAX_BOARDING_CODE_ATTEMPTS } from '@ekraah/core/bookings';
 import type { Booking } from '@ekraah/core/entities';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
@@ -43,6 +44,8 @@ export async function pickUpRider(
 
   // Thrown after the commit, so that the count of wrong codes is not rolled back.
   if (!isPickedUp) throw createFieldError('code', 'wrong_boarding_code');
+  const { riderId, rideId } = identity;
+  context.realtime.emitToUsers([riderId], trackingEvents.boardingChanged, { rideId });
   return getBooking(context, driverId, bookingId);
 }
 

@@ -1,5 +1,6 @@
 import { LIVE_BOOKING_STATUSES, type RideStatus } from '@ekraah/core/entities';
 import { getNextRideStatus, type RideEvent } from '@ekraah/core/lifecycle';
+import { getPingPurgeTime } from '@ekraah/core/tracking';
 import type { Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
@@ -20,7 +21,7 @@ export function assertRideTransition(ride: Row.Ride, event: RideEvent): RideStat
   return nextStatus;
 }
 
-export function assertRideStarted(ride: Row.Ride): void {
+export function assertRideStarted(ride: Pick<Row.Ride, 'id' | 'status'>): void {
   if (ride.status !== 'started') {
     throw new ApiError('ride_not_started', `Ride ${ride.id} has status ${ride.status}`);
   }
@@ -47,6 +48,10 @@ export async function closeRide(
   );
   await releaseActiveLocks(transaction, { rideId: ride.id });
   await db.seatClaim.deleteMany({ where: { rideId: ride.id } });
+  await db.carPosition.updateMany({
+    where: { rideId: ride.id },
+    data: { purgeAt: getPingPurgeTime(endedAt), revision: { increment: 1 } },
+  });
   await scheduleRideEarnings(transaction, ride.id, endedAt);
   return db.ride.update({ where: { id: ride.id }, data: { status, endedAt } });
 }

@@ -1,0 +1,11 @@
+import type { Feature } from '../../lib/feature';
+import { purgeExpiredPings } from './purge-pings';
+import { trackingRoutes, trackingSocketHandlers } from './routes';
+
+export { toCarPosition } from './serializers';
+
+export const trackingFeature: Feature = {
+  routes: trackingRoutes,
+  socketHandlers: trackingSocketHandlers,
+  sweepTasks: [purgeExpiredPings],
+};
