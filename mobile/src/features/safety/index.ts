@@ -1,3 +1,9 @@
 import type { AppFeature } from '../../navigation';
+import { SosScreen } from './sos/SosScreen';
+import { SosSync } from './sos/SosSync';
 
-export const safetyFeature: AppFeature = {};
+export { ShareTripButton, ShareTripRow } from './share/ShareTripControls';
+export { SosButton } from './sos/SosButton';
+export { SosCard } from './sos/SosCard';
+
+export const safetyFeature: AppFeature = { screens: { Sos: SosScreen }, Background: SosSync };

@@ -1,3 +1,3 @@
 export type SafetyParams = {
-  Sos: { rideId: string };
+  Sos: undefined;
 };
