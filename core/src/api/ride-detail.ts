@@ -62,6 +62,8 @@ const rideDetailSchema = object({
   viewer: object({
     /** The viewer's live or completed booking on the ride. */
     bookingId: idSchema.nullable().defined(),
+    /** The driver, or a rider who is confirmed, picked up or dropped. */
+    isMember: boolean().required(),
     canBook: boolean().required(),
     refusal: createEnumSchema(BOOKING_REFUSALS).nullable().defined(),
     /** The most seats that the viewer may book. */

@@ -50,6 +50,7 @@ export { Sheet } from './overlays/Sheet';
 export { confirmDiscard, useDiscardGuard } from './overlays/use-discard-guard';
 
 export { Card } from './primitives/Card';
+export { CountBadge } from './primitives/CountBadge';
 export { Divider } from './primitives/Divider';
 export { Icon, type IconName } from './primitives/Icon';
 export { IconBadge } from './primitives/IconBadge';

@@ -17,7 +17,12 @@ export {
   type FieldErrorMessages,
 } from './error-messages';
 export { getDevice, getPlatform } from './platform';
-export { getQueryKey, invalidateEndpoints, queryClient } from './query-client';
+export {
+  getQueryKey,
+  invalidateEndpoints,
+  PERSISTENT_QUERY_OPTIONS,
+  queryClient,
+} from './query-client';
 export { getNow, useNow } from './server-clock';
 export { endSession, useIsSignedIn } from './session';
 export { setLanguage, setTheme, THEME_SETTINGS, useSettings } from './settings';
@@ -27,3 +32,4 @@ export { showErrorToast, showToast, toastStore, type ToastKind } from './toasts'
 export { useDebouncedValue } from './use-debounced-value';
 export { useLanguageSync } from './use-language-sync';
 export { usePersistentState } from './use-persistent-state';
+export { useQueuedWrite } from './use-queued-write';

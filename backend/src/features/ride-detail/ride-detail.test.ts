@@ -112,7 +112,13 @@ describe('viewer', () => {
   it('may book the free seats', async () => {
     const { viewer } = await getRideDetail(rider, await publishRide(driver));
 
-    expect(viewer).toEqual({ bookingId: null, canBook: true, refusal: null, maxSeatCount: 3 });
+    expect(viewer).toEqual({
+      bookingId: null,
+      isMember: false,
+      canBook: true,
+      refusal: null,
+      maxSeatCount: 3,
+    });
   });
 
   it('is pointed to their own booking', async () => {

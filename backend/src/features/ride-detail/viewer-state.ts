@@ -1,5 +1,5 @@
 import type { BookingRefusal, RideDetail, Seat } from '@ekraah/core/api/ride-detail';
-import { LIVE_BOOKING_STATUSES, type Quote } from '@ekraah/core/entities';
+import { LIVE_BOOKING_STATUSES, MEMBER_BOOKING_STATUSES, type Quote } from '@ekraah/core/entities';
 import {
   findBookingRefusal,
   getSeatLimit,
@@ -25,10 +25,16 @@ export function getViewerState(view: RideView, now: Date): RideDetail['viewer'] 
   const refusal = findRefusal(view, now) ?? (availableCount === 0 ? 'ride_full' : null);
   return {
     bookingId: view.ownBooking?.id ?? null,
+    isMember: isMember(view),
     canBook: refusal === null,
     refusal,
     maxSeatCount: refusal ? 0 : Math.min(availableCount, getSeatLimit(view.ride, view.rider)),
   };
+}
+
+function isMember({ ride, rider, ownBooking }: RideView): boolean {
+  if (ride.driver.id === rider.id) return true;
+  return ownBooking !== null && MEMBER_BOOKING_STATUSES.includes(ownBooking.status);
 }
 
 function findRefusal(

@@ -1,5 +1,6 @@
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, type ColorRole } from '@ekraah/core/tokens';
 import { StyleSheet, View } from 'react-native';
+import { CountBadge } from '../primitives/CountBadge';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Spinner } from '../primitives/Spinner';
 import { Row } from '../primitives/Stack';
@@ -16,6 +17,9 @@ const VARIANTS = {
   /** Carries out a destructive or emergency action. */
   destructive: { fill: 'sos', text: 'onFill' },
   inverse: { fill: 'inverse', text: 'onInverse' },
+  /** These two are for the red SOS screen. */
+  onSos: { fill: 'onFill', text: 'sos' },
+  onSosSecondary: { fill: 'scrim', text: 'onFill' },
 } satisfies Record<string, { fill: ColorRole; text: ColorRole }>;
 
 export interface ButtonProps {
@@ -25,6 +29,7 @@ export interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'small';
   icon?: IconName;
+  badgeCount?: number;
   isBusy?: boolean;
   isDisabled?: boolean;
   /** Takes the free space of a row. */
@@ -39,6 +44,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  badgeCount = 0,
   isBusy = false,
   isDisabled = false,
   flex,
@@ -68,6 +74,7 @@ export function Button({
         <Text variant={size === 'small' ? 'strong' : 'button'} color={text} align="center">
           {label}
         </Text>
+        <CountBadge count={badgeCount} />
       </Row>
       {showsSpinner && (
         <View style={[StyleSheet.absoluteFill, styles.spinner]}>

@@ -1,11 +1,9 @@
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, type ColorRole } from '@ekraah/core/tokens';
 import { StyleSheet, View } from 'react-native';
+import { CountBadge } from '../primitives/CountBadge';
 import { Icon, type IconName } from '../primitives/Icon';
-import { Text } from '../primitives/Text';
 import { DISABLED_STYLE, Touchable } from '../primitives/Touchable';
 import { useTheme } from '../theme/ThemeProvider';
-
-const MAX_BADGE_COUNT = 9;
 
 interface IconButtonProps {
   icon: IconName;
@@ -13,7 +11,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => unknown;
   /** `overlay` is for a button on a map. */
-  variant?: 'plain' | 'raised' | 'accent' | 'overlay';
+  variant?: 'plain' | 'raised' | 'accent' | 'primary' | 'overlay';
   /** The circle's diameter. The touch target is never under 44. */
   size?: number;
   color?: ColorRole;
@@ -36,6 +34,7 @@ export function IconButton({
     plain: undefined,
     raised: tints.neutral,
     accent: tints.accent,
+    primary: colors.primary,
     overlay: colors.page,
   };
 
@@ -53,13 +52,7 @@ export function IconButton({
           color={color}
         />
       </View>
-      {badgeCount > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors.sos }]}>
-          <Text variant="tab" color="onFill" allowFontScaling={false}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -72,15 +65,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
-  badge: {
-    position: 'absolute',
-    top: -SPACE.xxs,
-    right: -SPACE.xxs,
-    minWidth: 18,
-    height: 18,
-    paddingHorizontal: SPACE.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-  },
+  badge: { position: 'absolute', top: -SPACE.xxs, right: -SPACE.xxs },
 });

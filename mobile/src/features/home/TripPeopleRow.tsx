@@ -1,25 +1,14 @@
 import type { Trip } from '@ekraah/core/api/trips';
-import { useTranslation } from 'react-i18next';
-import { IconBadge, IconButton, PersonRow, Row, Stack, Text } from '../../design-system';
+import { IconBadge, PersonRow, Row, Stack, Text } from '../../design-system';
 import { formatSeatNos, formatVehicle } from '../../i18n';
-import { useAppNavigation } from '../../navigation';
+import { ChatIconButton } from '../chat';
 import { formatTripDetail } from '../trips';
 import { isTripMember } from './home-content';
 
 /** A rider's driver or a driver's booked seats, with the way into their chat. */
 export function TripPeopleRow({ trip }: { trip: Trip }) {
-  const { t } = useTranslation('home');
-  const navigation = useAppNavigation();
   const { ride, driver, vehicle, booking, totals } = trip;
-  const chatButton = (
-    <IconButton
-      variant="accent"
-      size={40}
-      icon="chatbubbles"
-      label={t('featured.chat')}
-      onPress={() => navigation.navigate('Chat', { rideId: ride.id })}
-    />
-  );
+  const chatButton = <ChatIconButton rideId={ride.id} />;
 
   if (booking) {
     return (

@@ -1,7 +1,9 @@
 import { bookingEndpoints } from '@ekraah/core/api/bookings';
+import { chatEndpoints } from '@ekraah/core/api/chat';
 import { commuteEndpoints } from '@ekraah/core/api/commutes';
 import type { Endpoint } from '@ekraah/core/api/endpoint';
 import { rideDetailEndpoints } from '@ekraah/core/api/ride-detail';
+import { safetyEndpoints } from '@ekraah/core/api/safety';
 import { searchEndpoints } from '@ekraah/core/api/search';
 import { userEndpoints } from '@ekraah/core/api/users';
 import type { NoticeKind } from '@ekraah/core/entities';
@@ -21,11 +23,16 @@ export function listAffectedEndpoints(kind: NoticeKind): Endpoint[] {
     case 'verification_approved':
     case 'verification_rejected':
       return VERIFICATION_ENDPOINTS;
+    case 'sos_taken':
+    case 'sos_handled':
+      return [safetyEndpoints.getLatestSos];
     default:
       return [
         ...TRIP_ENDPOINTS,
         ...WALLET_ENDPOINTS,
         bookingEndpoints.getBooking,
+        chatEndpoints.getChat,
+        chatEndpoints.listMessages,
         rideDetailEndpoints.getRideDetail,
         commuteEndpoints.getNextCommute,
         userEndpoints.getMe,

@@ -27,7 +27,7 @@ export function openNotice(navigation: Navigation, notice: Notice): void {
       return;
     case 'sos_taken':
     case 'sos_handled':
-      if (rideId) navigation.navigate('Sos', { rideId });
+      navigation.navigate('Sos');
       return;
     case 'refund_issued':
     case 'payout_sent':

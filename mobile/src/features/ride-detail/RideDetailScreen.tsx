@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { RouteMap, Screen } from '../../design-system';
 import { formatDayTime } from '../../i18n';
 import { useRefetchOnFocus, type ScreenProps } from '../../navigation';
+import { ChatIconButton } from '../chat';
 import { BookBar } from './footer/BookBar';
 import { RefusalBar } from './footer/RefusalBar';
 import { PeopleCard } from './PeopleCard';
@@ -86,6 +87,7 @@ function LoadedRideScreen({
   return (
     <Screen
       title={formatDayTime(quote?.pickupAt ?? ride.departAt)}
+      headerRight={viewer.isMember && <ChatIconButton rideId={ride.id} />}
       footer={footer}
       onRefresh={onRefresh}
     >

@@ -1,10 +1,12 @@
 import { MEMBER_BOOKING_STATUSES } from '@ekraah/core/entities';
 import { SPACE } from '@ekraah/core/tokens';
 import { useEffect } from 'react';
-import { QueryFallback, Screen, Stack, StatusHeader } from '../../../design-system';
+import { ListGroup, QueryFallback, Screen, Stack, StatusHeader } from '../../../design-system';
 import { formatDayTime } from '../../../i18n';
 import { useRefetchOnFocus, type ScreenProps } from '../../../navigation';
 import { useCurrentUser } from '../../../services';
+import { ChatRow } from '../../chat';
+import { ShareTripRow, SosCard } from '../../safety';
 import { CancelBookingButton } from '../cancel/CancelBookingButton';
 import { CancellationTerms } from '../CancellationTerms';
 import { describeBooking } from '../describe-booking';
@@ -34,12 +36,14 @@ export function BookingDetailScreen({ route, navigation }: ScreenProps<'BookingD
     );
   }
 
+  const isMember = MEMBER_BOOKING_STATUSES.includes(booking.status);
   return (
     <Screen footer={<BookingActionBar booking={booking} />} onRefresh={bookingQuery.refetch}>
       <Stack style={{ marginBottom: SPACE.xs }}>
         <StatusHeader {...describeBooking(booking)} />
       </Stack>
       <StatusCard booking={booking} driver={trip?.driver} />
+      {trip && <SosCard ride={trip.ride} vehicle={trip.vehicle} booking={booking} />}
       <TripSummaryCard
         title={booking.endedAt === null ? undefined : formatDayTime(booking.pickupAt)}
         stops={[
@@ -47,8 +51,14 @@ export function BookingDetailScreen({ route, navigation }: ScreenProps<'BookingD
           { kind: 'drop', title: booking.drop.label, at: booking.dropAt },
         ]}
         car={trip}
-        showsPlate={MEMBER_BOOKING_STATUSES.includes(booking.status)}
+        showsPlate={isMember}
       />
+      {isMember && (
+        <ListGroup>
+          <ChatRow rideId={booking.rideId} />
+          {booking.endedAt === null && <ShareTripRow rideId={booking.rideId} />}
+        </ListGroup>
+      )}
       {booking.status === 'confirmed' && trip && (
         <CancellationTerms amountInr={booking.paidInr} departAt={trip.ride.departAt} />
       )}

@@ -24,7 +24,12 @@ export function buildMessageRows(
   const messages: DisplayedMessage[] = [
     ...outbox
       .filter((message) => !storedClientIds.has(message.clientId))
-      .map((message) => ({ ...message, senderId: userId, senderName: '', sentAt: message.queuedAt }))
+      .map((message) => ({
+        ...message,
+        senderId: userId,
+        senderName: '',
+        sentAt: message.queuedAt,
+      }))
       .reverse(),
     ...history.map((message) => ({ ...message, status: 'sent' as const })),
   ];

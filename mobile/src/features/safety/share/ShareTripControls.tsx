@@ -44,7 +44,12 @@ function useShareControl(rideId: string) {
     label: t(share ? 'shared' : 'title'),
     openSheet: () => setIsOpen(true),
     sheet: (
-      <ShareTripSheet rideId={rideId} share={share} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <ShareTripSheet
+        rideId={rideId}
+        share={share}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     ),
   } as const;
 }

@@ -45,10 +45,19 @@ export function ShareTripSheet({ rideId, share, isOpen, onClose }: ShareTripShee
             .catch(showErrorToast)
         }
       />
-      <Button variant="danger" label={t('stop')} isBusy={stopShare.isPending} onPress={stopSharing} />
+      <Button
+        variant="danger"
+        label={t('stop')}
+        isBusy={stopShare.isPending}
+        onPress={stopSharing}
+      />
     </>
   ) : (
-    <Button label={t('start')} isBusy={startShare.isPending} onPress={() => startShare.mutate(request)} />
+    <Button
+      label={t('start')}
+      isBusy={startShare.isPending}
+      onPress={() => startShare.mutate(request)}
+    />
   );
 
   return (

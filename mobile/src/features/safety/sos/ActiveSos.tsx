@@ -4,7 +4,16 @@ import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Icon, IconButton, Row, Stack, Text, useTheme, type IconName } from '../../../design-system';
+import {
+  Button,
+  Icon,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  useTheme,
+  type IconName,
+} from '../../../design-system';
 import { useAppNavigation } from '../../../navigation';
 import { useCurrentUser, useIsOnline } from '../../../services';
 import { callEmergencyNumber, composeEmergencySms } from './emergency-actions';
@@ -78,7 +87,13 @@ export function ActiveSos({ phase, event, vehicle, isMarkingSafe, onSafe }: Acti
               onPress={() => composeEmergencySms(user, vehicle)}
             />
           )}
-          <Button flex variant="onSosSecondary" label={t('safe.button')} isBusy={isMarkingSafe} onPress={onSafe} />
+          <Button
+            flex
+            variant="onSosSecondary"
+            label={t('safe.button')}
+            isBusy={isMarkingSafe}
+            onPress={onSafe}
+          />
         </Row>
       </Stack>
     </Stack>

@@ -27,7 +27,11 @@ export function HoldRing({ durationMs }: { durationMs: number }) {
 
   useEffect(() => {
     // The ring reports progress, so it also runs with reduced motion.
-    const timing = { duration: durationMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+    const timing = {
+      duration: durationMs,
+      easing: Easing.linear,
+      reduceMotion: ReduceMotion.Never,
+    };
     dashOffset.set(withTiming(0, timing));
   }, [dashOffset, durationMs]);
 

@@ -29,7 +29,8 @@ export function SosProgress({ event, isSending }: SosProgressProps) {
 
   function getContactStep(): Step {
     if (!event) return unreached;
-    if (sms?.sentAt) return { status: 'done', detail: t('smsSent', { time: formatTime(sms.sentAt) }) };
+    if (sms?.sentAt)
+      return { status: 'done', detail: t('smsSent', { time: formatTime(sms.sentAt) }) };
     if (sms?.status === 'sending') return { status: 'pending', detail: t('smsSending') };
     return { status: 'failed', detail: t('smsFailed') };
   }
@@ -41,7 +42,11 @@ export function SosProgress({ event, isSending }: SosProgressProps) {
   }
 
   return (
-    <Stack gap="lg" padding="lg" style={{ borderRadius: RADIUS.sheet, backgroundColor: colors.scrim }}>
+    <Stack
+      gap="lg"
+      padding="lg"
+      style={{ borderRadius: RADIUS.sheet, backgroundColor: colors.scrim }}
+    >
       <Stack gap="lg" aria-live="polite">
         <StepRow title={contactName} {...getContactStep()} />
         <StepRow title={t('support')} {...getSupportStep()} />

@@ -1,6 +1,13 @@
 import { getSosState } from '@ekraah/core/safety';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, confirmAction, Screen, Stack, StatusHeader } from '../../../design-system';
+import {
+  ActionBar,
+  Button,
+  confirmAction,
+  Screen,
+  Stack,
+  StatusHeader,
+} from '../../../design-system';
 import type { ScreenProps } from '../../../navigation';
 import { showToast } from '../../../services';
 import { useLatestSos, useMarkSafe } from '../queries';
@@ -51,7 +58,13 @@ export function SosScreen({ navigation }: ScreenProps<'Sos'>) {
   const outcome = state === 'safe' ? 'safe' : 'closed';
   const footer = (
     <ActionBar>
-      <Button flex variant="danger" icon="call" label={t('sos.call')} onPress={callEmergencyNumber} />
+      <Button
+        flex
+        variant="danger"
+        icon="call"
+        label={t('sos.call')}
+        onPress={callEmergencyNumber}
+      />
       <Button flex label={t('common:actions.done')} onPress={() => navigation.goBack()} />
     </ActionBar>
   );

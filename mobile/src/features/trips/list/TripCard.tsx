@@ -12,6 +12,7 @@ import {
   Timeline,
 } from '../../../design-system';
 import { formatRupees, formatSeatNos, formatTime, formatVehicle } from '../../../i18n';
+import { UnreadChip } from '../../chat';
 import { formatTripDetail, getTripLeg } from '../trip-text';
 import { TripStatusPill } from './TripStatusPill';
 import { useOpenTrip } from './use-open-trip';
@@ -58,6 +59,7 @@ function RiderDetails({ trip: { driver, vehicle }, booking }: { trip: Trip; book
             label={t('card.boardingCode', { code: booking.boardingCode })}
           />
         )}
+        <UnreadChip rideId={booking.rideId} />
       </Row>
       <Divider />
       <PersonRow
@@ -78,6 +80,7 @@ function DriverDetails({ trip }: { trip: Trip }) {
       {detail !== undefined && <Chip label={detail} />}
       <Chip label={t('card.pricePerSeat', { amount: formatRupees(trip.ride.pricePerSeatInr) })} />
       {trip.ride.seriesId !== null && <Chip icon="repeat" label={t('card.repeats')} />}
+      <UnreadChip rideId={trip.ride.id} />
     </Row>
   );
 }

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback, Screen, Skeleton, SkeletonList } from '../../../design-system';
 import { formatDayTime } from '../../../i18n';
 import { useRefetchOnFocus, type ScreenProps } from '../../../navigation';
+import { ChatIconButton } from '../../chat';
+import { SosCard } from '../../safety';
 import { useRoster, useTrips } from '../queries';
 import { RequestList } from '../requests/RequestList';
 import { EarningsSection } from './EarningsSection';
@@ -20,15 +22,17 @@ export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
   const roster = rosterQuery.data;
   // The persisted trip stands in for the roster while it loads, and offline.
   const cachedTrip = useTrips('upcoming').data?.find((trip) => trip.ride.id === rideId);
-  const ride = roster?.ride ?? cachedTrip?.ride;
+  const { ride, vehicle } = roster ?? cachedTrip ?? {};
   useRefetchOnFocus(rosterQuery.refetch);
 
   return (
     <Screen
       title={ride ? formatDayTime(ride.departAt) : t('manage.title')}
+      headerRight={ride && <ChatIconButton rideId={rideId} />}
       onRefresh={rosterQuery.refetch}
     >
       {ride && <RideStatusBanner ride={ride} />}
+      {ride && vehicle && <SosCard ride={ride} vehicle={vehicle} />}
       {roster && (
         <RequestList requests={roster.entries.map((entry) => ({ ...entry, ride: roster.ride }))} />
       )}
