@@ -13,7 +13,8 @@ import {
 } from '../schema';
 import { defineEndpoint } from './endpoint';
 import { defineSocketEvent } from './socket-event';
-import { carPositionSchema, contactSmsSchema, sosPositionSchema } from './trip-sharing';
+import { carPositionSchema } from './tracking';
+import { contactSmsSchema, sosPositionSchema } from './trip-sharing';
 
 const sosEventSchema = object({
   id: idSchema.required(),

@@ -11,6 +11,7 @@ import {
   type InferType,
 } from '../schema';
 import { defineEndpoint } from './endpoint';
+import { carPositionSchema } from './tracking';
 
 /** `sent` means that the SMS vendor has accepted the message. */
 export const contactSmsSchema = object({
@@ -19,12 +20,6 @@ export const contactSmsSchema = object({
   sentAt: timestampSchema.nullable().defined(),
 });
 export type ContactSms = InferType<typeof contactSmsSchema>;
-
-export const carPositionSchema = latLngSchema.shape({
-  progressKm: number().required(),
-  at: timestampSchema.required(),
-});
-export type CarPosition = InferType<typeof carPositionSchema>;
 
 export const sosPositionSchema = latLngSchema.shape({
   at: timestampSchema.required(),

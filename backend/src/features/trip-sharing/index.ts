@@ -2,12 +2,6 @@ import type { Feature } from '../../lib/feature';
 import { tripSharingRoutes } from './routes';
 
 export { createTripLink, getTripLinkUrl } from './links';
-export {
-  describeCar,
-  loadContactSms,
-  toCarPosition,
-  toContactSms,
-  toSosPosition,
-} from './serializers';
+export { describeCar, loadContactSms, toContactSms, toSosPosition } from './serializers';
 
 export const tripSharingFeature: Feature = { routes: tripSharingRoutes };

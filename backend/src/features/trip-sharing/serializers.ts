@@ -1,13 +1,9 @@
-import type { CarPosition, ContactSms, SosPosition } from '@ekraah/core/api/trip-sharing';
+import type { ContactSms, SosPosition } from '@ekraah/core/api/trip-sharing';
 import type { DataContext } from '../../lib/context';
 import type { Row } from '../../lib/database';
 
 export function describeCar({ colour, make, model, plate }: Row.Vehicle): string {
   return `${colour} ${make} ${model}, ${plate}`;
-}
-
-export function toCarPosition({ lat, lng, progressKm, at }: Row.CarPosition): CarPosition {
-  return { lat, lng, progressKm, at: at.toISOString() };
 }
 
 export function toSosPosition(event: Row.SosEvent): SosPosition | null {

@@ -1,15 +1,16 @@
 import type { SharedTrip } from '@ekraah/core/api/trip-sharing';
 import { getFirstName } from '@ekraah/core/entities';
-import { getDrivingTimeMs } from '@ekraah/core/eta';
 import { decodePath } from '@ekraah/core/geometry';
 import { OVERDUE_DELAY_MS } from '@ekraah/core/lifecycle';
 import { getSosState } from '@ekraah/core/safety';
 import { addMilliseconds, HOUR_MS } from '@ekraah/core/time';
+import { estimateArrival } from '@ekraah/core/tracking';
 import type { Context } from '../../lib/context';
 import { hashToken } from '../../lib/crypto';
 import type { Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
-import { toCarPosition, toSosPosition } from './serializers';
+import { toCarPosition } from '../tracking';
+import { toSosPosition } from './serializers';
 import { getDriverLeg, getRiderLeg, type TripLeg } from './trip-leg';
 
 /** A link outlasts its trip or incident by this long, so that the contact can see how it ended. */
@@ -48,7 +49,7 @@ export async function getSharedTrip({ db, clock }: Context, token: string): Prom
     distanceKm: ride.distanceKm,
     startAt: leg.startAt.toISOString(),
     endedAt: leg.endedAt?.toISOString() ?? null,
-    etaAt: leg.endedAt ? null : estimateArrival(ride, ride.carPosition, leg, now).toISOString(),
+    etaAt: leg.endedAt ? null : estimateLegEnd(ride, ride.carPosition, leg, now).toISOString(),
     carPosition: isCarVisible && ride.carPosition ? toCarPosition(ride.carPosition) : null,
     sos: incident && toSharedSos(incident),
   };
@@ -68,13 +69,9 @@ function getShareExpiry(ride: Row.Ride, { endedAt }: TripLeg): Date {
     : addMilliseconds(ride.arriveAt, OVERDUE_DELAY_MS);
 }
 
-function estimateArrival(ride: Row.Ride, car: Row.CarPosition | null, leg: TripLeg, now: Date) {
-  const { progressKm, at } = car ?? {
-    progressKm: 0,
-    at: now > ride.departAt ? now : ride.departAt,
-  };
+function estimateLegEnd(ride: Row.Ride, car: Row.CarPosition | null, leg: TripLeg, now: Date) {
   const route = { ...ride, path: decodePath(ride.polyline) };
-  return addMilliseconds(at, getDrivingTimeMs(route, progressKm, leg.toKm));
+  return estimateArrival(route, car, leg.toKm, car?.at ?? now).at;
 }
 
 function toSharedSos(incident: Row.SosEvent): SharedTrip['sos'] {

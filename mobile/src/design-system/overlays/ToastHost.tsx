@@ -60,7 +60,7 @@ function ToastCard({ toast, icon, tone }: ToastCardProps) {
       <Stack flex gap="none">
         <Text variant="control">{toast.text1}</Text>
         {toast.text2 ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={4}>
             {toast.text2}
           </Text>
         ) : null}

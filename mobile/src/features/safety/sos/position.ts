@@ -19,6 +19,9 @@ export async function requestFix(): Promise<LatLng | null> {
 
 /** The best position that is known within a second, since an SOS must not wait for GPS. */
 export async function findRecentPosition(): Promise<LatLng | null> {
-  await Promise.race([requestFix(), new Promise<void>((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS))]);
+  await Promise.race([
+    requestFix(),
+    new Promise<void>((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS)),
+  ]);
   return lastFix && Date.now() - lastFix.timestamp <= MAX_FIX_AGE_MS ? lastFix.position : null;
 }
