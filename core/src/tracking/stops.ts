@@ -4,6 +4,9 @@ import type { NamedPoint } from '../geometry';
 /** A car that has at most this far to go is shown as having reached a stop. */
 export const AT_STOP_KM = 0.15;
 
+/** A driver may mark a stop shortly after leaving it, so it counts as missed only beyond this. */
+const MISSED_STOP_KM = 1;
+
 type StopBooking = Pick<Booking, 'status' | 'pickup' | 'drop' | 'pickupKm' | 'dropKm'>;
 
 export interface Stop {
@@ -31,6 +34,10 @@ export function listNextStops<Entry extends { booking: StopBooking }>(
       return stop ? [{ ...entry, ...stop }] : [];
     })
     .sort((left, right) => left.km - right.km || isPickup(left) - isPickup(right));
+}
+
+export function hasMissedStop(bookings: StopBooking[], progressKm: number): boolean {
+  return bookings.flatMap(listBookingStops).some(({ km }) => km < progressKm - MISSED_STOP_KM);
 }
 
 /** What a new route must pass: every remaining stop, and the via points beyond `progressKm`. */

@@ -3,6 +3,7 @@ import type { LatLng } from '@ekraah/core/geometry';
 import type { Language } from '@ekraah/core/i18n';
 import type { MapViewProps } from '@ekraah/core/map-view';
 import type { ColorScheme } from '@ekraah/core/tokens';
+import type { PositionFix } from '@ekraah/core/tracking';
 import type { ComponentType, ReactNode } from 'react';
 
 export type Unsubscribe = () => void;
@@ -42,7 +43,7 @@ export interface DeviceLocation {
   requestPermission(): Promise<LocationPermission>;
   /** Rejects without permission or without a position fix. */
   getCurrentPosition(): Promise<LatLng>;
-  watchPosition(onPosition: (position: LatLng) => void): Promise<Unsubscribe>;
+  watchPosition(onPosition: (fix: PositionFix) => void): Promise<Unsubscribe>;
 }
 
 export interface PhotoRequest {

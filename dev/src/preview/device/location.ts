@@ -3,6 +3,7 @@ import type { DeviceLocation, LocationPermission } from '@ekraah/mobile/device';
 import { readPhoneLocation } from '../phone-storage';
 
 const FIX_INTERVAL_MS = SECOND_MS;
+const ACCURACY_METRES = 5;
 
 /** A GPS receiver that reports the position set in the dev panel. */
 export function createLocation(phoneId: string): DeviceLocation {
@@ -17,14 +18,18 @@ export function createLocation(phoneId: string): DeviceLocation {
       : Promise.resolve({ lat: location.lat, lng: location.lng });
   }
 
+  async function getFix() {
+    return { ...(await getCurrentPosition()), timeMs: Date.now(), accuracyMetres: ACCURACY_METRES };
+  }
+
   return {
     getPermission,
     requestPermission: getPermission,
     getCurrentPosition,
     async watchPosition(onPosition) {
-      onPosition(await getCurrentPosition());
+      onPosition(await getFix());
       // As on a phone, a watch falls silent when its permission is withdrawn.
-      const reportFix = () => void getCurrentPosition().then(onPosition, () => undefined);
+      const reportFix = () => void getFix().then(onPosition, () => undefined);
       const timer = setInterval(reportFix, FIX_INTERVAL_MS);
       return () => clearInterval(timer);
     },

@@ -1,4 +1,5 @@
 import { devEndpoints } from '../../api/endpoints';
+import { CarSection } from './CarSection';
 import { ClockSection } from './ClockSection';
 import './panel.css';
 import { PaymentsSection } from './PaymentsSection';
@@ -23,6 +24,7 @@ export function DevPanel(phones: PhonesSectionProps) {
       <SampleDataSection />
       <SmsSection />
       <PhonesSection {...phones} />
+      <CarSection phoneIds={phones.phoneIds} />
       <ClockSection />
       <PaymentsSection />
     </div>

@@ -24,7 +24,11 @@ export const nativeLocation: DeviceLocation = {
 
   async watchPosition(onPosition) {
     const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (location) =>
-      onPosition(toLatLng(location)),
+      onPosition({
+        ...toLatLng(location),
+        timeMs: location.timestamp,
+        accuracyMetres: location.coords.accuracy ?? undefined,
+      }),
     );
     return () => subscription.remove();
   },

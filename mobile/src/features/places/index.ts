@@ -1,3 +1,4 @@
+export { requestPosition, type LocationFailure } from './locate-user';
 export { toNamedPoint, type PickedPlace } from './picked-place';
 export { PlaceField } from './PlaceField';
 export { PlacePicker } from './PlacePicker';

@@ -7,6 +7,7 @@ export { CompactTripCard } from './list/CompactTripCard';
 export { TripStatusPill } from './list/TripStatusPill';
 export { useOpenTrip } from './list/use-open-trip';
 export { OfferTerms } from './manage/OfferTerms';
+export { StartRideButton } from './manage/StartRideButton';
 export { TRIP_ENDPOINTS, useRoster, useSeatRequests, useTrips } from './queries';
 export { RequestCard } from './requests/RequestCard';
 export { RequestList } from './requests/RequestList';

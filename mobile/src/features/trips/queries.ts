@@ -2,6 +2,7 @@ import { bookingEndpoints } from '@ekraah/core/api/bookings';
 import { rideLifecycleEndpoints } from '@ekraah/core/api/ride-lifecycle';
 import { rideEndpoints } from '@ekraah/core/api/rides';
 import { seriesEndpoints } from '@ekraah/core/api/series';
+import { trackingEndpoints } from '@ekraah/core/api/tracking';
 import { tripEndpoints, type TripPeriod } from '@ekraah/core/api/trips';
 import { userEndpoints } from '@ekraah/core/api/users';
 import { SECOND_MS } from '@ekraah/core/time';
@@ -17,6 +18,7 @@ export const TRIP_ENDPOINTS = [
   tripEndpoints.listTrips,
   tripEndpoints.listRequests,
   tripEndpoints.getRoster,
+  trackingEndpoints.getLiveTrip,
   seriesEndpoints.listSeries,
   seriesEndpoints.getSeries,
 ];
@@ -73,6 +75,13 @@ export function useCancellationPreview(rideId: string | null) {
     rideLifecycleEndpoints.previewRideCancellation,
     rideId === null ? null : { params: { id: rideId } },
   );
+}
+
+export function useStartRide(onSuccess: () => void) {
+  return useApiMutation(rideLifecycleEndpoints.startRide, {
+    invalidates: TRIP_ENDPOINTS,
+    onSuccess,
+  });
 }
 
 export function useCancelRide() {

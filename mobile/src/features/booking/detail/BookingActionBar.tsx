@@ -1,4 +1,5 @@
-import type { Booking } from '@ekraah/core/entities';
+import type { Booking, Ride } from '@ekraah/core/entities';
+import { getEarliestStartTime, isWaitingOrAboard } from '@ekraah/core/lifecycle';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button } from '../../../design-system';
 import { useAppNavigation } from '../../../navigation';
@@ -6,11 +7,20 @@ import { useNow } from '../../../services';
 import { useFindAnotherRide } from '../../ride-detail';
 import { CheckoutButton } from '../CheckoutButton';
 
-export function BookingActionBar({ booking }: { booking: Booking }) {
-  const { t } = useTranslation();
+export function BookingActionBar({ booking, ride }: { booking: Booking; ride?: Ride }) {
+  const { t } = useTranslation(['common', 'liveTrip']);
   const navigation = useAppNavigation();
+  const now = useNow();
 
   if (booking.endedAt !== null) return <EndedBookingBar booking={booking} />;
+  if (ride && isWaitingOrAboard(booking) && now >= getEarliestStartTime(new Date(ride.departAt))) {
+    const openLiveTrip = () => navigation.navigate('LiveTrip', { rideId: ride.id }, { pop: true });
+    return (
+      <ActionBar>
+        <Button flex icon="navigate" label={t('liveTrip:open')} onPress={openLiveTrip} />
+      </ActionBar>
+    );
+  }
   return (
     <ActionBar>
       {booking.status === 'created' ? (

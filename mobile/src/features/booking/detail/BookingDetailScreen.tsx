@@ -38,7 +38,10 @@ export function BookingDetailScreen({ route, navigation }: ScreenProps<'BookingD
 
   const isMember = MEMBER_BOOKING_STATUSES.includes(booking.status);
   return (
-    <Screen footer={<BookingActionBar booking={booking} />} onRefresh={bookingQuery.refetch}>
+    <Screen
+      footer={<BookingActionBar booking={booking} ride={trip?.ride} />}
+      onRefresh={bookingQuery.refetch}
+    >
       <Stack style={{ marginBottom: SPACE.xs }}>
         <StatusHeader {...describeBooking(booking)} />
       </Stack>

@@ -3,7 +3,8 @@ import { usePersistentState } from '../../../services';
 
 export interface SosTrip {
   rideId: string;
-  vehicle: Pick<Vehicle, 'colour' | 'make' | 'model' | 'plate'>;
+  /** Absent if the trip has not loaded. */
+  vehicle?: Pick<Vehicle, 'colour' | 'make' | 'model' | 'plate'>;
 }
 
 export interface SosPress extends SosTrip {

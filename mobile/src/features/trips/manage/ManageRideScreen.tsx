@@ -7,6 +7,7 @@ import { ChatIconButton } from '../../chat';
 import { SosCard } from '../../safety';
 import { useRoster, useTrips } from '../queries';
 import { RequestList } from '../requests/RequestList';
+import { DriveActionBar } from './DriveActionBar';
 import { EarningsSection } from './EarningsSection';
 import { OfferSection } from './OfferSection';
 import { RideActions } from './RideActions';
@@ -29,6 +30,7 @@ export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
     <Screen
       title={ride ? formatDayTime(ride.departAt) : t('manage.title')}
       headerRight={ride && <ChatIconButton rideId={rideId} />}
+      footer={ride?.endedAt === null && <DriveActionBar ride={ride} />}
       onRefresh={rosterQuery.refetch}
     >
       {ride && <RideStatusBanner ride={ride} />}
