@@ -22,7 +22,7 @@ const ON_ROAD_GAP_KM = 0.1;
 const INTERCHANGE_ALLOWANCE_KM = 3;
 const CITY_TRIP_KM = 30;
 const MAX_CITY_EXCESS_RATIO = 1.05;
-const MAX_INTERCITY_EXCESS_RATIO = 1.15;
+const MAX_INTERCITY_EXCESS_RATIO = 1.09;
 
 interface Trip {
   from: LatLng;

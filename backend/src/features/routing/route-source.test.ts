@@ -49,6 +49,16 @@ describe('an import of highways', () => {
     expect((await planRoute([1, -10], [1, -14])).source).toBe('direct');
   });
 
+  it('is slower through hairpin bends', async () => {
+    const getSpeedKmh = ({ distanceKm, durationMin }) => (60 * distanceKm) / durationMin;
+    await importMap({
+      nodes: { a: [0, 0], b: [0.5, 0.2], c: [0, 0.4], d: [0.5, 0.6], e: [0, 0.8], f: [0, 3] },
+      ways: { abcde: HIGHWAY, ef: HIGHWAY },
+    });
+    expect(getSpeedKmh(await planRoute('a', 'e'))).toBeCloseTo(28, 0);
+    expect(getSpeedKmh(await planRoute('e', 'f'))).toBeCloseTo(67, 0);
+  });
+
   it('joins the ends of a long trip to the highway', async () => {
     await importMap(HIGHWAY_MAP);
     const route = await planRoute([3, -5], [-2, -55]);
