@@ -4,6 +4,7 @@ import { loadAdapters } from './adapters/load-adapters';
 import { runCommand } from './lib/command';
 import { listGoogleClientIds, readSettings, toConfig } from './lib/settings';
 import { createBackend } from './server';
+import { createWebRouter, RELEASE_WEB_BUILD } from './transport/web-router';
 
 await runCommand(async () => {
   const settings = readSettings();
@@ -16,7 +17,7 @@ await runCommand(async () => {
     payments,
   });
 
-  const port = await backend.listen();
+  const port = await backend.listen([createWebRouter(RELEASE_WEB_BUILD)]);
   backend.context.logger.info({ port }, 'Listening');
 
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -80,9 +80,11 @@ model AuditEntry {
   action       AuditAction
   /// The user whom the action concerns.
   userId       String        @map("user_id") @db.Uuid
-  /// This and the next three have no foreign key, since the entry outlives what they name.
+  /// This id and the two below have no foreign key, since an entry outlives what they name.
   documentId   String?       @map("document_id") @db.Uuid
   documentType DocumentType? @map("document_type")
+  /// The side of the document that was viewed: 0 is the front.
+  sideIndex    Int?          @map("side_index")
   caseId       String?       @map("case_id") @db.Uuid
   incidentId   String?       @map("incident_id") @db.Uuid
   at           DateTime      @db.Timestamptz(3)

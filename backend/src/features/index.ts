@@ -12,6 +12,7 @@ import { payoutsFeature } from './payouts';
 import { placesFeature } from './places';
 import { profileFeature } from './profile';
 import { publishingFeature } from './publishing';
+import { reviewFeature } from './review';
 import { rideLifecycleFeature } from './ride-lifecycle';
 import { rideDetailFeature } from './ride-detail';
 import { ridesFeature } from './rides';
@@ -45,6 +46,7 @@ export const features: Feature[] = [
   placesFeature,
   profileFeature,
   publishingFeature,
+  reviewFeature,
   rideLifecycleFeature,
   rideDetailFeature,
   ridesFeature,

@@ -1,4 +1,5 @@
 import { GENDERS, vehicleSchema } from '../entities';
+import { LANGUAGES } from '../i18n';
 import {
   array,
   createEnumSchema,
@@ -16,7 +17,7 @@ import {
 import { DOCUMENT_TYPES, verificationDocumentSchema } from '../verification';
 import { defineEndpoint } from './endpoint';
 
-const MAX_REASON_LENGTH = 300;
+export const MAX_REASON_LENGTH = 300;
 
 const documentSubmissionSchema = object({
   type: createEnumSchema(DOCUMENT_TYPES).required(),
@@ -39,6 +40,8 @@ export const verificationCaseSchema = object({
   userId: idSchema.required(),
   name: string().defined(),
   gender: createEnumSchema(GENDERS).nullable().defined(),
+  /** The language in which to give a rejection's reason. */
+  language: createEnumSchema(LANGUAGES).required(),
   photoUrl: string().nullable().defined(),
   queuedAt: timestampSchema.nullable().defined(),
   documents: array(verificationDocumentSchema).required(),

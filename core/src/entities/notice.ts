@@ -17,6 +17,7 @@ export const NOTICE_KINDS = [
   'request_missed',
   'booking_cancelled',
   'ride_auto_cancelled',
+  'overdue_ride_cancelled',
   'series_ride_skipped',
   'dispute_opened',
   'payout_sent',

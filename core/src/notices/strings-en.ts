@@ -19,6 +19,10 @@ export const NOTICE_STRINGS_EN = {
       title: 'Ride cancelled',
       body: 'Your ride was never started, so we cancelled it.',
     },
+    overdue_ride_cancelled: {
+      title: 'Ride cancelled',
+      body: 'Your ride was never ended, so support cancelled it and refunded its riders.',
+    },
     series_ride_skipped: {
       title: 'A repeat ride was skipped',
       body: 'It clashes with another of your trips.',

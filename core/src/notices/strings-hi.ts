@@ -20,6 +20,10 @@ export const NOTICE_STRINGS_HI: TranslationOf<typeof NOTICE_STRINGS_EN> = {
       title: 'राइड रद्द हुई',
       body: 'आपकी राइड शुरू नहीं हुई, इसलिए हमने उसे रद्द कर दिया।',
     },
+    overdue_ride_cancelled: {
+      title: 'राइड रद्द हुई',
+      body: 'आपकी राइड ख़त्म नहीं की गई थी, इसलिए सपोर्ट ने उसे रद्द करके सवारियों के पैसे लौटा दिए।',
+    },
     series_ride_skipped: { title: 'एक नियमित राइड छोड़ दी गई', body: 'उसी समय आपकी एक और यात्रा है।' },
     dispute_opened: {
       title: 'एक यात्रा पर शिकायत आई है',

@@ -33,7 +33,7 @@ export async function completeRideIfFinished(
   if (haveAllRidersFinished(bookings)) await completeRide(transaction, ride, bookings);
 }
 
-async function completeRide(
+export async function completeRide(
   transaction: Transaction,
   ride: Row.Ride,
   bookings: Row.Booking[],

@@ -6,7 +6,12 @@ export { refundDisputedBooking } from './cancel-booking';
 export { cancelLockedRide } from './cancel-ride';
 export { recordPickupArrivals } from './pickup-arrivals';
 export { assertRideStarted } from './ride-transitions';
-export { cancelUserTrips, previewUserTripCancellation } from './user-trips';
+export { cancelRideAsSupport, completeRideAsSupport } from './support-actions';
+export {
+  cancelUserTrips,
+  previewSupportCancellation,
+  previewUserTripCancellation,
+} from './user-trips';
 
 export const rideLifecycleFeature: Feature = {
   routes: rideLifecycleRoutes,

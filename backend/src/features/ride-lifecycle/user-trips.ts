@@ -1,4 +1,4 @@
-import { canRiderCancel, getCancellationRefundInr } from '@ekraah/core/bookings';
+import { canRiderCancel, getCancellationRefundInr, getSettlement } from '@ekraah/core/bookings';
 import { ACTIVE_RIDE_STATUSES, LIVE_BOOKING_STATUSES } from '@ekraah/core/entities';
 import { getRideCancellationCost, isWaitingOrAboard } from '@ekraah/core/lifecycle';
 import type { DataContext, Transaction } from '../../lib/context';
@@ -50,6 +50,22 @@ export async function previewUserTripCancellation(
     bookingCount: cancellableBookings.length,
     refundInr,
     forfeitedInr: sumValues(cancellableBookings.map((booking) => booking.paidInr)) - refundInr,
+  };
+}
+
+/** What `cancelUserTrips` would do now on support's decision. `refundInr` covers both roles. */
+export async function previewSupportCancellation(context: DataContext, userId: string) {
+  const { rides, bookings } = await loadActiveTrips(context, userId);
+  const rideRefunds = rides
+    .filter(({ status }) => status === 'scheduled')
+    .map((ride) => getRideCancellationCost(ride.bookings).refundInr);
+  const bookingRefunds = bookings
+    .filter(({ status }) => canRiderCancel(status))
+    .map((booking) => getSettlement(booking, 'support_cancelled').refundInr);
+  return {
+    rideCount: rideRefunds.length,
+    bookingCount: bookingRefunds.length,
+    refundInr: sumValues([...rideRefunds, ...bookingRefunds]),
   };
 }
 

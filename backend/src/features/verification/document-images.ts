@@ -55,11 +55,12 @@ export async function readImageForReview(
   context: DataContext,
   reviewer: Row.User,
   imageId: string,
-): Promise<{ jpeg: Buffer; document: Row.VerificationDocument }> {
+): Promise<{ jpeg: Buffer; document: Row.VerificationDocument; sideIndex: number }> {
   assertReviewer(context.config, reviewer);
   const image = await getImage(context, imageId);
   return {
     document: requireFound(image.document, `Document image ${imageId}`),
+    sideIndex: image.sideIndex,
     jpeg: decryptBytes(context.config, 'document', image.encryptedJpeg),
   };
 }

@@ -66,6 +66,7 @@ export async function loadVerificationCase(
     userId,
     name: user.name,
     gender: user.gender,
+    language: user.language,
     photoUrl: toPublicProfile(user).photoUrl,
     queuedAt: user.reviewQueuedAt?.toISOString() ?? null,
     documents,

@@ -1,5 +1,4 @@
-import { createPath, decodePolyline, getPointAlongPath, slicePath } from '@ekraah/core/geometry';
-import type { MapLine, MapMarker } from '@ekraah/core/map-view';
+import { buildRouteOverlay } from '@ekraah/core/map-view';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,35 +15,9 @@ export function useRouteOverlay({ route: { polyline, distanceKm }, segment }: Ro
   const pickupKm = segment?.pickupKm ?? 0;
   const dropKm = segment?.dropKm ?? distanceKm;
 
-  return useMemo(() => {
-    const points = decodePolyline(polyline);
-    const path = createPath(points);
-    // A simplified polyline is shorter than the road that `distanceKm` measures.
-    const scale = path.lengthKm / distanceKm;
-
-    function createMarker(
-      id: 'start' | 'end' | 'pickup' | 'drop',
-      kind: MapMarker['kind'],
-      km: number,
-    ): MapMarker {
-      return {
-        id,
-        kind,
-        position: getPointAlongPath(path, km * scale),
-        accessibilityLabel: t(`route.${id}`),
-      };
-    }
-
-    const lines: MapLine[] = [
-      { id: 'route', kind: 'inactive', points },
-      { id: 'segment', kind: 'active', points: slicePath(path, pickupKm * scale, dropKm * scale) },
-    ];
-    const markers = [
-      ...(pickupKm > 0 ? [createMarker('start', 'stop', 0)] : []),
-      ...(dropKm < distanceKm ? [createMarker('end', 'stop', distanceKm)] : []),
-      createMarker('pickup', 'pickup', pickupKm),
-      createMarker('drop', 'drop', dropKm),
-    ];
-    return { points, lines, markers };
-  }, [polyline, distanceKm, pickupKm, dropKm, t]);
+  return useMemo(
+    () =>
+      buildRouteOverlay({ polyline, distanceKm }, { pickupKm, dropKm }, (id) => t(`route.${id}`)),
+    [polyline, distanceKm, pickupKm, dropKm, t],
+  );
 }

@@ -9,6 +9,7 @@ export const NOTICE_STYLES: Record<NoticeKind, { icon: IconName; tone: Tone }> =
   request_missed: { icon: 'time', tone: 'warning' },
   booking_cancelled: { icon: 'person-remove', tone: 'danger' },
   ride_auto_cancelled: { icon: 'close', tone: 'danger' },
+  overdue_ride_cancelled: { icon: 'close', tone: 'danger' },
   series_ride_skipped: { icon: 'repeat', tone: 'warning' },
   dispute_opened: { icon: 'flag', tone: 'warning' },
   payout_sent: { icon: 'business', tone: 'violet' },
