@@ -1,0 +1,79 @@
+import { createStartedRide } from '@ekraah/test/booking-scenarios';
+import { expect, test } from '@ekraah/test/browser/fixtures';
+import { openContactLink } from '@ekraah/test/safety';
+
+const LOCATION = { lat: 27.41, lng: 70.2 };
+
+async function openLiveTrip({ backend, openPhone }) {
+  const { rider, ride } = await createStartedRide(backend);
+  const phone = await openPhone(rider, { location: LOCATION });
+  await phone.getByRole('button', { name: 'Open live trip' }).click();
+  await expect(phone.getByRole('button', { name: /^SOS/ })).toBeVisible();
+  return { rider, ride, phone };
+}
+
+async function holdSosButton(phone) {
+  await phone.getByRole('button', { name: /^SOS/ }).hover();
+  await phone.mouse.down();
+  await expect(phone.getByText('Call 112', { exact: true })).toBeVisible();
+  await phone.mouse.up();
+}
+
+test('Acceptance check 9: Offline SOS', async ({ backend, openPhone }) => {
+  const { rider, ride, phone } = await openLiveTrip({ backend, openPhone });
+  const { vehicle } = (await rider.get(`/rides/${ride.id}`)).body;
+  await phone.setOffline(true);
+
+  await holdSosButton(phone);
+
+  const composer = phone.getByRole('dialog', { name: 'SMS composer' });
+  await expect(composer).toContainText(`${rider.user.emergencyPhone}, 112`);
+  await expect(composer).toContainText(`${vehicle.plate}. My location: 27.41000, 70.20000`);
+
+  await expect.poll(() => phone.evaluate(() => Object.values(localStorage).join())).toContain('"hasFallenBack":true');
+  await phone.reload();
+  await phone.getByRole('button', { name: 'Your SOS is waiting for a connection' }).click();
+  await phone.setOffline(false);
+
+  await expect(phone.getByRole('heading', { name: 'SOS sent' })).toBeVisible();
+  expect((await rider.get('/me/sos')).body.event).toMatchObject({ ...LOCATION, status: 'open' });
+});
+
+test('an SOS that gets no answer opens the SMS composer', async ({ backend, openPhone }) => {
+  const { phone } = await openLiveTrip({ backend, openPhone });
+  await phone.route((url) => url.pathname === '/sos', () => undefined);
+
+  await holdSosButton(phone);
+
+  await expect(phone.getByRole('dialog', { name: 'SMS composer' })).toBeVisible();
+});
+
+test("an SOS follows the rider's position until they are safe", async ({ backend, openPhone }) => {
+  const { rider, phone } = await openLiveTrip({ backend, openPhone });
+  const getSharedSos = async () => (await openContactLink(backend, rider)).body.sos;
+
+  await holdSosButton(phone);
+  await expect(phone.getByText(/^SMS with your trip link sent/)).toBeVisible();
+  await phone.setLocation({ lat: 27.45, lng: 70.21 });
+  await expect.poll(getSharedSos).toMatchObject({ position: { lat: 27.45, lng: 70.21 } });
+
+  await phone.getByRole('button', { name: "I'm safe" }).click();
+  await phone.getByRole('button', { name: "Yes, I'm safe" }).click();
+
+  await expect(phone.getByRole('heading', { name: "Glad you're safe" })).toBeVisible();
+  expect((await getSharedSos()).state).toBe('safe');
+});
+
+test('a rider shares a trip and stops sharing it', async ({ backend, openPhone }) => {
+  const { rider, phone } = await openLiveTrip({ backend, openPhone });
+
+  await phone.getByRole('button', { name: 'Share trip' }).click();
+  await phone.getByRole('button', { name: 'Send link by SMS' }).click();
+  await expect(phone.getByText('SMS sent')).toBeVisible();
+  expect((await openContactLink(backend, rider)).status).toBe(200);
+
+  await phone.getByRole('button', { name: 'Stop sharing' }).click();
+
+  await expect(phone.getByRole('button', { name: 'Share trip' })).toBeVisible();
+  expect((await openContactLink(backend, rider)).status).toBe(404);
+});
