@@ -1,7 +1,66 @@
 import { EventEmitter } from 'node:events';
-import { jest } from '@jest/globals';
+import { afterEach } from '@jest/globals';
 
-/** A socket that never connects. */
-export function io() {
-  return Object.assign(new EventEmitter(), { connect: jest.fn(), disconnect: jest.fn() });
+function createServerState() {
+  return { isAccepting: false, socket: null, receivedEvents: [], nextAcks: [] };
 }
+
+let state = createServerState();
+
+afterEach(() => {
+  state = createServerState();
+});
+
+/** The part of a Socket.IO client that the app uses. */
+class ClientSocket extends EventEmitter {
+  active = false;
+  connected = false;
+
+  connect() {
+    this.active = true;
+    if (this.connected || !state.isAccepting) return;
+    this.connected = true;
+    this.emit('connect');
+  }
+
+  disconnect() {
+    this.active = false;
+    this.connected = false;
+  }
+
+  timeout() {
+    return this;
+  }
+
+  async emitWithAck(name, payload) {
+    state.receivedEvents.push({ name, payload });
+    return state.nextAcks.shift() ?? { ok: true };
+  }
+}
+
+export function io() {
+  state.socket = new ClientSocket();
+  return state.socket;
+}
+
+/** A stand-in for the backend's socket server. It is unreachable until it accepts connections. */
+export const socketServer = {
+  acceptConnections() {
+    state.isAccepting = true;
+    if (state.socket?.active) state.socket.connect();
+  },
+
+  /** Delivers each `[name, payload]` to the app. */
+  replayEvents(events) {
+    for (const [name, payload] of events) state.socket.emit(name, payload);
+  },
+
+  refuseNextEvent(code) {
+    state.nextAcks.push({ ok: false, error: { code, message: `Refused with ${code}` } });
+  },
+
+  /** The payload of each event of this name that the app has emitted, oldest first. */
+  listPayloads(eventName) {
+    return state.receivedEvents.filter(({ name }) => name === eventName).map(({ payload }) => payload);
+  },
+};

@@ -5,6 +5,7 @@ import { addAccounts } from './topics/accounts';
 import { addAirReadings } from './topics/air-readings';
 import { addCancelledTrips } from './topics/cancelled-trips';
 import { addCommutes } from './topics/commutes';
+import { addChat } from './topics/chat';
 import { addPastTrips } from './topics/past-trips';
 import { markNoticesRead } from './topics/read-notices';
 import { addSearchableRides } from './topics/searchable-rides';
@@ -17,6 +18,7 @@ const TOPICS: ((seeder: Seeder) => Promise<void>)[] = [
   addCancelledTrips,
   markNoticesRead,
   addUpcomingTrips,
+  addChat,
   addCommutes,
   addSearchableRides,
   addAirReadings,
