@@ -38,9 +38,14 @@ export function NoticeCard({ notice }: { notice: Notice }) {
             {body}
           </Text>
           {trip && (
-            <Text variant="small" color="muted">
-              {`${formatRoute({ label: trip.fromLabel }, { label: trip.toLabel })} · ${formatDayTime(trip.at)}`}
-            </Text>
+            <Row wrap style={{ rowGap: 0 }}>
+              <Text variant="small" color="muted">
+                {formatRoute({ label: trip.fromLabel }, { label: trip.toLabel })}
+              </Text>
+              <Text variant="smallStrong" color="muted">
+                {formatDayTime(trip.at)}
+              </Text>
+            </Row>
           )}
         </Stack>
       </Row>

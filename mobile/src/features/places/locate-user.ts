@@ -2,6 +2,7 @@ import { placeEndpoints } from '@ekraah/core/api/places';
 import { INDIA_BOUNDS, isInBounds, type LatLng, type NamedPoint } from '@ekraah/core/geometry';
 import { i18n } from '../../i18n';
 import { callApi, getDevice } from '../../services';
+import { setKnownPosition } from './queries';
 
 export type LocationFailure = 'denied' | 'blocked' | 'noFix' | 'outsideIndia';
 

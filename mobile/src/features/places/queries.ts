@@ -3,11 +3,18 @@ import { savedPlaceEndpoints } from '@ekraah/core/api/saved-places';
 import type { LatLng } from '@ekraah/core/geometry';
 import { MINUTE_MS } from '@ekraah/core/time';
 import { useQuery } from '@tanstack/react-query';
-import { getDevice, useApiMutation, useApiQuery, usePersistentState } from '../../services';
+import {
+  getDevice,
+  queryClient,
+  useApiMutation,
+  useApiQuery,
+  usePersistentState,
+} from '../../services';
 
 const SUGGESTION_COUNT = 8;
 const RECENT_PLACE_COUNT = 5;
 const PLACE_STALE_MS = 10 * MINUTE_MS;
+const POSITION_QUERY_KEY = ['device', 'position'];
 const SAVED_PLACE_LISTS = [savedPlaceEndpoints.listSavedPlaces];
 
 export function usePlaceSuggestions(text: string, near: LatLng | undefined) {
@@ -27,7 +34,7 @@ export function useNearestPlace(position: LatLng | null) {
 /** The phone's position, if location is already allowed. This never prompts the user. */
 export function useKnownPosition(): LatLng | undefined {
   const { data } = useQuery({
-    queryKey: ['device', 'position'],
+    queryKey: POSITION_QUERY_KEY,
     queryFn: async () => {
       const { location } = getDevice();
       return (await location.getPermission()) === 'granted' ? location.getCurrentPosition() : null;
@@ -36,6 +43,10 @@ export function useKnownPosition(): LatLng | undefined {
     staleTime: ({ state }) => (state.data ? PLACE_STALE_MS : 0),
   });
   return data ?? undefined;
+}
+
+export function setKnownPosition(position: LatLng): void {
+  queryClient.setQueryData(POSITION_QUERY_KEY, position);
 }
 
 export function useRecentPlaces() {

@@ -46,9 +46,9 @@ function UnpaidEarnings({ summary }: { summary: WalletSummary }) {
     <Stack paddingY="md">
       <Row gap="md" align="flex-start">
         <UnpaidAmount
-          label={t('nextPayout')}
+          label={t('payable')}
           amountInr={summary.payableInr}
-          caption={formatDay(summary.nextPayoutDate)}
+          caption={t('nextPayout', { day: formatDay(summary.nextPayoutDate) })}
         />
         <UnpaidAmount
           label={t('pending')}
