@@ -1,5 +1,6 @@
 import { LIVE_BOOKING_STATUSES } from '@ekraah/core/entities';
 import { SECOND_MS } from '@ekraah/core/time';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback, Screen } from '../../../design-system';
@@ -20,6 +21,7 @@ export function PaymentScreen(props: ScreenProps<'Payment'>) {
 function PaymentAttempt({ route, navigation }: ScreenProps<'Payment'>) {
   const { t } = useTranslation('booking', { keyPrefix: 'payment' });
   const { lock, lockRequest, from, to } = route.params;
+  const isFocused = useIsFocused();
   const now = useNow(SECOND_MS);
   const detailQuery = useRideDetail(lock.rideId, lockRequest);
   const lockMutation = useLockSeats();
@@ -43,7 +45,7 @@ function PaymentAttempt({ route, navigation }: ScreenProps<'Payment'>) {
   }, [bookingId, lock.lockId, navigation, releaseSeatLock]);
 
   useEffect(() => {
-    if (!isAuthorized || bookingId === null) return;
+    if (!isFocused || !isAuthorized || bookingId === null) return;
     getDevice().playHaptic('success');
     navigation.reset({
       index: 1,
@@ -52,7 +54,7 @@ function PaymentAttempt({ route, navigation }: ScreenProps<'Payment'>) {
         { name: 'BookingDetail', params: { bookingId } },
       ],
     });
-  }, [isAuthorized, bookingId, navigation]);
+  }, [isFocused, isAuthorized, bookingId, navigation]);
 
   async function renewLock(): Promise<void> {
     navigation.setParams({ lock: await lockMutation.mutateAsync({ body: lockRequest }) });

@@ -74,7 +74,7 @@ export function ResultsMap({ search, query, renderResult }: ResultsMapProps) {
 }
 
 function RideMap({ detail, search }: { detail: RideDetail; search: RideSearch }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['findRide', 'common']);
   const { lines, markers } = useRouteOverlay({ route: detail.ride, segment: detail.quote });
   const segmentPoints = lines
     .filter(({ kind }) => kind === 'active')
@@ -83,14 +83,14 @@ function RideMap({ detail, search }: { detail: RideDetail; search: RideSearch })
     id: end,
     kind: 'stop',
     position: search[end],
-    caption: search[end].label,
+    caption: t(`map.${end}`),
     accessibilityLabel: search[end].label,
   }));
 
   return (
     <MapView
       isInteractive
-      accessibilityLabel={t('route.map')}
+      accessibilityLabel={t('common:route.map')}
       camera={{ kind: 'fit', points: [search.from, search.to, ...segmentPoints] }}
       lines={lines}
       markers={[...riderMarkers, ...markers]}
