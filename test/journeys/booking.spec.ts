@@ -93,7 +93,7 @@ test('Acceptance check 7: Late cancellation', async ({ backend, openPhone }) => 
   await expect(phone.getByRole('heading', { name: 'Booking cancelled' })).toBeVisible();
   await phone.getByRole('button', { name: 'Back', exact: true }).click();
   await phone.getByRole('tab', { name: 'Wallet' }).click();
-  await expect(phone.getByRole('button', { name: /Refund.*₹40/ })).toBeVisible();
+  await expect(phone.getByRole('button', { name: /50% refund.*₹40/ })).toBeVisible();
 });
 
 test('a refund that drops while the rider decides is confirmed again', async ({

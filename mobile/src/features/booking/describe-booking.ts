@@ -2,7 +2,7 @@ import type { Booking, BookingEndReason } from '@ekraah/core/entities';
 import type { Tone } from '@ekraah/core/tokens';
 import type { IconName } from '../../design-system';
 import {
-  formatDay,
+  formatDayTime,
   formatDistance,
   formatRupees,
   formatSeatNos,
@@ -32,7 +32,11 @@ const END_REASON_ICONS: Record<BookingEndReason, IconName> = {
 export function describeBooking(booking: Booking): BookingDescription {
   const t = i18n.getFixedT(null, 'booking');
   const amount = formatRupees(booking.amountInr);
-  const facts = { amount, seats: formatSeatNos(booking.seatNos), day: formatDay(booking.pickupAt) };
+  const facts = {
+    amount,
+    seats: formatSeatNos(booking.seatNos),
+    day: formatDayTime(booking.pickupAt),
+  };
 
   switch (booking.status) {
     case 'created':
@@ -71,7 +75,7 @@ export function describeBooking(booking: Booking): BookingDescription {
         icon: 'flag-outline',
         tone: 'success',
         title: t('statuses.dropped.title'),
-        message: [formatDistance(booking.segmentKm), facts.seats, facts.day].join(' · '),
+        message: [formatDistance(booking.segmentKm), facts.seats].join(' · '),
       };
     case 'no_show':
       return {

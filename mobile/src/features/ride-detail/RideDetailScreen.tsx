@@ -58,6 +58,7 @@ function LoadedRideScreen({
 }: LoadedRideScreenProps) {
   const { ride, quote, viewer } = detail;
   const selection = useSeatSelection(detail, params.seats);
+  const [initialQuote] = useState(quote);
   const [editedEnd, setEditedEnd] = useState<SegmentEnd | null>(null);
 
   const footer = (
@@ -101,6 +102,7 @@ function LoadedRideScreen({
       {editedEnd && (
         <StopSheet
           detail={detail}
+          initialQuote={initialQuote}
           end={editedEnd}
           onSelect={(point) => navigation.setParams({ [editedEnd]: point })}
           onClose={() => setEditedEnd(null)}

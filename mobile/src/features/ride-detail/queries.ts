@@ -22,8 +22,10 @@ export function useRideDetail(
   );
 }
 
-export function useLockSeats() {
+/** `onError` defaults to an error toast. */
+export function useLockSeats(onError?: (error: Error) => void) {
   return useApiMutation(bookingEndpoints.lockSeats, {
     invalidates: [rideDetailEndpoints.getRideDetail],
+    onError,
   });
 }

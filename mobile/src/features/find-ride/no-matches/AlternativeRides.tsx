@@ -1,4 +1,5 @@
-import type { Alternatives, MovedEnd, NearbyPointRide } from '@ekraah/core/api/search';
+import type { Alternatives, NearbyPointRide } from '@ekraah/core/api/search';
+import { getDistanceKm, type NamedPoint } from '@ekraah/core/geometry';
 import { useTranslation } from 'react-i18next';
 import { Note, SectionHeader, Stack } from '../../../design-system';
 import { formatDistance } from '../../../i18n';
@@ -34,23 +35,23 @@ export function AlternativeRides({ alternatives, search }: AlternativeRidesProps
 
 function NearbyRide({ nearbyRide, search }: { nearbyRide: NearbyPointRide; search: RideSearch }) {
   const { t } = useTranslation('findRide', { keyPrefix: 'noMatches' });
-  const { from, to } = nearbyRide;
+  const { from, to, quote } = nearbyRide;
 
-  function renderMovedEnd(end: TripEnd, { label, distanceKm }: MovedEnd) {
-    const distance = formatDistance(distanceKm);
+  function renderMovedEnd(end: TripEnd, point: NamedPoint) {
+    const distance = formatDistance(getDistanceKm(search[end], point));
     return (
       <Note
         icon="location-outline"
         color="neutral"
-        message={t(end, { point: label, distance, place: search[end].label })}
+        message={t(end, { point: point.label, distance, place: search[end].label })}
       />
     );
   }
 
   return (
     <Stack gap="sm">
-      {from && renderMovedEnd('from', from)}
-      {to && renderMovedEnd('to', to)}
+      {from && renderMovedEnd('from', quote.pickup)}
+      {to && renderMovedEnd('to', quote.drop)}
       <RideCard
         quotedRide={nearbyRide}
         search={search}

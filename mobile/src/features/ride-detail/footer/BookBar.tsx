@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar, Button } from '../../../design-system';
 import { formatRupees, formatSeatNos, formatSeatPosition } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
+import { getDevice, getErrorCode, showErrorToast } from '../../../services';
 import { useLockSeats } from '../queries';
 
 interface BookBarProps {
@@ -15,7 +16,7 @@ interface BookBarProps {
 export function BookBar({ detail: { ride, quote }, params, seatNos, isDisabled }: BookBarProps) {
   const { t } = useTranslation('rideDetail', { keyPrefix: 'actions' });
   const navigation = useAppNavigation();
-  const lockMutation = useLockSeats();
+  const lockMutation = useLockSeats(reportLockError);
   const { from, to, pickup = from, drop = to } = params;
   if (!quote || !pickup || !drop) return null;
 
@@ -40,4 +41,10 @@ export function BookBar({ detail: { ride, quote }, params, seatNos, isDisabled }
       />
     </ActionBar>
   );
+}
+
+/** A taken seat needs no toast, because the refreshed seat map shows `SeatTakenBanner`. */
+function reportLockError(error: Error): void {
+  if (getErrorCode(error) === 'seat_taken') getDevice().playHaptic('warning');
+  else showErrorToast(error);
 }
