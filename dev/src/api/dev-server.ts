@@ -7,6 +7,7 @@ import { startStandIns } from '../stand-ins';
 import { DEV_CLIENT_ID } from '../stand-ins/dev-identity-issuer';
 import { DEV_REVIEWER_EMAIL } from './endpoints';
 import { createDevRoutes } from './routes';
+import { createDevWebPages } from './web-pages';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -34,8 +35,10 @@ export async function startDevServer(
   const backend = await createBackend({ config, clock, identity: issuer.verifier, payments, sms });
   const { context, runSweep } = backend;
 
+  const webPages = createDevWebPages();
   const port = await backend.listen([
     createApiRouter(context, createDevRoutes(standIns, runSweep)),
+    webPages.router,
   ]);
   const url = `http://${LOOPBACK_HOST}:${port}`;
   // With port 0, the address is known only after listening.
@@ -49,6 +52,7 @@ export async function startDevServer(
     async stop() {
       await backend.stop();
       await standIns.stop();
+      await webPages.stop();
     },
   };
 }

@@ -12,7 +12,7 @@ await runCommand(async () => {
   const server = await startDevServer({ databaseUrl, port });
 
   const shutdownSignal = waitForShutdownSignal();
-  console.log(`Backend: ${server.url}`);
+  console.log(`Backend: ${server.url}\nConsole: ${server.url}/admin`);
   await shutdownSignal;
   await server.stop();
 });

@@ -30,7 +30,8 @@ await runCommand(async () => {
   });
   const metro = startMetro({ ...target, port: metroPort, backendPort });
   void metro.ready.then(() => {
-    console.log(`Backend: ${publicUrl}\n${target.formatInstructions(metroPort)}`);
+    console.log(`Backend: ${publicUrl}\nConsole: ${publicUrl}/admin`);
+    console.log(target.formatInstructions(metroPort));
     console.log('Press Ctrl-C to stop.');
   });
 

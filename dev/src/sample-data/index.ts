@@ -8,14 +8,20 @@ import { addCommutes } from './topics/commutes';
 import { addChat } from './topics/chat';
 import { addPastTrips } from './topics/past-trips';
 import { markNoticesRead } from './topics/read-notices';
+import { addReviewCases } from './topics/review-cases';
 import { addSearchableRides } from './topics/searchable-rides';
+import { addSosIncidents } from './topics/sos-incidents';
 import { addUpcomingTrips } from './topics/upcoming-trips';
+import { addVerificationQueue } from './topics/verification-queue';
 
 /** Each topic starts with the clock at `startTime`, and adds only what is missing. */
 const TOPICS: ((seeder: Seeder) => Promise<void>)[] = [
   addAccounts,
   addPastTrips,
   addCancelledTrips,
+  addReviewCases,
+  addSosIncidents,
+  addVerificationQueue,
   markNoticesRead,
   addUpcomingTrips,
   addChat,

@@ -11,6 +11,7 @@ import { findOrCreateUser } from '../test-logins/provisioning';
 /** A signed-in user of the real API. */
 export interface SampleUser {
   id: string;
+  token: string;
   callApi<E extends Endpoint>(endpoint: E, request?: EndpointRequest<E>): Promise<ResponseOf<E>>;
 }
 
@@ -56,6 +57,7 @@ export class Seeder {
     const token = await createSession(this.context, id);
     const user: SampleUser = {
       id,
+      token,
       callApi: (endpoint, request) =>
         callEndpoint(this.context.config.publicUrl, endpoint, { ...request, token }),
     };

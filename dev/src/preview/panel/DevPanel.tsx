@@ -1,6 +1,7 @@
 import { devEndpoints } from '../../api/endpoints';
 import { CarSection } from './CarSection';
 import { ClockSection } from './ClockSection';
+import { ConsoleSection } from './ConsoleSection';
 import './panel.css';
 import { PaymentsSection } from './PaymentsSection';
 import { PhonesSection, type PhonesSectionProps } from './PhonesSection';
@@ -22,6 +23,7 @@ export function DevPanel(phones: PhonesSectionProps) {
         </p>
       )}
       <SampleDataSection />
+      <ConsoleSection />
       <SmsSection />
       <PhonesSection {...phones} />
       <CarSection phoneIds={phones.phoneIds} />

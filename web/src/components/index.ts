@@ -1,0 +1,13 @@
+export { Avatar } from './Avatar';
+export { Button, type ButtonProps } from './Button';
+export { ErrorState } from './ErrorState';
+export { Icon } from './Icon';
+export { IconBadge, type IconBadgeProps } from './IconBadge';
+export { LanguageSwitch } from './LanguageSwitch';
+export { Logo } from './Logo';
+export { Pill } from './Pill';
+export { PositionAge } from './PositionAge';
+export { RouteMap } from './RouteMap';
+export { Segments } from './Segments';
+export { Skeleton } from './Skeleton';
+export { StateMessage, type StateMessageProps } from './StateMessage';

@@ -1,0 +1,21 @@
+import './detail.css';
+import './dialog.css';
+import './queue.css';
+
+export { Card } from './Card';
+export { Detail, DetailFallback } from './Detail';
+export { Dialog } from './Dialog';
+export { ErrorText } from './ErrorText';
+export { Facts } from './Facts';
+export { LinkRow, type LinkRowProps } from './LinkRow';
+export { LoadMoreButton } from './LoadMoreButton';
+export { NoteAction } from './NoteAction';
+export { PersonRow } from './PersonRow';
+export { PhoneLink } from './PhoneLink';
+export { QueuePage } from './QueuePage';
+export { RideCard } from './RideCard';
+export { ShortcutButton, type ShortcutButtonProps } from './ShortcutButton';
+export { TimeAgo } from './TimeAgo';
+export { useQueueFilter } from './use-queue-filter';
+export { useShortcut } from './use-shortcut';
+export { VehicleRow } from './VehicleRow';
