@@ -10,10 +10,20 @@ export default defineConfig({
         test: {
           name: 'integration',
           include: ['{backend,dev,bench}/src/**/*.test.ts', 'test/**/*.test.ts'],
+          exclude: ['test/release/**', '**/node_modules/**'],
           globalSetup: 'test/support/global-setup.ts',
           testTimeout: 120_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 20_000 } },
+        },
+      },
+      {
+        test: {
+          name: 'release',
+          include: ['test/release/*.test.ts'],
+          globalSetup: 'test/release/global-setup.ts',
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
         },
       },
     ],

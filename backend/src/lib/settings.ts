@@ -9,7 +9,7 @@ import {
 } from '@ekraah/core/schema';
 import dotenv from 'dotenv';
 import { ValidationError } from 'yup';
-import { CommandError } from './command';
+import { CommandError, resolveUserPath } from './command';
 import type { Config } from './config';
 import { addDefaultRole } from './database-url';
 
@@ -88,7 +88,7 @@ const SETTING_NAMES = Object.keys(settingsSchema.fields) as SettingName[];
 export function readSettings<Name extends SettingName = SettingName>(
   names = SETTING_NAMES as Name[],
 ): Pick<Settings, Name> {
-  dotenv.config({ quiet: true });
+  dotenv.config({ path: resolveUserPath('.env'), quiet: true });
   // A variable that is set to nothing counts as absent.
   const values = Object.fromEntries(
     names.map((name) => [name, process.env[name]?.trim() || undefined]),
