@@ -41,14 +41,6 @@ export const caseSummarySchema = object({
 });
 export type CaseSummary = InferType<typeof caseSummarySchema>;
 
-/** What suspending a user would do now. A trip under way is left to finish. */
-export const suspensionCostSchema = object({
-  rideCount: number().integer().required(),
-  bookingCount: number().integer().required(),
-  refundInr: number().integer().required(),
-});
-export type SuspensionCost = InferType<typeof suspensionCostSchema>;
-
 const caseBookingSchema = bookingSchema.shape({
   rider: userContactSchema,
   /** The time of the car's first ping within 1 km of the pickup. */

@@ -3,13 +3,15 @@ import {
   array,
   createOptionalTextSchema,
   createPageSchema,
+  number,
+  object,
   pageQuerySchema,
   string,
   type InferType,
 } from '../schema';
 import { defineEndpoint } from './endpoint';
 import { noteRequestSchema } from './review';
-import { caseSummarySchema, suspensionCostSchema } from './review-cases';
+import { caseSummarySchema } from './review-cases';
 
 export const MAX_USER_QUERY_LENGTH = 254;
 
@@ -21,6 +23,13 @@ export type UserQuery = InferType<typeof userQuerySchema>;
 
 const userMatchSchema = userSchema.pick(['id', 'name', 'phone', 'email', 'suspendedAt']);
 export type UserMatch = InferType<typeof userMatchSchema>;
+
+/** What suspending a user would do now. A trip under way is left to finish. */
+const suspensionCostSchema = object({
+  rideCount: number().integer().required(),
+  bookingCount: number().integer().required(),
+  refundInr: number().integer().required(),
+});
 
 const userRecordSchema = userSchema.omit(['emergencyName', 'emergencyPhone', 'preferences']).shape({
   suspensionNote: string().nullable().defined(),

@@ -29,12 +29,10 @@ export const userReferenceSchema = object({
   /** The full name. Empty after the account is purged. */
   name: string().defined(),
 });
-export type UserReference = InferType<typeof userReferenceSchema>;
 
 export const userContactSchema = userReferenceSchema.shape({
   phone: string().nullable().defined(),
 });
-export type UserContact = InferType<typeof userContactSchema>;
 
 const AUDIT_ACTIONS = [
   'document_viewed',

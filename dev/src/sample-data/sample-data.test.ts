@@ -101,6 +101,15 @@ describe('the air quality', () => {
   });
 });
 
+it.each(['verifications', 'cases', 'incidents', 'incidents?status=handled', 'audit-log'])(
+  'fills /review/%s',
+  async (path) => {
+    const reviewer = await backend.createReviewer();
+
+    expect(await listItems(reviewer, `/review/${path}`)).not.toEqual([]);
+  },
+);
+
 describe('adding the sample data again', () => {
   it('adds no rows', async () => {
     const { user, ride, booking, ledgerEntry } = backend.db;

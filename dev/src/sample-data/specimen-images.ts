@@ -48,7 +48,7 @@ function buildPortrait({ gender, shirtColour }: SpecimenHolder): string {
     <path d="M20 240c0-44 32-60 80-60s80 16 80 60z" fill="${shirtColour}"/>
     <rect x="84" y="146" width="32" height="50" rx="16" fill="#b97c53"/>
     <ellipse cx="100" cy="108" rx="43" ry="52" fill="#cf9468"/>
-    <path d="M55 98c0-56 90-56 90 0-22-4-42-12-54-26-8 14-20 22-36 26z" fill="#2b2220"/>
+    <path d="M55 98c0-62 90-62 90 0-22-4-42-12-54-26-8 14-20 22-36 26z" fill="#2b2220"/>
     <g fill="#2b2220"><circle cx="83" cy="110" r="4"/><circle cx="117" cy="110" r="4"/></g>
     <path d="M86 134q14 12 28 0" fill="none" stroke="#7a4130" stroke-width="3.5" stroke-linecap="round"/>`;
 }

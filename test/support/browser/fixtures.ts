@@ -56,6 +56,20 @@ export const test = baseTest.extend({
     }
   },
 
+  /** `openWebPage(path)` opens a page that the backend serves, in a browser context of its own. */
+  openWebPage: async ({ backend, browser, consoleErrors }, provide) => {
+    const contexts = [];
+    await provide(async (path, options = {}) => {
+      const context = await browser.newContext({ reducedMotion: 'reduce', ...options });
+      contexts.push(context);
+      watchConsoleErrors(context, (text) => consoleErrors.push(text));
+      const page = await context.newPage();
+      await page.goto(backend.url + path);
+      return page;
+    });
+    for (const context of contexts) await context.close();
+  },
+
   /** The outer page of the preview: the framed phones and the dev panel. */
   workbench: async ({ backend, consoleErrors, page }, provide) => {
     watchConsoleErrors(page.context(), (text) => consoleErrors.push(text));

@@ -13,7 +13,7 @@ import { getSessionToken, setSessionToken } from './session-token';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
-export type ResultOf<E extends Endpoint> = E extends { file: object } ? Blob : ResponseOf<E>;
+type ResultOf<E extends Endpoint> = E extends { file: object } ? Blob : ResponseOf<E>;
 
 /** Calls the backend that served the page. A refused session token is discarded. */
 export async function callApi<E extends Endpoint>(

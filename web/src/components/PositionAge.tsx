@@ -8,13 +8,15 @@ import { Pill } from './Pill';
 
 const MAX_LIVE_AGE_MS = 30 * SECOND_MS;
 
-export function PositionAge({ at }: { at: string }) {
+/** `subject` says whose position it is, where a map shows two. */
+export function PositionAge({ at, subject }: { at: string; subject?: string }) {
   const { t } = useTranslation();
   const nowMs = useServerTimeMs();
   const isLive = nowMs - Date.parse(at) <= MAX_LIVE_AGE_MS;
   return (
     <Pill tone={isLive ? 'success' : 'warning'}>
       <Icon icon={isLive ? radioOutline : timeOutline} />
+      {subject && `${subject}: `}
       {t(isLive ? 'position.live' : 'position.stale', { age: formatAge(at, nowMs) })}
     </Pill>
   );

@@ -4,16 +4,22 @@ import {
   getBounds,
   getPointAlongPath,
   decodePath,
+  offsetPoint,
   type LatLng,
 } from '@ekraah/core/geometry';
 import type { CarPosition } from '@ekraah/core/api/tracking';
+import type { SosPosition } from '@ekraah/core/api/trip-sharing';
 import { buildRouteOverlay, type MapCamera, type MapMarker } from '@ekraah/core/map-view';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isCarPositionNewer } from './PositionPills';
 
-const SOS_SPAN_KM = 5;
+const SOS_RADIUS_KM = 2;
 const HEADING_SPAN_KM = 0.05;
+
+/** Room for the pills of a `.map-overlay`. */
+const OVERLAY_INSETS = { top: 32, bottom: 0 };
 
 // The rest of the page must stay usable if a weak connection fails to load the map's code.
 const MapView = lazy(() =>
@@ -30,7 +36,8 @@ interface RouteMapProps {
   /** Where the car really went, drawn in blue instead of the segment. */
   trackPolyline?: string;
   car: CarPosition | null;
-  sos?: LatLng | null;
+  /** The map centres on it, and also keeps a car with a newer position in view. */
+  sos?: SosPosition | null;
 }
 
 /** Fills its positioned parent. */
@@ -46,9 +53,9 @@ export function RouteMap({
   const segmentPoints = overlay.lines.flatMap(({ kind, points }) =>
     kind === 'active' ? points : [],
   );
-  const bluePoints = trackPolyline === undefined ? segmentPoints : decodePolyline(trackPolyline);
+  const activePoints = trackPolyline === undefined ? segmentPoints : decodePolyline(trackPolyline);
   const lines = overlay.lines.map((line) =>
-    line.kind === 'active' ? { ...line, points: bluePoints } : line,
+    line.kind === 'active' ? { ...line, points: activePoints } : line,
   );
 
   function createMarker(kind: 'car' | 'sos', { lat, lng }: LatLng): MapMarker {
@@ -60,6 +67,11 @@ export function RouteMap({
     ...(sos ? [createMarker('sos', sos)] : []),
   ];
 
+  const carPoints = car ? [car] : [];
+  const visiblePoints = sos
+    ? [sos, ...carPoints.filter((point) => isCarPositionNewer(point, sos))].flatMap(listSurroundingCorners)
+    : [...segmentPoints, ...activePoints, ...carPoints];
+
   return (
     <Suspense>
       <MapView
@@ -67,11 +79,8 @@ export function RouteMap({
         apiUrl={location.origin}
         workerUrl={workerUrl}
         colorScheme="dark"
-        camera={
-          sos
-            ? getSosCamera(sos)
-            : getFitCamera([...segmentPoints, ...bluePoints, ...(car ? [car] : [])])
-        }
+        camera={getFitCamera(visiblePoints)}
+        insets={OVERLAY_INSETS}
         lines={lines.filter(({ points }) => points.length > 1)}
         markers={markers}
         isInteractive
@@ -89,11 +98,11 @@ function getCarBearing({ polyline, distanceKm }: RouteMapProps['route'], car: Ca
   );
 }
 
-// A changed camera undoes the user's panning, so neither camera changes with every position.
+// A changed camera undoes the user's panning, so it is built from rounded points and their bounds.
 
-function getSosCamera({ lat, lng }: LatLng): MapCamera {
+function listSurroundingCorners({ lat, lng }: LatLng): LatLng[] {
   const center = { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
-  return { kind: 'center', center, spanKm: SOS_SPAN_KM };
+  return [-SOS_RADIUS_KM, SOS_RADIUS_KM].map((offsetKm) => offsetPoint(center, offsetKm, offsetKm));
 }
 
 function getFitCamera(points: LatLng[]): MapCamera {

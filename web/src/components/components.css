@@ -168,6 +168,7 @@
       border-radius: inherit;
       color: var(--color-muted);
       font: var(--font-control);
+      text-align: center;
       white-space: nowrap;
     }
 

@@ -7,6 +7,7 @@ export { LanguageSwitch } from './LanguageSwitch';
 export { Logo } from './Logo';
 export { Pill } from './Pill';
 export { PositionAge } from './PositionAge';
+export { PositionPills } from './PositionPills';
 export { RouteMap } from './RouteMap';
 export { Segments } from './Segments';
 export { Skeleton } from './Skeleton';

@@ -1,13 +1,11 @@
-import { SECOND_MS } from '@ekraah/core/time';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { BrowserRouter } from 'react-router';
 import { createQueryClient } from '../api/query-client';
 import { useSessionToken } from '../api/session-token';
+import { POLL_INTERVAL_MS } from './api-hooks';
 import { ReviewerGate } from './sign-in/ReviewerGate';
 import { SignInPage, type SignInProps } from './sign-in/SignInPage';
-
-const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 export function ConsoleApp({ SignIn }: { SignIn: ComponentType<SignInProps> }) {
   const token = useSessionToken();

@@ -1,5 +1,6 @@
 import type { Endpoint, RequestOf } from '@ekraah/core/api/endpoint';
 import type { Page } from '@ekraah/core/schema';
+import { SECOND_MS } from '@ekraah/core/time';
 import {
   useInfiniteQuery,
   useMutation,
@@ -8,6 +9,8 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { callApi } from '../api/client';
+
+export const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 interface PollingOptions {
   refetchInterval?: number | false;

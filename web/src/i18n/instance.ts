@@ -19,7 +19,7 @@ i18n.on('languageChanged', (language) => {
 
 void i18n.init({
   resources,
-  lng: toLanguage(localStorage.getItem(STORAGE_KEY) ?? navigator.language),
+  lng: toLanguage(getStorage()?.getItem(STORAGE_KEY) ?? navigator.language),
   defaultNS: 'common',
   // React renders strings as text, so escaping would show entities to the user.
   interpolation: { escapeValue: false },
@@ -31,7 +31,16 @@ export function getLanguage(): Language {
 
 export function setLanguage(language: Language): void {
   void i18n.changeLanguage(language);
-  localStorage.setItem(STORAGE_KEY, language);
+  getStorage()?.setItem(STORAGE_KEY, language);
+}
+
+/** A browser that blocks site data throws here, and must still show a shared trip. */
+function getStorage(): Storage | undefined {
+  try {
+    return localStorage;
+  } catch {
+    return undefined;
+  }
 }
 
 function toLanguage(languageTag: string): Language {

@@ -1,23 +1,12 @@
-import type { LatLng } from '@ekraah/core/geometry';
+import type { SharedTrip } from '@ekraah/core/api/trip-sharing';
 import { useTranslation } from 'react-i18next';
-import { Pill, PositionAge } from '../components';
-import { formatCoordinates } from '../i18n/format';
+import { Pill, PositionPills } from '../components';
 
-interface PositionStatusProps {
-  position: (LatLng & { at: string }) | null;
-  isOffline: boolean;
-}
-
-export function PositionStatus({ position, isOffline }: PositionStatusProps) {
+export function PositionStatus({ trip, isOffline }: { trip: SharedTrip; isOffline: boolean }) {
   const { t } = useTranslation('trip');
   return (
     <div className="map-overlay">
-      {position && (
-        <>
-          <PositionAge at={position.at} />
-          <Pill tone="neutral">{formatCoordinates(position)}</Pill>
-        </>
-      )}
+      <PositionPills sos={trip.sos?.position ?? null} car={trip.carPosition} />
       <span role="status">{isOffline && <Pill tone="warning">{t('offline')}</Pill>}</span>
     </div>
   );

@@ -21,7 +21,7 @@ export function TripView({ trip, isOffline }: { trip: SharedTrip; isOffline: boo
           car={carPosition}
           sos={sos?.position}
         />
-        <PositionStatus position={sos?.position ?? carPosition} isOffline={isOffline} />
+        <PositionStatus trip={trip} isOffline={isOffline} />
       </div>
       <section className="trip-sheet">
         <TripHeadline trip={trip} />

@@ -110,6 +110,10 @@
 }
 
 @media (width < 800px) {
+  .detail-map {
+    flex-basis: 420px;
+  }
+
   .detail-content,
   .detail-actions {
     padding-inline: var(--space-lg);

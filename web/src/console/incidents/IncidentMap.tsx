@@ -1,39 +1,28 @@
 import type { SosIncident } from '@ekraah/core/api/safety';
-import type { SosPosition } from '@ekraah/core/api/trip-sharing';
+import type { LatLng } from '@ekraah/core/geometry';
 import { useTranslation } from 'react-i18next';
-import { Pill, PositionAge, RouteMap } from '../../components';
-import { formatCoordinates } from '../../i18n/format';
+import { Pill, PositionPills, RouteMap } from '../../components';
 import { useNearestPlace } from './queries';
 
-export function IncidentMap({
-  incident: { ride, carPosition, position },
-}: {
-  incident: SosIncident;
-}) {
+export function IncidentMap({ incident }: { incident: SosIncident }) {
   const { t } = useTranslation('console');
+  const { ride, carPosition: car, position: sos } = incident;
+  const position = sos ?? car;
   return (
     <div className="detail-map">
-      <RouteMap route={ride} car={carPosition} sos={position} />
+      <RouteMap route={ride} car={car} sos={sos} />
       <div className="map-overlay">
-        {position ? (
-          <PositionPills position={position} />
-        ) : (
-          <Pill tone="warning">{t('incidents.noPosition')}</Pill>
+        {position && <NearestPlace position={position} />}
+        <PositionPills sos={sos} car={car} />
+        {sos?.source !== 'sender' && (
+          <Pill tone="warning">{t(position ? 'incidents.carPosition' : 'incidents.noPosition')}</Pill>
         )}
       </div>
     </div>
   );
 }
 
-function PositionPills({ position }: { position: SosPosition }) {
-  const { t } = useTranslation('console');
+function NearestPlace({ position }: { position: LatLng }) {
   const place = useNearestPlace(position);
-  return (
-    <>
-      <PositionAge at={position.at} />
-      {place && <Pill tone="neutral">{[place.label, place.area].filter(Boolean).join(', ')}</Pill>}
-      <Pill tone="neutral">{formatCoordinates(position)}</Pill>
-      {position.source === 'car' && <Pill tone="warning">{t('incidents.carPosition')}</Pill>}
-    </>
-  );
+  return place && <Pill tone="neutral">{[place.label, place.area].filter(Boolean).join(', ')}</Pill>;
 }

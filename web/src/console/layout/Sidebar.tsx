@@ -35,20 +35,20 @@ export function Sidebar({ reviewer }: { reviewer: User }) {
       <nav>
         <SectionLink
           section="verification"
-          shortcut="1"
+          shortcut="V"
           icon={idCardOutline}
           queue={verifications}
         />
-        <SectionLink section="cases" shortcut="2" icon={fileTrayFullOutline} queue={cases} />
+        <SectionLink section="cases" shortcut="Q" icon={fileTrayFullOutline} queue={cases} />
         <SectionLink
           section="incidents"
-          shortcut="3"
+          shortcut="I"
           icon={warningOutline}
           queue={incidents}
           tone="danger"
         />
-        <SectionLink section="users" shortcut="4" icon={peopleOutline} />
-        <SectionLink section="audit" shortcut="5" icon={receiptOutline} />
+        <SectionLink section="users" shortcut="U" icon={peopleOutline} />
+        <SectionLink section="audit" shortcut="L" icon={receiptOutline} />
       </nav>
       <SoundStatus />
       <LanguageSwitch />

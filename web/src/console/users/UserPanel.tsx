@@ -2,10 +2,10 @@ import { reviewUserEndpoints } from '@ekraah/core/api/review-users';
 import { idCardOutline, receiptOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { Avatar, Icon, Pill } from '../../components';
+import { Avatar, Button, Icon, Pill } from '../../components';
 import { formatDate, formatDateTime, formatRupees } from '../../i18n/format';
 import { useApiQuery, useDecision } from '../api-hooks';
-import { Detail, DetailFallback, NoteAction, ShortcutButton } from '../components';
+import { Detail, DetailFallback, NoteAction } from '../components';
 import { UserCards } from './UserCards';
 
 export function UserPanel({ id }: { id: string }) {
@@ -47,14 +47,14 @@ export function UserPanel({ id }: { id: string }) {
       error={lastDecision.error}
       actions={
         suspendedAt ? (
-          <ShortcutButton
-            shortcut="U"
+          <Button
+            
             variant="primary"
             isBusy={reinstatement.isPending}
             onClick={() => reinstatement.mutate({ params })}
           >
             {t('suspension.reinstate')}
-          </ShortcutButton>
+          </Button>
         ) : (
           <NoteAction
             shortcut="S"

@@ -5,20 +5,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { Avatar, Icon, StateMessage } from '../../components';
-import { useApiQuery, useDecision } from '../api-hooks';
+import { useDecision } from '../api-hooks';
 import { Detail, DetailFallback } from '../components';
 import { DocumentActions } from './DocumentActions';
 import { DocumentComparison } from './DocumentComparison';
 import { DocumentPicker } from './DocumentPicker';
+import { useVerification } from './queries';
 
 export function VerificationPanel({ id: userId }: { id: string }) {
   const { t } = useTranslation('console');
-  // Polling could swap the document between the reviewer's look and their key press.
-  const query = useApiQuery(
-    reviewEndpoints.getVerification,
-    { params: { userId } },
-    { refetchInterval: false },
-  );
+  const query = useVerification(userId);
   const { mutateAsync, isPending, error } = useDecision(reviewEndpoints.decideDocument);
   const [pickedId, setPickedId] = useState<string>();
   if (!query.data) return <DetailFallback query={query} />;

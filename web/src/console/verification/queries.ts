@@ -2,14 +2,24 @@ import { reviewEndpoints } from '@ekraah/core/api/review';
 import { MINUTE_MS } from '@ekraah/core/time';
 import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 import { callApi } from '../../api/client';
-import { usePagedQuery } from '../api-hooks';
+import { POLL_INTERVAL_MS, usePagedQuery } from '../api-hooks';
 
-const { getDocumentImage, listVerifications } = reviewEndpoints;
+const { getDocumentImage, getVerification, listVerifications } = reviewEndpoints;
 
 export function useVerificationQueue() {
   return usePagedQuery([listVerifications.path], (cursor) =>
     callApi(listVerifications, { query: { cursor } }),
   );
+}
+
+export function useVerification(userId: string) {
+  return useQuery({
+    queryKey: [getVerification.path, userId],
+    queryFn: () => callApi(getVerification, { params: { userId } }),
+    // A poll could swap a pending document between the reviewer's look and their key press.
+    refetchInterval: ({ state }) =>
+      state.data?.documents.some(({ status }) => status === 'pending') ? false : POLL_INTERVAL_MS,
+  });
 }
 
 /** `data` is a data URL, since an `<img>` cannot send the session token. */
