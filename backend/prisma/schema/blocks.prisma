@@ -7,6 +7,7 @@ model Block {
   blocked User @relation("blocked", fields: [blockedId], references: [id])
 
   @@id([blockerId, blockedId])
+  @@index([blockerId, createdAt, blockedId])
   @@index([blockedId])
   @@map("blocks")
 }

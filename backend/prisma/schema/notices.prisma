@@ -1,3 +1,4 @@
+/// A trigger in the migrations skips the insert of a notice to a purged user.
 model Notice {
   id        String    @id @default(uuid(7)) @db.Uuid
   userId    String    @map("user_id") @db.Uuid

@@ -70,6 +70,7 @@ model Ride {
   sosEvents   SosEvent[]
   tripLinks   TripLink[]
   chatThread  ChatThread?
+  ratings     Rating[]
 
   @@unique([seriesId, seriesDate])
   @@index([driverId, status, departAt, id])

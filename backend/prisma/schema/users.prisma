@@ -55,38 +55,41 @@ model User {
   /// When the user's oldest pending document was submitted. Null while none is pending.
   reviewQueuedAt      DateTime?          @map("review_queued_at") @db.Timestamptz(3)
 
-  otpChallenges  OtpChallenge[]
-  profilePhoto   ProfilePhoto?
-  documents      VerificationDocument[]
-  documentImages DocumentImage[]
-  sessions       Session[]
-  vehicles       Vehicle[]
-  savedPlaces    SavedPlace[]
-  rides          Ride[]
-  series         RideSeries[]
-  seatLocks      SeatLock[]
-  seatClaims     SeatClaim[]
-  bookings       Booking[]
-  strikes        Strike[]
-  ledgerEntries  LedgerEntry[]
-  payouts        Payout[]
-  bankAccount    BankAccount?
-  notices        Notice[]               @relation("recipient")
-  causedNotices  Notice[]               @relation("actor")
-  blocksMade     Block[]                @relation("blocker")
-  blocksReceived Block[]                @relation("blocked")
-  reviewCases    ReviewCase[]
-  decidedCases   ReviewCase[]           @relation("caseReviewer")
-  auditEntries   AuditEntry[]           @relation("auditSubject")
-  auditedActions AuditEntry[]           @relation("auditReviewer")
-  sosEvents      SosEvent[]             @relation("sender")
-  takenSosEvents SosEvent[]             @relation("responder")
-  tripLinks      TripLink[]
-  messages       Message[]
-  savedSearches  SavedSearch[]
+  otpChallenges   OtpChallenge[]
+  profilePhoto    ProfilePhoto?
+  documents       VerificationDocument[]
+  documentImages  DocumentImage[]
+  sessions        Session[]
+  vehicles        Vehicle[]
+  savedPlaces     SavedPlace[]
+  rides           Ride[]
+  series          RideSeries[]
+  seatLocks       SeatLock[]
+  seatClaims      SeatClaim[]
+  bookings        Booking[]
+  strikes         Strike[]
+  ledgerEntries   LedgerEntry[]
+  payouts         Payout[]
+  bankAccount     BankAccount?
+  notices         Notice[]               @relation("recipient")
+  causedNotices   Notice[]               @relation("actor")
+  blocksMade      Block[]                @relation("blocker")
+  blocksReceived  Block[]                @relation("blocked")
+  reviewCases     ReviewCase[]
+  decidedCases    ReviewCase[]           @relation("caseReviewer")
+  auditEntries    AuditEntry[]           @relation("auditSubject")
+  auditedActions  AuditEntry[]           @relation("auditReviewer")
+  sosEvents       SosEvent[]             @relation("sender")
+  takenSosEvents  SosEvent[]             @relation("responder")
+  tripLinks       TripLink[]
+  messages        Message[]
+  savedSearches   SavedSearch[]
+  ratingsGiven    Rating[]               @relation("ratingAuthor")
+  ratingsReceived Rating[]               @relation("ratingSubject")
 
   @@index([reviewQueuedAt, id])
   @@index([email])
+  @@index([purgedAt, deletionRequestedAt])
   @@index([name(ops: raw("gin_trgm_ops"))], type: Gin)
   @@map("users")
 }
