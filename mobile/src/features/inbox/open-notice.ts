@@ -15,9 +15,11 @@ export function openNotice(navigation: Navigation, notice: Notice): void {
     case 'request_withdrawn':
     case 'request_missed':
     case 'booking_cancelled':
-    case 'dispute_opened':
-      // The booking in a driver's notice belongs to the rider.
-      return openTrip(navigation, { rideId, bookingId: null });
+    case 'dispute_opened': // The booking in a driver's notice belongs to the rider.
+    {
+      openTrip(navigation, { rideId, bookingId: null });
+      return;
+    }
     case 'commute_match':
     case 'search_match':
       if (rideId) navigation.navigate('RideDetail', { rideId, from: details.from, to: details.to });
@@ -32,18 +34,28 @@ export function openNotice(navigation: Navigation, notice: Notice): void {
     case 'refund_issued':
     case 'payout_sent':
     case 'dispute_refunded':
-    case 'dispute_dismissed':
-      return openTab(navigation, 'Wallet');
-    case 'payout_account_needed':
-      return navigation.navigate('EditPayoutAccount');
+    case 'dispute_dismissed': {
+      openTab(navigation, 'Wallet');
+      return;
+    }
+    case 'payout_account_needed': {
+      navigation.navigate('EditPayoutAccount');
+      return;
+    }
     case 'verification_approved':
-    case 'verification_rejected':
-      return navigation.navigate('Verification');
+    case 'verification_rejected': {
+      navigation.navigate('Verification');
+      return;
+    }
     case 'account_suspended':
-    case 'account_reinstated':
-      return openTab(navigation, 'Profile');
-    default:
-      return openTrip(navigation, notice);
+    case 'account_reinstated': {
+      openTab(navigation, 'Profile');
+      return;
+    }
+    default: {
+      openTrip(navigation, notice);
+      return;
+    }
   }
 }
 
