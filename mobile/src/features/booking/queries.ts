@@ -1,10 +1,9 @@
 import { bookingEndpoints } from '@ekraah/core/api/bookings';
-import { noticeEvents } from '@ekraah/core/api/notices';
 import { rideDetailEndpoints } from '@ekraah/core/api/ride-detail';
 import { walletEndpoints } from '@ekraah/core/api/wallet';
 import { SECOND_MS } from '@ekraah/core/time';
 import { useEffect } from 'react';
-import { invalidateEndpoints, useApiMutation, useApiQuery, useSocketEvent } from '../../services';
+import { invalidateEndpoints, useApiMutation, useApiQuery } from '../../services';
 import { TRIP_ENDPOINTS } from '../trips';
 
 const PAYMENT_POLL_INTERVAL_MS = SECOND_MS;
@@ -32,7 +31,6 @@ export function useBooking(bookingId: string | null) {
         state.data?.status === 'created' ? PAYMENT_POLL_INTERVAL_MS : STATUS_POLL_INTERVAL_MS,
     },
   );
-  useSocketEvent(noticeEvents.noticeCreated, () => void refreshBookings());
 
   // The gateway, the driver and deadlines all change the status without a write from this device.
   const status = query.data?.status;

@@ -15,8 +15,7 @@ export function openNotice(navigation: Navigation, notice: Notice): void {
     case 'request_withdrawn':
     case 'request_missed':
     case 'booking_cancelled':
-    case 'dispute_opened': // The booking in a driver's notice belongs to the rider.
-    {
+    case 'dispute_opened': { // The booking in a driver's notice belongs to the rider.
       openTrip(navigation, { rideId, bookingId: null });
       return;
     }

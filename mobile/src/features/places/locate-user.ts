@@ -14,7 +14,9 @@ export async function requestPosition(): Promise<LatLng | LocationFailure> {
 
   const position = await location.getCurrentPosition().catch(() => null);
   if (!position) return 'noFix';
-  return isInBounds(position, INDIA_BOUNDS) ? position : 'outsideIndia';
+  if (!isInBounds(position, INDIA_BOUNDS)) return 'outsideIndia';
+  setKnownPosition(position);
+  return position;
 }
 
 /** Asks for location access, and names the phone's position. */

@@ -46,8 +46,9 @@ function WeekCard({ title, totalInr, caption, days }: WeekCardProps) {
       <Text variant="label" color="onFill">
         {title}
       </Text>
-      <Row wrap gap="md" align="flex-end" justify="space-between">
-        <Stack gap="xxs" style={{ flexShrink: 1 }}>
+      {/* On a narrow screen the chart wraps below the total, and fills the card's width. */}
+      <Row wrap gap="md" align="flex-end">
+        <Stack gap="xxs" style={{ flexGrow: 9, flexShrink: 1 }}>
           <Text variant="hero" color="onFill">
             {formatRupees(totalInr)}
           </Text>

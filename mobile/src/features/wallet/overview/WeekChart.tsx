@@ -23,7 +23,15 @@ export function WeekChart({ days }: { days: DayAmount[] }) {
   const heightPerInr = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / maxInr;
 
   return (
-    <Row accessible role="img" aria-label={describeDays(days)} gap="none" align="flex-end">
+    <Row
+      accessible
+      role="img"
+      aria-label={describeDays(days)}
+      gap="none"
+      align="flex-end"
+      justify="space-between"
+      style={{ flexGrow: 1 }}
+    >
       {days.map(({ date, amountInr }) => (
         <Stack key={date} gap="xxs" align="center" style={{ width: COLUMN_WIDTH }}>
           <View
