@@ -9,7 +9,7 @@ import type { Guidance } from './guidance/use-guidance';
 import type { RiderStop } from './stops/StopCard';
 
 const STREET_SPAN_KM = 1.5;
-const APPROXIMATE_SPAN_KM = 4;
+const APPROXIMATE_SPAN_KM = 3;
 
 /** The lines are rebuilt at this spacing, rather than at every fix. */
 const LINE_STEP_KM = 0.1;

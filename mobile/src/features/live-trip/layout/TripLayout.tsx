@@ -39,24 +39,26 @@ export function TripLayout({ trip, renderMap, banner, children }: TripLayoutProp
         >
           {banner}
           <Row justify="space-between" style={styles.passThrough}>
-            <IconButton
-              variant="overlay"
-              icon="chevron-back"
-              label={t('common:actions.back')}
-              onPress={() => navigation.goBack()}
-            />
+            <Row>
+              <IconButton
+                variant="overlay"
+                icon="chevron-back"
+                label={t('common:actions.back')}
+                onPress={() => navigation.goBack()}
+              />
+              {car && (
+                <IconButton
+                  variant="overlay"
+                  icon={showsWholeRoute ? 'locate' : 'map-outline'}
+                  label={t(showsWholeRoute ? 'map.followCar' : 'map.showRoute')}
+                  onPress={() => setShowsWholeRoute(!showsWholeRoute)}
+                />
+              )}
+            </Row>
             <PositionAgePill at={car?.at} />
           </Row>
         </Stack>
-        <Row justify="flex-end" gap="xs" style={styles.controls}>
-          {car && (
-            <IconButton
-              variant="overlay"
-              icon={showsWholeRoute ? 'locate' : 'map-outline'}
-              label={t(showsWholeRoute ? 'map.followCar' : 'map.showRoute')}
-              onPress={() => setShowsWholeRoute(!showsWholeRoute)}
-            />
-          )}
+        <Row justify="flex-end" style={styles.controls}>
           <SosButton trip={{ rideId: ride.id, vehicle }} />
         </Row>
       </View>
@@ -70,5 +72,9 @@ const styles = StyleSheet.create({
   mapArea: { flexGrow: 1, justifyContent: 'space-between', marginBottom: -RADIUS.sheet },
   header: { paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
   passThrough: { pointerEvents: 'box-none' },
-  controls: { padding: SPACE.md, marginBottom: RADIUS.sheet, pointerEvents: 'box-none' },
+  controls: {
+    paddingHorizontal: SPACE.md,
+    marginBottom: RADIUS.sheet + SPACE.xl,
+    pointerEvents: 'box-none',
+  },
 });

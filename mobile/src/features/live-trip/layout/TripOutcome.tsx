@@ -36,7 +36,7 @@ export function TripOutcome({ outcome, totals, bookingId }: TripOutcomeProps) {
         message={t(`outcomes.${outcome}.message`)}
       />
       {totals && (
-        <Card variant="eco" paddingY="md">
+        <Card variant="eco" paddingY="md" accessibilityLabel={t('outcomes.totals')}>
           <Row align="flex-start">
             <OutcomeFigure {...totals.figure} />
             <OutcomeFigure

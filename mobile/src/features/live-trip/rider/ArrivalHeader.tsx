@@ -9,7 +9,7 @@ import { useNow } from '../../../services';
 import type { TrackedTrip } from '../use-live-trip';
 
 /** A longer headline takes a smaller size, so that it fits beside the boarding code. */
-const MAX_HERO_LENGTH = 7;
+const MAX_HERO_LENGTH = 6;
 
 interface ArrivalHeaderProps {
   trip: TrackedTrip;
@@ -23,44 +23,43 @@ export function ArrivalHeader({ trip: { car }, booking, route, stop }: ArrivalHe
   const now = useNow();
   const arrival = car && estimateArrival(route, car, stop.km, now);
   const isPickup = stop.kind === 'pickup';
-  const place = stop.point.label;
+  const place = t(`stop.${stop.kind}`, { place: stop.point.label });
 
   function describeArrival() {
     if (!arrival) {
-      const headline = formatTime(isPickup ? booking.pickupAt : booking.dropAt);
-      return { headline, caption: t(`planned.${stop.kind}`, { place }) };
+      return { headline: formatTime(isPickup ? booking.pickupAt : booking.dropAt), caption: place };
     }
     if (arrival.distanceKm <= AT_STOP_KM) {
-      return { headline: t(`reached.${stop.kind}`), caption: t('atPlace', { place }) };
+      return { headline: t(`reached.${stop.kind}`), caption: place };
     }
     return {
       headline: formatDuration(Math.ceil((arrival.at.getTime() - now.getTime()) / MINUTE_MS)),
-      caption: t('toPlace', { place, distance: formatDistance(arrival.distanceKm) }),
+      caption: `${place} · ${t('distance', { distance: formatDistance(arrival.distanceKm) })}`,
     };
   }
 
   const { headline, caption } = describeArrival();
   const sideValue = isPickup ? booking.boardingCode : arrival && formatShortTime(arrival.at);
   return (
-    <Row gap="md">
-      <Stack flex accessible gap="xxs">
-        <Text role="heading" variant={headline.length > MAX_HERO_LENGTH ? 'title' : 'hero'}>
+    <Stack gap="xxs">
+      <Row gap="md" align="flex-end">
+        <Text flex role="heading" variant={headline.length > MAX_HERO_LENGTH ? 'title' : 'hero'}>
           {headline}
         </Text>
-        <Text color="muted" numberOfLines={2}>
-          {caption}
-        </Text>
-      </Stack>
-      {sideValue ? (
-        <Stack accessible gap="none" align="flex-end">
-          <Text variant="label" color="muted" maxFontSizeMultiplier={1.3}>
-            {t(isPickup ? 'boardingCode' : 'arrivalTime')}
-          </Text>
-          <Text variant="title" color="accent">
-            {sideValue}
-          </Text>
-        </Stack>
-      ) : null}
-    </Row>
+        {sideValue ? (
+          <Stack accessible gap="none" align="flex-end">
+            <Text variant="label" color="muted" maxFontSizeMultiplier={1.3}>
+              {t(isPickup ? 'boardingCode' : 'arrivalTime')}
+            </Text>
+            <Text variant="title" color="accent">
+              {sideValue}
+            </Text>
+          </Stack>
+        ) : null}
+      </Row>
+      <Text color="muted" numberOfLines={2}>
+        {caption}
+      </Text>
+    </Stack>
   );
 }

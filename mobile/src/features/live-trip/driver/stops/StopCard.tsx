@@ -13,6 +13,9 @@ export function StopCard({ stop, arrivalAt }: { stop: RiderStop; arrivalAt: Date
   const { t } = useTranslation('liveTrip', { keyPrefix: 'stop' });
   const { booking, rider, kind, point } = stop;
   const place = point.label;
+  // A rider is not expected before the time that they were promised.
+  const isEarly = kind === 'pickup' && arrivalAt < new Date(booking.pickupAt);
+  const time = formatShortTime(isEarly ? booking.pickupAt : arrivalAt);
 
   return (
     <Card
@@ -23,11 +26,16 @@ export function StopCard({ stop, arrivalAt }: { stop: RiderStop; arrivalAt: Date
       <Row gap="md">
         <Avatar person={rider} />
         <Stack flex gap="none">
-          <Text variant="strong" numberOfLines={2}>
-            {`${rider.name} · ${formatSeatNos(booking.seatNos)}`}
-          </Text>
+          <Row wrap style={{ rowGap: 0 }}>
+            <Text variant="strong" numberOfLines={1}>
+              {rider.name}
+            </Text>
+            <Text variant="captionStrong" color="accent">
+              {formatSeatNos(booking.seatNos)}
+            </Text>
+          </Row>
           <Text variant="caption" color="muted" numberOfLines={3}>
-            {t(`detail.${kind}`, { place, time: formatShortTime(arrivalAt) })}
+            {t(`detail.${kind}`, { place, time })}
           </Text>
         </Stack>
         {kind === 'pickup' ? <PickupButton entry={stop} /> : <DropButton entry={stop} />}

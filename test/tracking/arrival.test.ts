@@ -1,7 +1,7 @@
+import { addMilliseconds, MINUTE_MS } from '@ekraah/core/time';
+import { estimateArrival } from '@ekraah/core/tracking';
 import { buildShapeRoute, toShapePoint } from '@ekraah/test/route-shapes';
 import { expect, it } from 'vitest';
-import { addMilliseconds, MINUTE_MS } from '../time';
-import { estimateArrival } from './arrival';
 
 const DEPART_AT = new Date('2027-01-11T08:00:00+05:30');
 

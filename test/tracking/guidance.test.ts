@@ -1,6 +1,6 @@
+import { findUpcomingStep, isOffRoute } from '@ekraah/core/tracking';
 import { buildShapeRoute, SHAPES, toShapePoint } from '@ekraah/test/route-shapes';
 import { describe, expect, it } from 'vitest';
-import { findUpcomingStep, isOffRoute } from './guidance';
 
 describe('findUpcomingStep', () => {
   const steps = [

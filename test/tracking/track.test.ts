@@ -1,3 +1,5 @@
+import { getPointAlongPath, offsetPoint } from '@ekraah/core/geometry';
+import { advanceTrack, PING_INTERVAL_MS, toPathKm } from '@ekraah/core/tracking';
 import {
   buildShapeRoute,
   createUniformArbitrary,
@@ -7,10 +9,6 @@ import {
 } from '@ekraah/test/route-shapes';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { getPointAlongPath, offsetPoint } from '../geometry';
-import { PING_INTERVAL_MS } from './pings';
-import { toPathKm } from './route-scale';
-import { advanceTrack } from './track';
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 60 };
 const STRAIGHT_ROUTE = buildShapeRoute(SHAPES.straight);
