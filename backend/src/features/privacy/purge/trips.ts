@@ -1,0 +1,75 @@
+import { DEFAULT_PREFERENCES } from '@ekraah/core/entities';
+import type { NamedPoint } from '@ekraah/core/geometry';
+import { ERASED_POINT, ERASED_POLYLINE } from '@ekraah/core/privacy';
+import { Prisma } from '../../../lib/database';
+import type { PurgeScope } from './purge-scope';
+
+const ERASED_POINT_SQL = Prisma.sql`${JSON.stringify(ERASED_POINT)}::jsonb`;
+
+export async function anonymizeBookings(scope: PurgeScope): Promise<void> {
+  const { db, userId } = scope;
+  // The driver's route stays, so a kilometre or a time along it would still locate the rider.
+  await db.$executeRaw`
+    UPDATE bookings SET
+      pickup = ${ERASED_POINT_SQL}, "drop" = ${ERASED_POINT_SQL},
+      pickup_km = 0, drop_km = segment_km, pickup_at = rides.depart_at, drop_at = rides.arrive_at,
+      car_arrived_at = NULL, boarding_code = NULL, decline_reason = NULL,
+      picked_up_at = CASE WHEN picked_up_at IS NOT NULL THEN rides.started_at END,
+      ended_at = CASE WHEN picked_up_at IS NULL THEN bookings.ended_at ELSE rides.arrive_at END
+    FROM rides WHERE rides.id = ride_id AND rider_id = ${userId}::uuid`;
+  await db.booking.updateMany({
+    where: { driverId: userId, declineReason: { not: null } },
+    data: { declineReason: null },
+  });
+  await replaceCopiedWaypoints(scope, Prisma.sql`pickup`);
+  await replaceCopiedWaypoints(scope, Prisma.sql`"drop"`);
+}
+
+/**
+ * A rider who joined or left at one of the driver's own places has a copy of it. A nearby public
+ * place replaces that copy, so the rider's history still says where they travelled.
+ */
+async function replaceCopiedWaypoints(
+  { db, userId, findPublicPoint }: PurgeScope,
+  column: Prisma.Sql,
+): Promise<void> {
+  const copies = await db.$queryRaw<{ id: string; point: NamedPoint }[]>`
+    SELECT bookings.id, ${column} AS point
+    FROM bookings JOIN rides ON rides.id = ride_id
+    WHERE bookings.driver_id = ${userId}::uuid AND ${column} ->> 'label' IN (
+      SELECT waypoint ->> 'label' FROM jsonb_array_elements(via || origin || destination) waypoint
+    )`;
+  const replacements = copies.map(({ id, point }) => {
+    const { lat, lng, label } = findPublicPoint(point);
+    return { id, point: { lat, lng, label } };
+  });
+  await db.$executeRaw`
+    UPDATE bookings SET ${column} = replacement.point
+    FROM jsonb_to_recordset(${JSON.stringify(replacements)}::jsonb) replacement (id uuid, point jsonb)
+    WHERE bookings.id = replacement.id`;
+}
+
+/** A lock stays only where a booking refers to it, and then repeats that booking's segment. */
+export async function anonymizeSeatLocks({ db, userId }: PurgeScope): Promise<void> {
+  await db.seatLock.deleteMany({ where: { riderId: userId, booking: null } });
+  await db.seatLock.deleteMany({ where: { ride: { driverId: userId }, booking: null } });
+  await db.$executeRaw`
+    UPDATE seat_locks SET segment = segment || jsonb_build_object(
+      'pickup', pickup, 'drop', "drop", 'pickupKm', pickup_km, 'dropKm', drop_km,
+      'pickupAt', pickup_at, 'dropAt', drop_at
+    )
+    FROM bookings
+    WHERE lock_id = seat_locks.id AND ${userId}::uuid IN (bookings.rider_id, bookings.driver_id)`;
+}
+
+/** Rides stay, without their places, because other people's bookings and chats belong to them. */
+export async function anonymizeRides({ db, userId }: PurgeScope): Promise<void> {
+  await db.$executeRaw`
+    UPDATE rides SET
+      origin = ${ERASED_POINT_SQL}, destination = ${ERASED_POINT_SQL}, via = '[]',
+      polyline = ${ERASED_POLYLINE},
+      vertex_seconds = ARRAY[0, extract(epoch FROM arrive_at - depart_at)::integer],
+      preferences = ${JSON.stringify(DEFAULT_PREFERENCES)}::jsonb,
+      series_id = NULL, series_date = NULL
+    WHERE driver_id = ${userId}::uuid`;
+}

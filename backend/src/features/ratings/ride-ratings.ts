@@ -1,0 +1,77 @@
+import type { RatingInput, RideRatings } from '@ekraah/core/api/ratings';
+import { addToRatingTotals } from '@ekraah/core/ratings';
+import { runTransaction, type Context, type DataContext, type Transaction } from '../../lib/context';
+import type { Row } from '../../lib/database';
+import { ApiError, createFieldError } from '../../lib/errors';
+import { assertAccountActive, lockUser, toPublicProfile } from '../users';
+import { requireFinishedTrip } from './finished-trip';
+import { recordRatingPrompt } from './prompts';
+
+export async function getRideRatings(
+  context: DataContext,
+  userId: string,
+  rideId: string,
+): Promise<RideRatings> {
+  const { driverId, coTravellers, ...totals } = await requireFinishedTrip(context, userId, rideId);
+  const [ratings, blocks] = await Promise.all([
+    context.db.rating.findMany({ where: { fromId: userId, rideId } }),
+    context.db.block.findMany({
+      where: { blockerId: userId, blockedId: { in: coTravellers.map(({ id }) => id) } },
+    }),
+  ]);
+  return {
+    ...totals,
+    coTravellers: coTravellers.map((person) => {
+      const rating = ratings.find(({ toId }) => toId === person.id);
+      return {
+        person: toPublicProfile(person),
+        isDriver: person.id === driverId,
+        isBlocked: blocks.some(({ blockedId }) => blockedId === person.id),
+        rating: rating ? { stars: rating.stars, comment: rating.comment } : null,
+      };
+    }),
+  };
+}
+
+/** A block does not prevent a rating, since it would then be a way to avoid a bad one. */
+export async function rateCoTravellers(
+  context: Context,
+  author: Row.User,
+  rideId: string,
+  ratings: RatingInput[],
+): Promise<RideRatings> {
+  if (new Set(ratings.map(({ toId }) => toId)).size < ratings.length) {
+    throw createFieldError('ratings', 'duplicate_items');
+  }
+  const { coTravellers } = await requireFinishedTrip(context, author.id, rideId);
+  assertAccountActive(author);
+  for (const { toId } of ratings) {
+    if (coTravellers.some(({ id }) => id === toId)) continue;
+    throw new ApiError('not_co_traveller', `User ${toId} did not travel with the caller`);
+  }
+
+  await runTransaction(context, async (transaction) => {
+    // Users are locked in the order of their ids, which prevents deadlocks.
+    for (const rating of ratings.toSorted((a, b) => (a.toId < b.toId ? -1 : 1))) {
+      await insertRating(transaction, { ...rating, fromId: author.id, rideId });
+    }
+    await recordRatingPrompt(transaction, author.id, rideId);
+  });
+  return getRideRatings(context, author.id, rideId);
+}
+
+async function insertRating(
+  transaction: Transaction,
+  { rideId, fromId, toId, stars, comment }: RatingInput & { rideId: string; fromId: string },
+): Promise<void> {
+  const { db, clock } = transaction;
+  const ratedUser = await lockUser(transaction, toId);
+  const { count } = await db.rating.createMany({
+    data: { rideId, fromId, toId, stars, comment: comment === '' ? null : comment, at: clock.now() },
+    skipDuplicates: true,
+  });
+  if (count === 0) {
+    throw new ApiError('already_rated', `User ${toId} is already rated for ride ${rideId}`);
+  }
+  await db.user.update({ where: { id: toId }, data: addToRatingTotals(ratedUser, stars) });
+}
