@@ -36,5 +36,6 @@ model ChatReadMarker {
   thread ChatThread @relation(fields: [rideId], references: [rideId], onDelete: Cascade)
 
   @@id([rideId, userId])
+  @@index([userId])
   @@map("chat_read_markers")
 }

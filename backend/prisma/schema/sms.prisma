@@ -14,5 +14,6 @@ model SmsMessage {
 
   @@index([sentAt, expiresAt])
   @@index([userId])
+  @@index([mentionedUserId])
   @@map("sms_messages")
 }

@@ -1,17 +1,21 @@
 import type { Feature } from '../lib/feature';
 import { airFeature } from './air';
 import { authFeature } from './auth';
+import { blocksFeature } from './blocks';
 import { bookingsFeature } from './bookings';
 import { chatFeature } from './chat';
 import { commutesFeature } from './commutes';
+import { disputesFeature } from './disputes';
 import { healthFeature } from './health';
 import { mapTilesFeature } from './map-tiles';
 import { noticesFeature } from './notices';
 import { otpFeature } from './otp';
 import { payoutsFeature } from './payouts';
 import { placesFeature } from './places';
+import { privacyFeature } from './privacy';
 import { profileFeature } from './profile';
 import { publishingFeature } from './publishing';
+import { ratingsFeature } from './ratings';
 import { reviewFeature } from './review';
 import { rideLifecycleFeature } from './ride-lifecycle';
 import { rideDetailFeature } from './ride-detail';
@@ -35,17 +39,21 @@ import { walletFeature } from './wallet';
 export const features: Feature[] = [
   airFeature,
   authFeature,
+  blocksFeature,
   bookingsFeature,
   chatFeature,
   commutesFeature,
+  disputesFeature,
   healthFeature,
   mapTilesFeature,
   noticesFeature,
   otpFeature,
   payoutsFeature,
   placesFeature,
+  privacyFeature,
   profileFeature,
   publishingFeature,
+  ratingsFeature,
   reviewFeature,
   rideLifecycleFeature,
   rideDetailFeature,

@@ -25,11 +25,12 @@ const MAX_DESCRIPTION_LENGTH = 30;
 
 export const vehicleSchema = object({
   id: idSchema.required(),
-  make: string().required(),
-  model: string().required(),
-  colour: string().required(),
+  /** This and the next three are empty after the owner's account is purged. */
+  make: string().defined(),
+  model: string().defined(),
+  colour: string().defined(),
   /** Masked unless the viewer is the owner or a confirmed rider. */
-  plate: string().required(),
+  plate: string().defined(),
   seatCount: number().integer().required(),
   fuelType: createEnumSchema(FUEL_TYPES).required(),
   kmPerLitre: number().required(),

@@ -23,7 +23,11 @@ export async function listBlocks({ db }: DataContext, blockerId: string, query: 
   }));
 }
 
-export async function blockUser({ db, clock }: DataContext, blockerId: string, blockedId: string): Promise<void> {
+export async function blockUser(
+  { db, clock }: DataContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
   if (blockedId === blockerId) throw new ApiError('cannot_block_self', 'userId is the caller');
   requireFound(
     await db.user.findUnique({ where: { id: blockedId, purgedAt: null }, select: { id: true } }),
@@ -35,6 +39,10 @@ export async function blockUser({ db, clock }: DataContext, blockerId: string, b
   });
 }
 
-export async function unblockUser({ db }: DataContext, blockerId: string, blockedId: string): Promise<void> {
+export async function unblockUser(
+  { db }: DataContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
   await db.block.deleteMany({ where: { blockerId, blockedId } });
 }

@@ -4,7 +4,11 @@ import { getDisputeState, openDispute } from './disputes';
 
 export const disputesFeature: Feature = {
   routes: [
-    defineRoute(disputeEndpoints.getDispute, (context, { user, params }) => getDisputeState(context, user.id, params.id)),
-    defineRoute(disputeEndpoints.openDispute, (context, { user, params, body }) => openDispute(context, user.id, params.id, body)),
+    defineRoute(disputeEndpoints.getDispute, (context, { user, params }) =>
+      getDisputeState(context, user.id, params.id),
+    ),
+    defineRoute(disputeEndpoints.openDispute, (context, { user, params, body }) =>
+      openDispute(context, user.id, params.id, body),
+    ),
   ],
 };

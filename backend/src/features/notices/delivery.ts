@@ -35,6 +35,7 @@ export async function sendUnreadNoticesBySms(context: Context): Promise<number> 
       if (!phone) continue;
       await queueSms(transaction, {
         userId: row.userId,
+        mentionedUserId: row.actorId,
         to: phone,
         text: formatSms(toNotice(row), language),
       });

@@ -1,7 +1,12 @@
 import type { DeletionCost, DeletionRequest } from '@ekraah/core/api/privacy';
 import { getPurgeTime } from '@ekraah/core/privacy';
 import { toIndiaDate } from '@ekraah/core/time';
-import { runTransaction, type Context, type DataContext, type Transaction } from '../../lib/context';
+import {
+  runTransaction,
+  type Context,
+  type DataContext,
+  type Transaction,
+} from '../../lib/context';
 import { ApiError } from '../../lib/errors';
 import { cancelUserTrips, previewUserTripCancellation } from '../ride-lifecycle';
 import { endAllSeries } from '../series';

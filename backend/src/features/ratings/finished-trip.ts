@@ -21,7 +21,9 @@ export async function requireFinishedTrip({ db }: DataContext, userId: string, r
   const boardedParts = bookings.filter(hasBoarded);
   const ownParts = boardedParts.filter((part) => isDriver || part.riderId === userId);
 
-  const isWaiting = bookings.some(({ riderId, status }) => riderId === userId && status === 'confirmed');
+  const isWaiting = bookings.some(
+    ({ riderId, status }) => riderId === userId && status === 'confirmed',
+  );
   if (!isDriver && !isWaiting && ownParts.length === 0) {
     throw new ApiError('forbidden', `The caller did not travel on ride ${rideId}`);
   }

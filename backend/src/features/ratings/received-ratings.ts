@@ -23,7 +23,10 @@ export async function listReceivedRatings(
     orderBy,
     take,
   });
-  return mapPage(toKeysetPage(rows, query, (row) => row), toReceivedRating);
+  return mapPage(
+    toKeysetPage(rows, query, (row) => row),
+    toReceivedRating,
+  );
 }
 
 export async function getReputation(

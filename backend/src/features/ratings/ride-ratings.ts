@@ -1,6 +1,11 @@
 import type { RatingInput, RideRatings } from '@ekraah/core/api/ratings';
 import { addToRatingTotals } from '@ekraah/core/ratings';
-import { runTransaction, type Context, type DataContext, type Transaction } from '../../lib/context';
+import {
+  runTransaction,
+  type Context,
+  type DataContext,
+  type Transaction,
+} from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { ApiError, createFieldError } from '../../lib/errors';
 import { assertAccountActive, lockUser, toPublicProfile } from '../users';
@@ -67,7 +72,14 @@ async function insertRating(
   const { db, clock } = transaction;
   const ratedUser = await lockUser(transaction, toId);
   const { count } = await db.rating.createMany({
-    data: { rideId, fromId, toId, stars, comment: comment === '' ? null : comment, at: clock.now() },
+    data: {
+      rideId,
+      fromId,
+      toId,
+      stars,
+      comment: comment === '' ? null : comment,
+      at: clock.now(),
+    },
     skipDuplicates: true,
   });
   if (count === 0) {

@@ -11,6 +11,8 @@ const SEND_TIMEOUT_MS = 10 * SECOND_MS;
 interface SmsRequest {
   /** The user whose personal data the message holds, who need not be its recipient. */
   userId: string;
+  /** Another user whom the text names or quotes. */
+  mentionedUserId?: string | null;
   to: string;
   text: string;
   /** How long the message is retried. Defaults to one day. */

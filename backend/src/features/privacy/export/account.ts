@@ -13,7 +13,10 @@ export async function exportAccount(context: DataContext, user: Row.User) {
     profile: { ...(await loadOwnUser(context, user)), googleAccountId: user.authId },
     photo: photo && `data:image/jpeg;base64,${Buffer.from(photo.jpeg).toString('base64')}`,
     sessions: await db.session.findMany({ where, select: selectColumns('expiresAt') }),
-    oneTimeCodes: await db.otpChallenge.findMany({ where, select: selectColumns('purpose', 'createdAt', 'usedAt') }),
+    oneTimeCodes: await db.otpChallenge.findMany({
+      where,
+      select: selectColumns('purpose', 'createdAt', 'usedAt'),
+    }),
     documents: await db.verificationDocument.findMany({
       where,
       select: {

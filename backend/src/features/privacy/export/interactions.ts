@@ -18,7 +18,10 @@ export async function exportRatings({ db }: DataContext, userId: string) {
   });
   return {
     given: given.map(({ to, ...rating }) => ({ ...rating, to: getFirstName(to.name) })),
-    received: received.map(({ from, ...rating }) => ({ ...rating, from: from && getFirstName(from.name) })),
+    received: received.map(({ from, ...rating }) => ({
+      ...rating,
+      from: from && getFirstName(from.name),
+    })),
   };
 }
 
@@ -51,12 +54,18 @@ export async function exportSafety({ db }: DataContext, userId: string) {
     select: { createdAt: true, blocked: NAME },
   });
   return {
-    blocks: blocks.map(({ blocked, createdAt }) => ({ name: getFirstName(blocked.name), createdAt })),
+    blocks: blocks.map(({ blocked, createdAt }) => ({
+      name: getFirstName(blocked.name),
+      createdAt,
+    })),
     sosEvents: await db.sosEvent.findMany({
       where,
       select: selectColumns('rideId', 'lat', 'lng', 'at', 'status', 'safeAt', 'closedAt'),
     }),
-    sharedTrips: await db.tripLink.findMany({ where, select: selectColumns('rideId', 'createdAt', 'revokedAt') }),
+    sharedTrips: await db.tripLink.findMany({
+      where,
+      select: selectColumns('rideId', 'createdAt', 'revokedAt'),
+    }),
     cases: await db.reviewCase.findMany({
       // A deletion flag would reveal that someone else in the car raised an SOS.
       where: { userId, kind: { not: 'deletion_flag' } },

@@ -10,10 +10,16 @@ const SCHEDULE_SELECT = selectColumns('weekdays', 'departTime', 'startDate', 'en
 /** The bookings on a driver's rides are left out, since they hold other people's pickups. */
 export async function exportTravel({ db }: DataContext, userId: string) {
   return {
-    savedPlaces: await db.savedPlace.findMany({ where: { userId }, select: selectColumns('kind', 'name', 'point') }),
+    savedPlaces: await db.savedPlace.findMany({
+      where: { userId },
+      select: selectColumns('kind', 'name', 'point'),
+    }),
     savedSearches: await db.savedSearch.findMany({
       where: { userId },
-      select: { ...selectColumns('kind', 'from', 'to', 'toleranceMin', 'seatCount'), ...SCHEDULE_SELECT },
+      select: {
+        ...selectColumns('kind', 'from', 'to', 'toleranceMin', 'seatCount'),
+        ...SCHEDULE_SELECT,
+      },
     }),
     series: await db.rideSeries.findMany({
       where: { driverId: userId },

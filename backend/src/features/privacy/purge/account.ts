@@ -34,7 +34,14 @@ export function anonymizeAccount({ db, clock, userId }: PurgeScope) {
 export function anonymizeVehicles({ db, clock, userId }: PurgeScope) {
   return db.vehicle.updateMany({
     where: { ownerId: userId },
-    data: { make: '', model: '', colour: '', plate: '', verification: 'none', removedAt: clock.now() },
+    data: {
+      make: '',
+      model: '',
+      colour: '',
+      plate: '',
+      verification: 'none',
+      removedAt: clock.now(),
+    },
   });
 }
 

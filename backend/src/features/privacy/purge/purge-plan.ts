@@ -19,11 +19,13 @@ export const PURGE_PLAN: Record<Prisma.ModelName, PurgeRule> = {
   OtpChallenge: ({ db, userId }) => db.otpChallenge.deleteMany({ where: { userId } }),
   ProfilePhoto: ({ db, userId }) => db.profilePhoto.deleteMany({ where: { userId } }),
   DocumentImage: ({ db, userId }) => db.documentImage.deleteMany({ where: { userId } }),
-  VerificationDocument: ({ db, userId }) => db.verificationDocument.deleteMany({ where: { userId } }),
+  VerificationDocument: ({ db, userId }) =>
+    db.verificationDocument.deleteMany({ where: { userId } }),
   BankAccount: ({ db, userId }) => db.bankAccount.deleteMany({ where: { userId } }),
   SavedPlace: ({ db, userId }) => db.savedPlace.deleteMany({ where: { userId } }),
   SavedSearch: ({ db, userId }) => db.savedSearch.deleteMany({ where: { userId } }),
-  Block: ({ db, userId }) => db.block.deleteMany({ where: { OR: [{ blockerId: userId }, { blockedId: userId }] } }),
+  Block: ({ db, userId }) =>
+    db.block.deleteMany({ where: { OR: [{ blockerId: userId }, { blockedId: userId }] } }),
 
   Message: ({ db, userId }) => db.message.deleteMany({ where: { senderId: userId } }),
   ChatReadMarker: ({ db, userId }) => db.chatReadMarker.deleteMany({ where: { userId } }),
@@ -41,10 +43,12 @@ export const PURGE_PLAN: Record<Prisma.ModelName, PurgeRule> = {
   SeatClaim: ({ db, userId }) => db.seatClaim.deleteMany({ where: { lock: { riderId: userId } } }),
   SeatLock: anonymizeSeatLocks,
   Ride: anonymizeRides,
-  RideOutline: ({ db, userId }) => db.rideOutline.deleteMany({ where: { ride: { driverId: userId } } }),
+  RideOutline: ({ db, userId }) =>
+    db.rideOutline.deleteMany({ where: { ride: { driverId: userId } } }),
   RideSeries: ({ db, userId }) => db.rideSeries.deleteMany({ where: { driverId: userId } }),
   PublishReceipt: ({ db, userId }) => db.publishReceipt.deleteMany({ where: { driverId: userId } }),
-  CarPosition: ({ db, userId }) => db.carPosition.deleteMany({ where: { ride: { driverId: userId } } }),
+  CarPosition: ({ db, userId }) =>
+    db.carPosition.deleteMany({ where: { ride: { driverId: userId } } }),
   LocationPing: { cascadesFrom: 'CarPosition' },
   Strike: ({ db, userId }) => db.strike.deleteMany({ where: { driverId: userId } }),
 

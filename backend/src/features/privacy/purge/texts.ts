@@ -15,7 +15,10 @@ export async function eraseSms({ db, userId }: PurgeScope): Promise<void> {
 /** A reviewer's note on another person's incident can describe anyone who was in the car. */
 export async function eraseIncidents({ db, userId }: PurgeScope): Promise<void> {
   await db.sosEvent.deleteMany({ where: { userId } });
-  await db.sosEvent.updateMany({ where: { ride: buildUserRideFilter(userId) }, data: { note: null } });
+  await db.sosEvent.updateMany({
+    where: { ride: buildUserRideFilter(userId) },
+    data: { note: null },
+  });
 }
 
 /** A dispute stays without its text, since it explains a refund or still holds an earning. */
@@ -25,7 +28,10 @@ export async function eraseCases({ db, userId }: PurgeScope): Promise<void> {
     where: { OR: [{ userId }, { booking: { driverId: userId } }] },
     data: { description: null, note: null },
   });
-  await db.reviewCase.updateMany({ where: { ride: buildUserRideFilter(userId) }, data: { note: null } });
+  await db.reviewCase.updateMany({
+    where: { ride: buildUserRideFilter(userId) },
+    data: { note: null },
+  });
 }
 
 /** The stars stay, so no average changes. */
