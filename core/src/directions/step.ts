@@ -27,9 +27,9 @@ export const HEADINGS = [
   'west',
   'northwest',
 ] as const;
-export type Heading = (typeof HEADINGS)[number];
+type Heading = (typeof HEADINGS)[number];
 
-export const stepSchema = object({
+const stepSchema = object({
   maneuver: createEnumSchema(MANEUVERS).required(),
   /** The road taken by the maneuver. */
   roadName: string().nullable().defined(),

@@ -7,7 +7,7 @@ export interface Terminal {
   costMs: number;
 }
 
-export interface StatePath {
+interface StatePath {
   states: number[];
   costMs: number;
 }

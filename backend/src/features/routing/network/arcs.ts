@@ -17,7 +17,7 @@ export function getReverseArc(arc: number): number {
   return arc ^ 1;
 }
 
-export function isForwardArc(arc: number): boolean {
+function isForwardArc(arc: number): boolean {
   return arc % 2 === 0;
 }
 
@@ -53,7 +53,7 @@ export function orientDistanceKm(edges: Edges, arc: number, alongKm: number): nu
   return isForwardArc(arc) ? alongKm : getArcLengthKm(edges, arc) - alongKm;
 }
 
-export function getPointAlongArc(edges: Edges, arc: number, alongKm: number): LatLng {
+function getPointAlongArc(edges: Edges, arc: number, alongKm: number): LatLng {
   const { vertexOffsets, vertexKm, vertexLats, vertexLngs } = edges;
   const edgeKm = orientDistanceKm(edges, arc, alongKm);
   const lastSegment = vertexOffsets[getArcEdge(arc) + 1]! - 2;
