@@ -9,7 +9,7 @@ const OFF_ROUTE_SPEED_KMH = 22;
 /** A car with less progress than this has yet to leave its origin. */
 const DEPARTED_KM = 0.2;
 
-export interface Arrival {
+interface Arrival {
   at: Date;
   distanceKm: number;
 }
