@@ -1,3 +1,4 @@
 export type PrivacyParams = {
+  Privacy: undefined;
   DeleteData: undefined;
 };

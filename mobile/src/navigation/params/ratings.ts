@@ -1,3 +1,4 @@
 export type RatingsParams = {
   Ratings: undefined;
+  BlockedPeople: undefined;
 };

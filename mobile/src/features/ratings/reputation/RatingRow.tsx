@@ -1,0 +1,25 @@
+import type { ReceivedRating } from '@ekraah/core/api/ratings';
+import { Avatar, Row, Stack, Text } from '../../../design-system';
+import { formatDay, formatPersonName } from '../../../i18n';
+import { Stars } from '../Stars';
+
+export function RatingRow({ rating }: { rating: ReceivedRating }) {
+  const author = rating.author ?? { name: '' };
+  return (
+    <Stack gap="sm" paddingY="md">
+      <Row>
+        <Avatar person={author} size={32} />
+        <Stack flex gap="none">
+          <Text variant="strong" numberOfLines={1}>
+            {formatPersonName(author)}
+          </Text>
+          <Text variant="small" color="muted">
+            {formatDay(rating.at)}
+          </Text>
+        </Stack>
+        <Stars value={rating.stars} />
+      </Row>
+      {rating.comment !== null && <Text>{rating.comment}</Text>}
+    </Stack>
+  );
+}
