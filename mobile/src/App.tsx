@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, FONT_SOURCES, OverlayHost, ThemeProvider } from './design-system';
 import type { AppProps } from './device/types';
+import { DeletionReceipt } from './features/privacy';
 import { WelcomeScreen } from './features/welcome';
 import { SignedInApp } from './navigation/SignedInApp';
 import { queryClient, startServices, useIsSignedIn } from './services';
@@ -43,6 +44,7 @@ function AppContent(props: AppProps) {
   return (
     <QueryClientProvider client={queryClient}>
       <OverlayHost>{isSignedIn ? <SignedInApp /> : <WelcomeScreen />}</OverlayHost>
+      <DeletionReceipt />
     </QueryClientProvider>
   );
 }

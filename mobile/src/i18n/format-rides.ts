@@ -30,7 +30,7 @@ export function formatSeatCount(count: number): string {
 
 /** White Honda City */
 export function formatVehicle(vehicle: Pick<Vehicle, 'colour' | 'make' | 'model'>): string {
-  return `${vehicle.colour} ${vehicle.make} ${vehicle.model}`;
+  return `${vehicle.colour} ${vehicle.make} ${vehicle.model}`.trim();
 }
 
 /** Pune → Mumbai */

@@ -1,3 +1,4 @@
 export type { AppFeature, ScreenProps } from './types';
 export { useAppNavigation } from './use-app-navigation';
 export { useRefetchOnFocus } from './use-refetch-on-focus';
+export { useTopRoute } from './use-top-route';

@@ -3,8 +3,11 @@ import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/ThemeProvider';
 
+/** Shows nothing for the empty plate of a purged account's car. */
 export function NumberPlate({ plate }: { plate: string }) {
   const { colors } = useTheme();
+  if (plate === '') return null;
+
   return (
     <Row
       paddingX="sm"

@@ -1,4 +1,5 @@
 import type { MapMarker } from '@ekraah/core/map-view';
+import { isRouteErased } from '@ekraah/core/privacy';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../primitives/Card';
 import { MapView } from './MapView';
@@ -13,6 +14,8 @@ interface RouteMapProps extends RouteOverlayProps {
 export function RouteMap({ height = 228, extraMarkers = [], ...overlay }: RouteMapProps) {
   const { t } = useTranslation();
   const { points, lines, markers } = useRouteOverlay(overlay);
+  if (isRouteErased(overlay.route)) return null;
+
   return (
     <Card padding="none" style={{ height, overflow: 'hidden' }}>
       <MapView

@@ -1,15 +1,8 @@
 import type { PublicProfile, Vehicle } from '@ekraah/core/entities';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Divider,
-  NumberPlate,
-  PersonRow,
-  Text,
-  Timeline,
-  type TimelineStop,
-} from '../../design-system';
+import { Card, Divider, NumberPlate, Text, Timeline, type TimelineStop } from '../../design-system';
 import { formatVehicle } from '../../i18n';
+import { PersonLink } from '../ratings';
 
 interface TripSummaryCardProps {
   title?: string;
@@ -28,7 +21,7 @@ export function TripSummaryCard({ title, stops, car, showsPlate }: TripSummaryCa
       {car && (
         <>
           <Divider />
-          <PersonRow
+          <PersonLink
             isRatingHidden={showsPlate}
             person={car.driver}
             detail={formatVehicle(car.vehicle)}

@@ -1,6 +1,8 @@
 import { bookingEndpoints } from '@ekraah/core/api/bookings';
+import { disputeEndpoints } from '@ekraah/core/api/disputes';
 import { rideDetailEndpoints } from '@ekraah/core/api/ride-detail';
 import { walletEndpoints } from '@ekraah/core/api/wallet';
+import type { Booking } from '@ekraah/core/entities';
 import { SECOND_MS } from '@ekraah/core/time';
 import { useEffect } from 'react';
 import { invalidateEndpoints, useApiMutation, useApiQuery } from '../../services';
@@ -48,6 +50,19 @@ export function useCreateBooking() {
 export function useCancelBooking() {
   return useApiMutation(bookingEndpoints.cancelBooking, {
     invalidates: [bookingEndpoints.getBooking, ...DEPENDENT_ENDPOINTS],
+  });
+}
+
+/** Polls, because time alone opens and closes the period in which a booking can be disputed. */
+export function useDispute({ id, paidInr }: Booking) {
+  return useApiQuery(disputeEndpoints.getDispute, paidInr > 0 ? { params: { id } } : null, {
+    refetchInterval: STATUS_POLL_INTERVAL_MS,
+  });
+}
+
+export function useOpenDispute() {
+  return useApiMutation(disputeEndpoints.openDispute, {
+    invalidates: [disputeEndpoints.getDispute],
   });
 }
 

@@ -6,25 +6,26 @@ import { useDataExport } from './queries';
 
 export function DownloadDataRow() {
   const { t } = useTranslation('privacy', { keyPrefix: 'download' });
-  const exportMutation = useDataExport();
-
-  async function shareData(): Promise<void> {
-    const data = await exportMutation.mutateAsync({ timeoutMs: MINUTE_MS });
-    const file = {
-      name: `ekraah-data-${toIndiaDate(data.exportedAt)}.json`,
-      mimeType: 'application/json',
-      content: JSON.stringify(data, null, 2),
-    };
-    await getDevice().shareFile(file).catch(showErrorToast);
-  }
+  const { isPending, mutate: exportData } = useDataExport();
 
   return (
     <ListRow
       icon="download-outline"
       title={t('title')}
       subtitle={t('hint')}
-      trailing={exportMutation.isPending ? <Spinner /> : undefined}
-      onPress={shareData}
+      trailing={isPending ? <Spinner /> : undefined}
+      onPress={() => {
+        if (!isPending) exportData({ timeoutMs: MINUTE_MS }, { onSuccess: shareExport });
+      }}
     />
   );
+}
+
+function shareExport(data: { exportedAt: string }): void {
+  const file = {
+    name: `ekraah-data-${toIndiaDate(data.exportedAt)}.json`,
+    mimeType: 'application/json',
+    content: JSON.stringify(data, null, 2),
+  };
+  getDevice().shareFile(file).catch(showErrorToast);
 }

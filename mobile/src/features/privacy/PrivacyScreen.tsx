@@ -14,14 +14,30 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   return (
     <Screen title={t('title')}>
       <ListGroup>
-        <ListRow icon="hand-left-outline" title={t('ratings:blocked.title')} subtitle={t('blockedHint')} onPress={() => navigation.navigate('BlockedPeople')} />
+        <ListRow
+          icon="hand-left-outline"
+          title={t('ratings:blocked.title')}
+          subtitle={t('blockedHint')}
+          onPress={() => navigation.navigate('BlockedPeople')}
+        />
         <DownloadDataRow />
-        <ListRow icon="trash-outline" tone="danger" title={t('deletion.title')} subtitle={t('deletion.hint')} onPress={() => navigation.navigate('DeleteData')} />
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title={t('deletion.title')}
+          subtitle={t('deletion.hint')}
+          onPress={() => navigation.navigate('DeleteData')}
+        />
       </ListGroup>
       <SectionHeader title={t('audiencesTitle')} />
       <ListGroup>
         {AUDIENCES.map(({ name, ...badge }) => (
-          <ListRow key={name} {...badge} title={t(`audiences.${name}.title`)} subtitle={t(`audiences.${name}.detail`)} />
+          <ListRow
+            key={name}
+            {...badge}
+            title={t(`audiences.${name}.title`)}
+            subtitle={t(`audiences.${name}.detail`)}
+          />
         ))}
       </ListGroup>
     </Screen>

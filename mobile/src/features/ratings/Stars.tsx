@@ -10,7 +10,14 @@ export function Stars({ value, size = 14 }: { value: number; size?: number }) {
     <Row accessible role="img" aria-label={label} gap="xxs">
       {Array.from({ length: MAX_STARS }, (_value, index) => {
         const name = getStarIcon(value - index);
-        return <Icon key={index} name={name} size={size} color={name === 'star-outline' ? 'muted' : 'star'} />;
+        return (
+          <Icon
+            key={index}
+            name={name}
+            size={size}
+            color={name === 'star-outline' ? 'muted' : 'star'}
+          />
+        );
       })}
     </Row>
   );

@@ -3,7 +3,13 @@ import { commuteEndpoints } from '@ekraah/core/api/commutes';
 import { ratingEndpoints } from '@ekraah/core/api/ratings';
 import { rideDetailEndpoints } from '@ekraah/core/api/ride-detail';
 import { searchEndpoints } from '@ekraah/core/api/search';
-import { callApi, useApiMutation, useApiQuery, usePagedQuery, usePersistentState } from '../../services';
+import {
+  callApi,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  usePersistentState,
+} from '../../services';
 
 const BLOCK_ENDPOINTS = [
   blockEndpoints.listBlocks,
@@ -20,21 +26,30 @@ export function useRideRatings(rideId: string | null) {
 
 export function useRateCoTravellers() {
   return useApiMutation(ratingEndpoints.rateCoTravellers, {
-    invalidates: [ratingEndpoints.getRideRatings, ratingEndpoints.getReputation, rideDetailEndpoints.getRideDetail],
+    invalidates: [
+      ratingEndpoints.getRideRatings,
+      ratingEndpoints.getReputation,
+      rideDetailEndpoints.getRideDetail,
+    ],
   });
 }
 
 /** The ride that the user should be asked to rate, if any. */
 export function useRatingPrompt() {
   const { data } = useApiQuery(ratingEndpoints.getRatingPrompt, {});
-  const [dismissedRideId, updateDismissedRideId] = usePersistentState<string | null>('dismissed-rating-prompt', null);
+  const [dismissedRideId, updateDismissedRideId] = usePersistentState<string | null>(
+    'dismissed-rating-prompt',
+    null,
+  );
 
   return {
     promptedRideId: data && data.rideId !== dismissedRideId ? data.rideId : null,
     dismissPrompt: (rideId: string) => {
       updateDismissedRideId(() => rideId);
       // If this call fails, only the user's other devices ask again.
-      void Promise.allSettled([callApi(ratingEndpoints.dismissRatingPrompt, { params: { id: rideId } })]);
+      void Promise.allSettled([
+        callApi(ratingEndpoints.dismissRatingPrompt, { params: { id: rideId } }),
+      ]);
     },
   };
 }

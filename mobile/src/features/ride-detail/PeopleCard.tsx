@@ -1,7 +1,8 @@
 import type { RideDetail } from '@ekraah/core/api/ride-detail';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, PersonRow, PreferenceChips } from '../../design-system';
+import { Card, Divider, PreferenceChips } from '../../design-system';
 import { formatVehicle } from '../../i18n';
+import { PersonLink } from '../ratings';
 
 export function PeopleCard({ detail }: { detail: RideDetail }) {
   const { t } = useTranslation('rideDetail', { keyPrefix: 'people' });
@@ -13,7 +14,7 @@ export function PeopleCard({ detail }: { detail: RideDetail }) {
 
   return (
     <Card accessibilityLabel={t('label')}>
-      <PersonRow
+      <PersonLink
         size="large"
         person={driver}
         detail={`${driverFacts.join(' · ')}\n${vehicle.plate}`}
@@ -21,7 +22,7 @@ export function PeopleCard({ detail }: { detail: RideDetail }) {
       <PreferenceChips preferences={{ ...ride.preferences, sameGenderOnly: isSameGender }} />
       {coRiders.length > 0 && <Divider />}
       {coRiders.map((coRider) => (
-        <PersonRow key={coRider.id} size="small" person={coRider} detail={t('ridingToo')} />
+        <PersonLink key={coRider.id} size="small" person={coRider} detail={t('ridingToo')} />
       ))}
     </Card>
   );

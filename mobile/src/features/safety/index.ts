@@ -5,5 +5,6 @@ import { SosSync } from './sos/SosSync';
 export { ShareTripButton, ShareTripRow } from './share/ShareTripControls';
 export { SosButton } from './sos/SosButton';
 export { SosCard } from './sos/SosCard';
+export { useHasActiveSos } from './sos/use-has-active-sos';
 
 export const safetyFeature: AppFeature = { screens: { Sos: SosScreen }, Background: SosSync };

@@ -1,4 +1,6 @@
 import { bookingEndpoints } from '@ekraah/core/api/bookings';
+import { disputeEndpoints } from '@ekraah/core/api/disputes';
+import { ratingEndpoints } from '@ekraah/core/api/ratings';
 import { rideLifecycleEndpoints } from '@ekraah/core/api/ride-lifecycle';
 import { rideEndpoints } from '@ekraah/core/api/rides';
 import { seriesEndpoints } from '@ekraah/core/api/series';
@@ -21,6 +23,8 @@ export const TRIP_ENDPOINTS = [
   trackingEndpoints.getLiveTrip,
   seriesEndpoints.listSeries,
   seriesEndpoints.getSeries,
+  ratingEndpoints.getRatingPrompt,
+  disputeEndpoints.getDispute,
 ];
 
 export function refreshTrips(): Promise<void> {

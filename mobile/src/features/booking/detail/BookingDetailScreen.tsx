@@ -1,4 +1,5 @@
 import { MEMBER_BOOKING_STATUSES } from '@ekraah/core/entities';
+import { hasBoarded } from '@ekraah/core/ratings';
 import { SPACE } from '@ekraah/core/tokens';
 import { useEffect } from 'react';
 import { ListGroup, QueryFallback, Screen, Stack, StatusHeader } from '../../../design-system';
@@ -6,10 +7,13 @@ import { formatDayTime } from '../../../i18n';
 import { useRefetchOnFocus, type ScreenProps } from '../../../navigation';
 import { useCurrentUser } from '../../../services';
 import { ChatRow } from '../../chat';
+import { RateTripCard } from '../../ratings';
 import { ShareTripRow, SosCard } from '../../safety';
 import { CancelBookingButton } from '../cancel/CancelBookingButton';
 import { CancellationTerms } from '../CancellationTerms';
 import { describeBooking } from '../describe-booking';
+import { DisputeStatus } from '../dispute/DisputeStatus';
+import { ReportProblemCard } from '../dispute/ReportProblemCard';
 import { TripSummaryCard } from '../TripSummaryCard';
 import { BookingActionBar } from './BookingActionBar';
 import { BookingLinks } from './BookingLinks';
@@ -46,6 +50,8 @@ export function BookingDetailScreen({ route, navigation }: ScreenProps<'BookingD
         <StatusHeader {...describeBooking(booking)} />
       </Stack>
       <StatusCard booking={booking} driver={trip?.driver} />
+      <DisputeStatus booking={booking} />
+      {hasBoarded(booking) && booking.endedAt !== null && <RateTripCard rideId={booking.rideId} />}
       {trip && <SosCard ride={trip.ride} vehicle={trip.vehicle} booking={booking} />}
       <TripSummaryCard
         title={booking.endedAt === null ? undefined : formatDayTime(booking.pickupAt)}
@@ -67,6 +73,7 @@ export function BookingDetailScreen({ route, navigation }: ScreenProps<'BookingD
       )}
       <MoneySection booking={booking} />
       <BookingLinks booking={booking} />
+      <ReportProblemCard booking={booking} />
       <CancelBookingButton booking={booking} />
     </Screen>
   );

@@ -1,6 +1,14 @@
 import { disputeRequestSchema, MAX_DESCRIPTION_LENGTH } from '@ekraah/core/api/disputes';
 import { useTranslation } from 'react-i18next';
-import { Button, confirmDiscard, FormField, FormTextField, Note, Sheet, useSchemaForm } from '../../../design-system';
+import {
+  Button,
+  confirmDiscard,
+  FormField,
+  FormTextField,
+  Note,
+  Sheet,
+  useSchemaForm,
+} from '../../../design-system';
 import { formatRupees } from '../../../i18n';
 import { showToast } from '../../../services';
 import { useOpenDispute } from '../queries';
@@ -14,7 +22,9 @@ interface DisputeSheetProps {
 
 export function DisputeSheet({ bookingId, amountInr, onClose }: DisputeSheetProps) {
   const { t } = useTranslation('booking', { keyPrefix: 'dispute' });
-  const { control, getValues, handleSubmit } = useSchemaForm(disputeRequestSchema, { description: '' });
+  const { control, getValues, handleSubmit } = useSchemaForm(disputeRequestSchema, {
+    description: '',
+  });
   const disputeMutation = useOpenDispute();
 
   const sendReport = handleSubmit(async (body) => {
@@ -28,8 +38,18 @@ export function DisputeSheet({ bookingId, amountInr, onClose }: DisputeSheetProp
   }
 
   return (
-    <Sheet isOpen title={t('title')} onClose={() => void requestClose()} footer={<Button label={t('send')} onPress={sendReport} />}>
-      <FormField control={control} name="reason" errorMessages={{ required: t('reasonRequired') }} render={(binding) => <ReasonPicker {...binding} />} />
+    <Sheet
+      isOpen
+      title={t('title')}
+      onClose={() => void requestClose()}
+      footer={<Button label={t('send')} onPress={sendReport} />}
+    >
+      <FormField
+        control={control}
+        name="reason"
+        errorMessages={{ required: t('reasonRequired') }}
+        render={(binding) => <ReasonPicker {...binding} />}
+      />
       <FormTextField
         multiline
         control={control}

@@ -16,9 +16,18 @@ export function ReasonPicker({ value, onChange, error }: ReasonPickerProps) {
       <Stack role="radiogroup" aria-label={t('reason')}>
         <ListGroup>
           {DISPUTE_REASONS.map((reason) => (
-            <Touchable key={reason} role="radio" aria-checked={reason === value} onPress={() => onChange(reason)}>
+            <Touchable
+              key={reason}
+              role="radio"
+              aria-checked={reason === value}
+              onPress={() => onChange(reason)}
+            >
               <Row gap="md" paddingY="md">
-                <Icon name={reason === value ? 'radio-button-on' : 'radio-button-off'} size={22} color={reason === value ? 'accent' : 'muted'} />
+                <Icon
+                  name={reason === value ? 'radio-button-on' : 'radio-button-off'}
+                  size={22}
+                  color={reason === value ? 'accent' : 'muted'}
+                />
                 <Text flex variant="strong">
                   {t(`reasons.${reason}`)}
                 </Text>

@@ -19,11 +19,19 @@ export function ReportProblemCard({ booking }: { booking: Booking }) {
           icon="flag-outline"
           tone="danger"
           title={t('title')}
-          subtitle={data.deadline ? t('deadline', { time: formatDayTime(data.deadline) }) : t('hint')}
+          subtitle={
+            data.deadline ? t('deadline', { time: formatDayTime(data.deadline) }) : t('hint')
+          }
           onPress={() => setIsSheetOpen(true)}
         />
       </ListGroup>
-      {isSheetOpen && <DisputeSheet bookingId={booking.id} amountInr={data.amountInr} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <DisputeSheet
+          bookingId={booking.id}
+          amountInr={data.amountInr}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

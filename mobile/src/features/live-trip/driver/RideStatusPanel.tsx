@@ -37,6 +37,7 @@ export function RideStatusPanel({ ride, roster }: { ride: Ride; roster: Roster |
       <TripOutcome
         outcome={ride.status === 'cancelled' ? 'cancelled' : 'completed'}
         totals={earnedInr > 0 ? totals : undefined}
+        travelledRideId={ride.id}
       />
     </TripPanel>
   );

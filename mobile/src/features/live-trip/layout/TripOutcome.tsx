@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Row, Stack, StatusHeader, Text } from '../../../design-system';
 import { formatNumber } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
+import { RateTripButton } from '../../ratings';
 
 const APPEARANCES = {
   dropped: { icon: 'checkmark', tone: 'success' },
@@ -20,10 +21,12 @@ interface TripOutcomeProps {
   totals?: { figure: Figure; co2SavedKg: number };
   /** Adds a button that opens this booking. */
   bookingId?: string;
+  /** Adds a button that rates the people with whom the user travelled on this ride. */
+  travelledRideId?: string;
 }
 
 /** How the trip ended for the user. */
-export function TripOutcome({ outcome, totals, bookingId }: TripOutcomeProps) {
+export function TripOutcome({ outcome, totals, bookingId, travelledRideId }: TripOutcomeProps) {
   const { t } = useTranslation(['liveTrip', 'common']);
   const navigation = useAppNavigation();
 
@@ -46,6 +49,7 @@ export function TripOutcome({ outcome, totals, bookingId }: TripOutcomeProps) {
           </Row>
         </Card>
       )}
+      {travelledRideId !== undefined && <RateTripButton rideId={travelledRideId} />}
       <Row>
         {bookingId !== undefined && (
           <Button

@@ -1,9 +1,10 @@
 import type { Booking } from '@ekraah/core/entities';
 import { listBookingStops } from '@ekraah/core/tracking';
 import { useTranslation } from 'react-i18next';
-import { Divider, NumberPlate, PersonRow, Row } from '../../../design-system';
+import { Divider, NumberPlate, Row } from '../../../design-system';
 import { formatDistance, formatVehicle } from '../../../i18n';
 import { ChatButton } from '../../chat';
+import { PersonLink } from '../../ratings';
 import { ShareTripButton } from '../../safety';
 import { TripLayout } from '../layout/TripLayout';
 import { TripOutcome } from '../layout/TripOutcome';
@@ -38,7 +39,7 @@ export function RiderTrip({ trip, booking, isFormerMember }: RiderTripProps) {
         >
           <RiderNotes trip={trip} booking={booking} />
           <Divider />
-          <PersonRow
+          <PersonLink
             isRatingHidden
             size="large"
             person={driver}
@@ -59,10 +60,21 @@ export function RiderTrip({ trip, booking, isFormerMember }: RiderTripProps) {
   );
 }
 
-function RiderOutcome({ booking: { id, status, segmentKm, co2SavedKg } }: { booking: Booking }) {
+function RiderOutcome({
+  booking: { id, rideId, status, segmentKm, co2SavedKg },
+}: {
+  booking: Booking;
+}) {
   const { t } = useTranslation('liveTrip');
   if (status !== 'dropped') return <TripOutcome outcome="notAboard" bookingId={id} />;
 
   const figure = { value: formatDistance(segmentKm), caption: t('outcomes.travelled') };
-  return <TripOutcome outcome="dropped" bookingId={id} totals={{ figure, co2SavedKg }} />;
+  return (
+    <TripOutcome
+      outcome="dropped"
+      bookingId={id}
+      travelledRideId={rideId}
+      totals={{ figure, co2SavedKg }}
+    />
+  );
 }

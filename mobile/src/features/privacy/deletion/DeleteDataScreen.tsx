@@ -1,7 +1,18 @@
 import type { DeletionCost } from '@ekraah/core/api/privacy';
 import { getPurgeTime } from '@ekraah/core/privacy';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Banner, Button, confirmAction, ListGroup, ListRow, QueryState, Screen, SectionHeader, Text } from '../../../design-system';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  confirmAction,
+  ListGroup,
+  ListRow,
+  QueryState,
+  Screen,
+  SectionHeader,
+  Text,
+} from '../../../design-system';
 import { formatDate, formatRupees } from '../../../i18n';
 import { useAppNavigation, useRefetchOnFocus } from '../../../navigation';
 import { endSession } from '../../../services';
@@ -16,7 +27,11 @@ export function DeleteDataScreen() {
   useRefetchOnFocus(costQuery.refetch);
 
   return (
-    <Screen title={t('title')} footer={costQuery.data && <DeleteBar cost={costQuery.data} />} onRefresh={costQuery.refetch}>
+    <Screen
+      title={t('title')}
+      footer={costQuery.data && <DeleteBar cost={costQuery.data} />}
+      onRefresh={costQuery.refetch}
+    >
       <QueryState query={costQuery}>{(cost) => <DeletionDetails cost={cost} />}</QueryState>
     </Screen>
   );
@@ -34,7 +49,10 @@ function DeletionDetails({ cost }: { cost: DeletionCost }) {
         <Banner
           tone="warning"
           message={t('noBankAccount', { amount: formatRupees(cost.unpaidEarningInr) })}
-          action={{ label: t('addBankAccount'), onPress: () => navigation.navigate('EditPayoutAccount') }}
+          action={{
+            label: t('addBankAccount'),
+            onPress: () => navigation.navigate('EditPayoutAccount'),
+          }}
         />
       )}
       {cost.hasTripUnderWay ? (
@@ -44,8 +62,18 @@ function DeletionDetails({ cost }: { cost: DeletionCost }) {
       )}
       <SectionHeader title={t('onDate', { date })} />
       <ListGroup>
-        <ListRow icon="trash-outline" tone="danger" title={t('erased')} subtitle={t('erasedDetail')} />
-        <ListRow icon="archive-outline" tone="neutral" title={t('kept')} subtitle={t('keptDetail')} />
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title={t('erased')}
+          subtitle={t('erasedDetail')}
+        />
+        <ListRow
+          icon="archive-outline"
+          tone="neutral"
+          title={t('kept')}
+          subtitle={t('keptDetail')}
+        />
       </ListGroup>
       <ListGroup>
         <DownloadDataRow />
@@ -82,7 +110,13 @@ function DeleteBar({ cost }: { cost: DeletionCost }) {
 
   return (
     <ActionBar>
-      <Button flex variant="destructive" label={t('title')} isDisabled={cost.hasTripUnderWay} onPress={requestDeletion} />
+      <Button
+        flex
+        variant="destructive"
+        label={t('title')}
+        isDisabled={cost.hasTripUnderWay}
+        onPress={requestDeletion}
+      />
     </ActionBar>
   );
 }

@@ -1,6 +1,14 @@
 import { getPurgeTime } from '@ekraah/core/privacy';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, CenteredPage, ListGroup, Note, Stack, StatusHeader } from '../../../design-system';
+import {
+  Banner,
+  Button,
+  CenteredPage,
+  ListGroup,
+  Note,
+  Stack,
+  StatusHeader,
+} from '../../../design-system';
 import { formatDate, formatRupees } from '../../../i18n';
 import { showToast, signOut, useCurrentUser } from '../../../services';
 import { DownloadDataRow } from '../DownloadDataRow';
@@ -28,7 +36,10 @@ export function DeletionPendingScreen() {
           message={t('pending.message', { date: formatDate(getPurgeTime(deletionRequestedAt)) })}
         />
         {cost && cost.unpaidEarningInr > 0 && !cost.hasBankAccount && (
-          <Banner tone="warning" message={t('pending.unpaid', { amount: formatRupees(cost.unpaidEarningInr) })} />
+          <Banner
+            tone="warning"
+            message={t('pending.unpaid', { amount: formatRupees(cost.unpaidEarningInr) })}
+          />
         )}
         <ListGroup>
           <DownloadDataRow />

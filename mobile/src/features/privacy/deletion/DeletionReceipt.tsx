@@ -12,7 +12,12 @@ export function DeletionReceipt() {
 
   const closeReceipt = () => deletionReceiptStore.setState({ purgeAt: null });
   return (
-    <Sheet isOpen title={t('pending.title')} onClose={closeReceipt} footer={<Button label={t('common:actions.done')} onPress={closeReceipt} />}>
+    <Sheet
+      isOpen
+      title={t('pending.title')}
+      onClose={closeReceipt}
+      footer={<Button label={t('common:actions.done')} onPress={closeReceipt} />}
+    >
       <StatusHeader
         size="small"
         icon="hourglass-outline"

@@ -28,18 +28,39 @@ export function ImmediateEffects({ cost }: { cost: DeletionCost }) {
           <ListRow icon="checkmark" tone="success" title={t('free')} subtitle={t('freeHint')} />
         )}
         {bookingCount > 0 && (
-          <ListRow icon="ticket-outline" tone="warning" title={t('bookings', { count: bookingCount })} subtitle={t('bookingsHint')} />
+          <ListRow
+            icon="ticket-outline"
+            tone="warning"
+            title={t('bookings', { count: bookingCount })}
+            subtitle={t('bookingsHint')}
+          />
         )}
         {rideCount > 0 && (
-          <ListRow icon="car-outline" tone="warning" title={t('rides', { count: rideCount })} subtitle={affectedRiderCount > 0 ? rideEffects.join(' ') : undefined} />
+          <ListRow
+            icon="car-outline"
+            tone="warning"
+            title={t('rides', { count: rideCount })}
+            subtitle={affectedRiderCount > 0 ? rideEffects.join(' ') : undefined}
+          />
         )}
-        {seriesCount > 0 && <ListRow icon="repeat-outline" tone="warning" title={t('series', { count: seriesCount })} />}
+        {seriesCount > 0 && (
+          <ListRow
+            icon="repeat-outline"
+            tone="warning"
+            title={t('series', { count: seriesCount })}
+          />
+        )}
         <ListRow icon="log-out-outline" title={t('signOut')} />
       </ListGroup>
       {amounts.length > 0 && (
         <Card gap="sm">
           {amounts.map(({ name, color }) => (
-            <DetailRow key={name} label={t(`amounts.${name}`)} value={formatRupees(cost[name])} valueColor={color} />
+            <DetailRow
+              key={name}
+              label={t(`amounts.${name}`)}
+              value={formatRupees(cost[name])}
+              valueColor={color}
+            />
           ))}
         </Card>
       )}

@@ -1,4 +1,6 @@
 import { createStore } from 'zustand';
 
 /** Outlives the session, which the server ends as soon as it accepts the request. */
-export const deletionReceiptStore = createStore<{ purgeAt: Date | null }>(() => ({ purgeAt: null }));
+export const deletionReceiptStore = createStore<{ purgeAt: Date | null }>(() => ({
+  purgeAt: null,
+}));

@@ -4,12 +4,17 @@ import { useAppNavigation } from '../../../navigation';
 import { useCurrentUser } from '../../../services';
 
 export function ProfileMenu() {
-  const { t } = useTranslation(['profile', 'commutes']);
+  const { t } = useTranslation(['profile', 'commutes', 'privacy', 'ratings']);
   const navigation = useAppNavigation();
   const { verification } = useCurrentUser();
 
   return (
     <ListGroup>
+      <ListRow
+        icon="star-outline"
+        title={t('ratings:received.title')}
+        onPress={() => navigation.navigate('Ratings')}
+      />
       <ListRow
         icon="options-outline"
         title={t('preferences.title')}
@@ -31,6 +36,11 @@ export function ProfileMenu() {
         icon="call-outline"
         title={t('contact.title')}
         onPress={() => navigation.navigate('EditEmergencyContact')}
+      />
+      <ListRow
+        icon="lock-closed-outline"
+        title={t('privacy:title')}
+        onPress={() => navigation.navigate('Privacy')}
       />
       <ListRow
         icon="help-circle-outline"

@@ -8,7 +8,7 @@ import { ProfileHeader } from './ProfileHeader';
 import { ProfileMenu } from './ProfileMenu';
 
 export function ProfileScreen() {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'privacy']);
   const navigation = useAppNavigation();
   const { refetch } = useCurrentUserQuery();
   useRefetchOnFocus(refetch);
@@ -28,8 +28,14 @@ export function ProfileScreen() {
       <AccountWarnings />
       <EcoCard onPress={() => navigation.navigate('EcoImpact')} />
       <ProfileMenu />
-      <Row>
+      <Row align="stretch">
         <Button flex variant="secondary" label={t('signOut.action')} onPress={confirmSignOut} />
+        <Button
+          flex
+          variant="danger"
+          label={t('privacy:deletion.title')}
+          onPress={() => navigation.navigate('DeleteData')}
+        />
       </Row>
     </TabScreen>
   );

@@ -1,6 +1,15 @@
 import type { PublicProfile } from '@ekraah/core/entities';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, EmptyState, ListRow, Note, PagedList, Screen, SkeletonList } from '../../../design-system';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  ListRow,
+  Note,
+  PagedList,
+  Screen,
+  SkeletonList,
+} from '../../../design-system';
 import { formatDate } from '../../../i18n';
 import { useBlocks } from '../queries';
 import { useBlockAction } from './use-block-action';
@@ -17,7 +26,13 @@ export function BlockedPeopleScreen() {
         getKey={({ person }) => person.id}
         renderItem={(block) => <BlockedRow {...block} />}
         skeleton={<SkeletonList shape="row" />}
-        empty={<EmptyState icon="hand-left-outline" title={t('emptyTitle')} message={t('emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon="hand-left-outline"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          />
+        }
         footer={Boolean(blocksQuery.data?.length) && <Note message={t('note')} />}
       />
     </Screen>

@@ -1,7 +1,16 @@
 import { MAX_COMMENT_LENGTH, type CoTraveller } from '@ekraah/core/api/ratings';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, FormField, FormTextField, PersonRow, Stack, StarInput, Text, TextButton } from '../../../design-system';
+import {
+  Card,
+  FormField,
+  FormTextField,
+  PersonRow,
+  Stack,
+  StarInput,
+  Text,
+  TextButton,
+} from '../../../design-system';
 import { useBlockAction } from '../blocks/use-block-action';
 import { Stars } from '../Stars';
 import type { RatingFormValues } from './rating-form';
@@ -15,7 +24,13 @@ interface DraftProps {
   index: number;
 }
 
-export function CoTravellerCard({ person, isDriver, isBlocked, rating, ...draft }: CoTraveller & DraftProps) {
+export function CoTravellerCard({
+  person,
+  isDriver,
+  isBlocked,
+  rating,
+  ...draft
+}: CoTraveller & DraftProps) {
   const { t } = useTranslation('ratings', { keyPrefix: 'sheet' });
   const blockAction = useBlockAction(person, isBlocked);
 
@@ -52,7 +67,12 @@ function RatingFields({ name, control, index }: DraftProps & { name: string }) {
         render={({ value = 0, onChange, error }) => (
           <Stack gap="xxs">
             <StarInput label={t('starsFor', { name })} value={value} onChange={onChange} />
-            <Text aria-live="polite" variant="captionStrong" color={error ? 'danger' : 'muted'} align="center">
+            <Text
+              aria-live="polite"
+              variant="captionStrong"
+              color={error ? 'danger' : 'muted'}
+              align="center"
+            >
               {error ?? t(`verdicts.${VERDICTS[value] ?? 'none'}`)}
             </Text>
           </Stack>

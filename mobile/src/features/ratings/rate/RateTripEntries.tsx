@@ -17,7 +17,9 @@ export function RateTripCard({ rideId }: { rideId: string }) {
 
 export function RateTripButton({ rideId }: { rideId: string }) {
   const entry = useRatingEntry(rideId);
-  return entry && <Button variant="secondary" icon="star" label={entry.title} onPress={entry.onPress} />;
+  return (
+    entry && <Button variant="secondary" icon="star" label={entry.title} onPress={entry.onPress} />
+  );
 }
 
 function useRatingEntry(rideId: string) {
@@ -25,7 +27,9 @@ function useRatingEntry(rideId: string) {
   const coTravellers = useRideRatings(rideId).data?.coTravellers ?? [];
   if (coTravellers.length === 0) return null;
 
-  const names = coTravellers.flatMap(({ person, rating }) => (rating ? [] : person.name)).join(', ');
+  const names = coTravellers
+    .flatMap(({ person, rating }) => (rating ? [] : person.name))
+    .join(', ');
   return {
     title: t(names ? 'sheet.title' : 'entry.rated'),
     subtitle: names ? t('entry.question', { names }) : t('sheet.thanks'),

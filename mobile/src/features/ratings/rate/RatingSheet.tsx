@@ -1,7 +1,14 @@
 import type { RideRatings } from '@ekraah/core/api/ratings';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, confirmDiscard, Note, Sheet, StatusHeader, useSchemaForm } from '../../../design-system';
+import {
+  Button,
+  confirmDiscard,
+  Note,
+  Sheet,
+  StatusHeader,
+  useSchemaForm,
+} from '../../../design-system';
 import { formatDistance, formatNumber } from '../../../i18n';
 import { showToast } from '../../../services';
 import { useRateCoTravellers } from '../queries';
@@ -22,7 +29,8 @@ export function RatingSheet({ rideId, trip, onClose }: RatingSheetProps) {
   const rateMutation = useRateCoTravellers();
   const drafts = useWatch({ control, name: 'ratings' });
 
-  const findCoTraveller = (toId: string) => trip.coTravellers.find(({ person }) => person.id === toId);
+  const findCoTraveller = (toId: string) =>
+    trip.coTravellers.find(({ person }) => person.id === toId);
   const isUnrated = ({ toId }: { toId: string }) => findCoTraveller(toId)?.rating === null;
   const openDrafts = drafts.filter(isUnrated);
   const hasInput = openDrafts.some(({ stars, comment }) => Boolean(stars ?? comment?.trim()));
@@ -52,11 +60,18 @@ export function RatingSheet({ rideId, trip, onClose }: RatingSheetProps) {
         icon="checkmark"
         tone="success"
         title={t('sheet.finished')}
-        message={t('sheet.totals', { distance: formatDistance(trip.distanceKm), co2Kg: formatNumber(trip.co2SavedKg) })}
+        message={t('sheet.totals', {
+          distance: formatDistance(trip.distanceKm),
+          co2Kg: formatNumber(trip.co2SavedKg),
+        })}
       />
       {drafts.map(({ toId }, index) => {
         const coTraveller = findCoTraveller(toId);
-        return coTraveller && <CoTravellerCard key={toId} control={control} index={index} {...coTraveller} />;
+        return (
+          coTraveller && (
+            <CoTravellerCard key={toId} control={control} index={index} {...coTraveller} />
+          )
+        );
       })}
       {openDrafts.length > 0 && <Note message={t('sheet.note')} />}
     </Sheet>

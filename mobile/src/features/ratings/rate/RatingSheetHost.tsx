@@ -13,7 +13,8 @@ export function RatingSheetHost() {
   const hasActiveSos = useHasActiveSos();
   const { promptedRideId, dismissPrompt } = useRatingPrompt();
   const openedRideId = useStore(ratingSheetStore, (state) => state.rideId);
-  const canPrompt = promptedRideId !== null && !hasActiveSos && canPromptOver(topRoute, promptedRideId);
+  const canPrompt =
+    promptedRideId !== null && !hasActiveSos && canPromptOver(topRoute, promptedRideId);
   const rideId = openedRideId ?? (canPrompt ? promptedRideId : null);
   const { data: trip } = useRideRatings(rideId);
 

@@ -1,7 +1,20 @@
 import type { Reputation } from '@ekraah/core/api/ratings';
 import type { PublicProfile } from '@ekraah/core/entities';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, ListGroup, ListRow, Pill, QueryState, Row, SectionHeader, Sheet, SkeletonList, Stack, Text } from '../../../design-system';
+import {
+  Avatar,
+  Button,
+  ListGroup,
+  ListRow,
+  Pill,
+  QueryState,
+  Row,
+  SectionHeader,
+  Sheet,
+  SkeletonList,
+  Stack,
+  Text,
+} from '../../../design-system';
 import { useCurrentUser } from '../../../services';
 import { useBlockAction } from '../blocks/use-block-action';
 import { useReputation } from '../queries';
@@ -27,7 +40,9 @@ export function PersonSheet({ person, onClose }: { person: PublicProfile; onClos
             {person.name}
           </Text>
           <Row wrap>
-            {person.idVerified && <Pill tone="success" icon="shield-checkmark" label={t('common:people.verified')} />}
+            {person.idVerified && (
+              <Pill tone="success" icon="shield-checkmark" label={t('common:people.verified')} />
+            )}
             {reputation?.isBlocked && <Pill tone="danger" label={t('person.blocked')} />}
             <Text variant="caption" color="muted">
               {facts.join(' · ')}
@@ -49,7 +64,12 @@ function RatingDetails({ reputation }: { reputation: Reputation }) {
   if (person.ratingCount === 0) {
     return (
       <ListGroup>
-        <ListRow icon="star-outline" tone="warning" title={t('received.emptyTitle')} subtitle={t('person.unrated', { name: person.name })} />
+        <ListRow
+          icon="star-outline"
+          tone="warning"
+          title={t('received.emptyTitle')}
+          subtitle={t('person.unrated', { name: person.name })}
+        />
       </ListGroup>
     );
   }
@@ -72,5 +92,11 @@ function RatingDetails({ reputation }: { reputation: Reputation }) {
 
 function BlockButton({ reputation: { person, isBlocked } }: { reputation: Reputation }) {
   const { accessibilityLabel, onPress } = useBlockAction(person, isBlocked);
-  return <Button variant={isBlocked ? 'secondary' : 'danger'} label={accessibilityLabel} onPress={onPress} />;
+  return (
+    <Button
+      variant={isBlocked ? 'secondary' : 'danger'}
+      label={accessibilityLabel}
+      onPress={onPress}
+    />
+  );
 }

@@ -26,7 +26,11 @@ export function RatingSummary({ reputation: { person, starCounts } }: { reputati
                 {stars}
               </Text>
               <Stack flex>
-                <ProgressBar color="star" label={t('common:people.stars', { count: stars })} fraction={count / person.ratingCount} />
+                <ProgressBar
+                  color="star"
+                  label={t('common:people.stars', { count: stars })}
+                  fraction={count / person.ratingCount}
+                />
               </Stack>
               <Text variant="small" color="muted" align="right" style={{ minWidth: SPACE.xxl }}>
                 {count}

@@ -17,9 +17,19 @@ export function RatingsScreen() {
         query={ratingsQuery}
         getKey={(rating) => rating.id}
         renderItem={(rating) => <RatingRow rating={rating} />}
-        header={reputation && reputation.person.ratingCount > 0 && <RatingSummary reputation={reputation} />}
+        header={
+          reputation &&
+          reputation.person.ratingCount > 0 && <RatingSummary reputation={reputation} />
+        }
         skeleton={<SkeletonList shape="row" />}
-        empty={<EmptyState icon="star-outline" tone="warning" title={t('emptyTitle')} message={t('emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon="star-outline"
+            tone="warning"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          />
+        }
         onRefresh={() => Promise.all([ratingsQuery.refetch(), refetchReputation()])}
       />
     </Screen>

@@ -1,9 +1,8 @@
 import { MIN_TOUCH_SIZE } from '@ekraah/core/tokens';
-import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Row, Text, Touchable, useTheme } from '../../../design-system';
-import { useAppNavigation } from '../../../navigation';
+import { useAppNavigation, useTopRoute } from '../../../navigation';
 
 /** Leads back to the SOS screen from any other. It sits below the navigator, so it covers nothing. */
 export function ActiveSosBar({ isQueued }: { isQueued: boolean }) {
@@ -11,10 +10,7 @@ export function ActiveSosBar({ isQueued }: { isQueued: boolean }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const isSosScreenOpen = useSyncExternalStore(
-    useCallback((listener) => navigation.addListener('state', listener), [navigation]),
-    () => navigation.getState()?.routes.at(-1)?.name === 'Sos',
-  );
+  const isSosScreenOpen = useTopRoute()?.name === 'Sos';
   if (isSosScreenOpen) return null;
 
   return (

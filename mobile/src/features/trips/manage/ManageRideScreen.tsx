@@ -4,6 +4,7 @@ import { QueryFallback, Screen, Skeleton, SkeletonList } from '../../../design-s
 import { formatDayTime } from '../../../i18n';
 import { useRefetchOnFocus, type ScreenProps } from '../../../navigation';
 import { ChatIconButton } from '../../chat';
+import { RateTripCard } from '../../ratings';
 import { SosCard } from '../../safety';
 import { useRoster, useTrips } from '../queries';
 import { RequestList } from '../requests/RequestList';
@@ -34,6 +35,7 @@ export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
       onRefresh={rosterQuery.refetch}
     >
       {ride && <RideStatusBanner ride={ride} />}
+      {ride?.startedAt && ride.endedAt ? <RateTripCard rideId={rideId} /> : null}
       {ride && vehicle && <SosCard ride={ride} vehicle={vehicle} />}
       {roster && (
         <RequestList requests={roster.entries.map((entry) => ({ ...entry, ride: roster.ride }))} />

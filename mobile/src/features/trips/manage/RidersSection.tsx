@@ -5,12 +5,12 @@ import {
   Card,
   ListGroup,
   ListRow,
-  PersonRow,
   RouteStrip,
   SectionHeader,
   Text,
 } from '../../../design-system';
 import { formatDistance, formatRoute, formatSeatNos } from '../../../i18n';
+import { PersonLink } from '../../ratings';
 
 export function RidersSection({ roster: { ride, entries, totals } }: { roster: Roster }) {
   const { t } = useTranslation('trips');
@@ -52,7 +52,7 @@ function RiderCard({
 }) {
   return (
     <Card>
-      <PersonRow
+      <PersonLink
         person={rider}
         detail={formatSeatNos(booking.seatNos)}
         trailing={<BookingStatusPill status={booking.status} />}
