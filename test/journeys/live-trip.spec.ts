@@ -8,12 +8,14 @@ import {
 } from '@ekraah/test/booking-scenarios';
 import { bookSeats, getBooking, pickUpRider, startRide } from '@ekraah/test/bookings';
 import { expect as baseExpect, test } from '@ekraah/test/browser/fixtures';
+import { getRatingTotals } from '@ekraah/test/ratings';
 import { getPointAtKm, listTrips } from '@ekraah/test/rides';
 
 // A car that is placed far from its last position moves only after three pings agree.
 const expect = baseExpect.configure({ timeout: 45 * SECOND_MS });
 
 const getButton = (phone, name) => phone.getByRole('button', { name });
+const getRatingSheet = (phone) => phone.getByRole('dialog', { name: 'Rate your trip' });
 const getHeading = (phone, name) => phone.getByRole('heading', { name });
 
 async function openLiveTrip(openPhone, user, options = {}) {
@@ -39,6 +41,17 @@ async function pressDropped(phone, name) {
   await getButton(phone, 'Mark as dropped').click();
 }
 
+async function submitRatings(phone, starsByName) {
+  const sheet = getRatingSheet(phone);
+  await expect(sheet.getByRole('radiogroup')).toHaveCount(Object.keys(starsByName).length);
+  for (const [name, stars] of Object.entries(starsByName)) {
+    const starInput = sheet.getByRole('radiogroup', { name: `Stars for ${name}` });
+    await starInput.getByRole('radio', { name: `${stars} star` }).click();
+  }
+  await getButton(sheet, 'Submit').click();
+  await expect(sheet).toBeHidden();
+}
+
 test('Acceptance check 10: Eco total', async ({ backend, openPhone }) => {
   const { driver, rider, ride, booking } = await createStartedRide(backend, {}, { toKm: 10 });
   await pickUpRider(driver, booking);
@@ -48,6 +61,7 @@ test('Acceptance check 10: Eco total', async ({ backend, openPhone }) => {
   await pressDropped(driverPhone, 'Meera');
 
   for (const phone of [driverPhone, riderPhone]) {
+    await getButton(getRatingSheet(phone), 'Close').click();
     await getButton(phone, 'Done').click();
     await phone.getByRole('tab', { name: 'Profile' }).click();
     await expect(getButton(phone, 'Your eco impact')).toContainText('1.2 kg');
@@ -90,6 +104,7 @@ test('a driver takes two riders from the start to the end', async ({ backend, op
   await driverPhone.setLocation(getPointAtKm(ride, 10));
   await expect(secondPhone.getByText('· 2 km away')).toBeVisible();
   await pressDropped(driverPhone, 'Meera');
+  await submitRatings(firstPhone, { Arjun: 5 });
   await expect(getHeading(firstPhone, "You've arrived")).toBeVisible();
   await expect(firstPhone.getByRole('img', { name: 'The car' })).toBeHidden();
 
@@ -98,10 +113,14 @@ test('a driver takes two riders from the start to the end', async ({ backend, op
   await getButton(driverPhone, 'Mark as picked up').click();
   await expect(secondPhone.getByText('Not in the car? Report it from your booking')).toBeVisible();
   await pressDropped(driverPhone, 'Neha');
+  await submitRatings(secondPhone, { Arjun: 4 });
+  await submitRatings(driverPhone, { Meera: 5, Neha: 3 });
 
   await expect(getHeading(secondPhone, "You've arrived")).toBeVisible();
   await expect(getHeading(driverPhone, 'Ride completed')).toBeVisible();
   await expect(driverPhone.getByRole('group', { name: 'Trip totals' })).toContainText('₹72');
+  expect(await getRatingTotals(driver)).toEqual({ ratingAvg: 4.5, ratingCount: 2 });
+  expect(await getRatingTotals(secondRider)).toEqual({ ratingAvg: 3, ratingCount: 1 });
 });
 
 test('a driver marks a no-show after the wait', async ({ backend, openPhone }) => {

@@ -7,6 +7,7 @@ import { addCancelledTrips } from './topics/cancelled-trips';
 import { addCommutes } from './topics/commutes';
 import { addChat } from './topics/chat';
 import { addPastTrips } from './topics/past-trips';
+import { addRatings } from './topics/ratings';
 import { markNoticesRead } from './topics/read-notices';
 import { addReviewCases } from './topics/review-cases';
 import { addSearchableRides } from './topics/searchable-rides';
@@ -27,6 +28,7 @@ const TOPICS: ((seeder: Seeder) => Promise<void>)[] = [
   addChat,
   addCommutes,
   addSearchableRides,
+  addRatings,
   addAirReadings,
 ];
 

@@ -84,7 +84,7 @@ export interface Device {
   shareText: (text: string) => Promise<void>;
   shareFile: (file: TextFile) => Promise<void>;
   pickPhoto: (request: PhotoRequest) => Promise<PhotoResult>;
-  /** Deletes downloaded photos and the copies of picked ones, which may show an ID. */
+  /** Deletes downloaded photos, copies of picked ones, which may show an ID, and shared files. */
   clearPhotoCache: () => Promise<void>;
   speakText: (text: string, language: Language) => void;
   stopSpeech: () => void;

@@ -1,4 +1,5 @@
 import { bookingEndpoints } from '@ekraah/core/api/bookings';
+import { disputeEndpoints } from '@ekraah/core/api/disputes';
 import { rideLifecycleEndpoints } from '@ekraah/core/api/ride-lifecycle';
 import { routingEndpoints } from '@ekraah/core/api/routing';
 import { addMilliseconds, MINUTE_MS } from '@ekraah/core/time';
@@ -56,16 +57,12 @@ async function skipPickup(seeder: Seeder, trip: Trip) {
     const params = { id: booking.id };
     await driver.callApi(bookingEndpoints.pickUpRider, { params, body: {} });
     await driver.callApi(bookingEndpoints.dropRider, { params });
-    await seeder.context.db.reviewCase.create({
-      data: {
-        kind: 'dispute',
-        userId: rider.id,
-        rideId: ride.id,
-        bookingId: booking.id,
-        disputeReason: 'car_never_came',
+    await rider.callApi(disputeEndpoints.openDispute, {
+      params,
+      body: {
+        reason: 'car_never_came',
         description:
           'I waited at the bridge for 40 minutes and then took an auto. The app says I was dropped.',
-        openedAt: seeder.context.clock.now(),
       },
     });
   }

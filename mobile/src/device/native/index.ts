@@ -14,7 +14,7 @@ import { playHaptic } from './haptics';
 import { nativeLocation } from './location';
 import { NativeMapView } from './map/NativeMapView';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
-import { clearPhotoCache } from './photo-cache';
+import { clearPhotoCache, SHARED_FILE_DIRECTORY } from './photo-cache';
 import { pickPhoto } from './pick-photo';
 
 const TOKEN_KEY = 'session-token';
@@ -48,8 +48,8 @@ export const nativeDevice: Device = {
   },
 
   async shareFile({ name, mimeType, content }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, SHARED_FILE_DIRECTORY, name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(content);
     await Sharing.shareAsync(file.uri, { mimeType });
   },
