@@ -24,6 +24,12 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise FlashList measures its rows
+         as zero high and mounts all of them. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* Appears only while Metro keeps the page waiting. */
       .build-status {
         margin: auto;

@@ -52,7 +52,6 @@ export function BookingDetailScreen({ route, navigation }: ScreenProps<'BookingD
       <StatusCard booking={booking} driver={trip?.driver} />
       <DisputeStatus booking={booking} />
       {hasBoarded(booking) && booking.endedAt !== null && <RateTripCard rideId={booking.rideId} />}
-      {trip && <SosCard ride={trip.ride} vehicle={trip.vehicle} booking={booking} />}
       <TripSummaryCard
         title={booking.endedAt === null ? undefined : formatDayTime(booking.pickupAt)}
         stops={[
@@ -62,6 +61,7 @@ export function BookingDetailScreen({ route, navigation }: ScreenProps<'BookingD
         car={trip}
         showsPlate={isMember}
       />
+      {trip && <SosCard ride={trip.ride} vehicle={trip.vehicle} booking={booking} />}
       {isMember && (
         <ListGroup>
           <ChatRow rideId={booking.rideId} />
