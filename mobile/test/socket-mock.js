@@ -61,6 +61,8 @@ export const socketServer = {
 
   /** The payload of each event of this name that the app has emitted, oldest first. */
   listPayloads(eventName) {
-    return state.receivedEvents.filter(({ name }) => name === eventName).map(({ payload }) => payload);
+    return state.receivedEvents
+      .filter(({ name }) => name === eventName)
+      .map(({ payload }) => payload);
   },
 };

@@ -38,7 +38,10 @@ test('Acceptance check 8: Chat access', async ({ backend, openPhone }) => {
   expect((await declined.rider.get(`/rides/${declined.ride.id}/messages`)).status).toBe(403);
 });
 
-test('messages written offline survive a restart and go once, in order', async ({ backend, openPhone }) => {
+test('messages written offline survive a restart and go once, in order', async ({
+  backend,
+  openPhone,
+}) => {
   const { driver, rider, ride } = await createBookedRide(backend);
   const phone = await openPhone(rider);
   await openChatScreen(phone);
@@ -51,7 +54,9 @@ test('messages written offline survive a restart and go once, in order', async (
   await phone.reload();
   await phone.setOffline(false);
 
-  await expect.poll(() => listMessageTexts(driver, ride)).toEqual(['Missed', 'First', 'Second', 'Third']);
+  await expect
+    .poll(() => listMessageTexts(driver, ride))
+    .toEqual(['Missed', 'First', 'Second', 'Third']);
   await phone.getByRole('button', { name: 'Group chat, 1 new message' }).click();
   await expect(phone.getByText('Missed')).toBeVisible();
   await expect(phone.getByRole('img', { name: 'Sent', exact: true })).toHaveCount(3);

@@ -49,8 +49,8 @@ async function insertMessage({ pool }: Context, row: Omit<Row.Message, 'sequence
       text: INSERT_MESSAGE_SQL,
       values: [row.id, row.rideId, row.senderId, row.clientId, row.text, row.sentAt],
     });
-    const { sequence, senderName } = rows[0]!;
-    return toMessage({ ...row, sequence }, { name: senderName });
+    const [inserted] = rows;
+    return inserted && toMessage({ ...row, ...inserted }, { name: inserted.senderName });
   } catch (error) {
     if (error instanceof DatabaseError && error.constraint === CLIENT_ID_CONSTRAINT) return null;
     throw error;

@@ -77,7 +77,9 @@ describe('marking safe', () => {
   it('tells the contact', async () => {
     await raiseAndMarkSafe();
 
-    expect(await listContactSmsTexts(backend, rider)).toContainEqual(expect.stringContaining("I'm safe"));
+    expect(await listContactSmsTexts(backend, rider)).toContainEqual(
+      expect.stringContaining("I'm safe"),
+    );
   });
 
   it('stops position updates', async () => {
@@ -152,7 +154,9 @@ describe('reviewers', () => {
     const reviewingDriver = await db.user.update({ where: { id: driver.id }, data: { email } });
     const { id } = await raiseSos(rider, ride);
 
-    await expect(getSosIncident(context, reviewingDriver, id)).rejects.toMatchObject({ code: 'not_found' });
+    await expect(getSosIncident(context, reviewingDriver, id)).rejects.toMatchObject({
+      code: 'not_found',
+    });
   });
 
   it('cannot both take one incident', async () => {

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@ekraah/core/time';
 import { startTestBackend } from '@ekraah/test/backend';
-import { createBookedRide, createCompletedRide, createStartedRide } from '@ekraah/test/booking-scenarios';
+import {
+  createBookedRide,
+  createCompletedRide,
+  createStartedRide,
+} from '@ekraah/test/booking-scenarios';
 import { dropRider, listNoticeKinds, pickUpRider } from '@ekraah/test/bookings';
 import { getPointAtKm } from '@ekraah/test/rides';
 import { listContactSmsTexts, openContactLink, raiseSos, requestSos } from '@ekraah/test/safety';

@@ -42,7 +42,11 @@ describe("the contact's link", () => {
     await bookSeats(await backend.createUser(), ride, { seatNos: [2], fromKm: 12 });
     await completeTrip();
 
-    expect((await openLink()).body).toMatchObject({ stage: 'arrived', carPosition: null, etaAt: null });
+    expect((await openLink()).body).toMatchObject({
+      stage: 'arrived',
+      carPosition: null,
+      etaAt: null,
+    });
   });
 
   it("loses the car's position when the rider cancels", async () => {

@@ -5,6 +5,9 @@ import { Linking } from 'react-native';
 import { closeApp, mockBackend, renderApp, TEST_USER } from '../../../test/render-app';
 import { socketServer } from '../../../test/socket-mock';
 
+// jest-expo's mock of this module returns no value.
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
 const RIDE_ID = '0199c5a0-0000-7000-8000-0000000000aa';
 
 function createMessage(sequence, text) {
@@ -67,7 +70,9 @@ it('sends queued messages in order after a restart, with the chat closed', async
   socketServer.acceptConnections();
   renderApp();
 
-  await waitFor(() => expect(listSentMessages()).toMatchObject([{ text: 'First' }, { text: 'Second' }]));
+  await waitFor(() =>
+    expect(listSentMessages()).toMatchObject([{ text: 'First' }, { text: 'Second' }]),
+  );
 });
 
 it('retries a failed message with the same clientId', async () => {

@@ -2,7 +2,7 @@ import { chatEvents, type Message } from '@ekraah/core/api/chat';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPersonName } from '../../i18n';
-import { useAppNavigation } from '../../navigation';
+import { useAppNavigation, useTopRoute } from '../../navigation';
 import {
   emitSocketEvent,
   getErrorCode,
@@ -66,9 +66,9 @@ export function ChatSync() {
 /** The toast opens the chat. It is not shown over that chat, nor over an SOS. */
 function useChatToast() {
   const navigation = useAppNavigation();
+  const { name, params } = useTopRoute() ?? {};
 
   return (rideId: string, title: string, detail: string) => {
-    const { name, params } = navigation.getState().routes.at(-1) ?? {};
     const isChatOpen = name === 'Chat' && params && 'rideId' in params && params.rideId === rideId;
     if (isChatOpen || name === 'Sos') return;
     showToast(title, {

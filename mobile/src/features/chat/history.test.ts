@@ -5,11 +5,15 @@ function createPage(sequences, nextCursor = null) {
 }
 
 it('joins a newer page that overlaps the history', () => {
-  expect(addNewerPage(createPage([6, 5], '5'), createPage([7, 6]))).toEqual(createPage([7, 6, 5], '5'));
+  expect(addNewerPage(createPage([6, 5], '5'), createPage([7, 6]))).toEqual(
+    createPage([7, 6, 5], '5'),
+  );
 });
 
 it('replaces a history that the newer page does not reach', () => {
-  expect(addNewerPage(createPage([2, 1]), createPage([9, 8], '8'))).toEqual(createPage([9, 8], '8'));
+  expect(addNewerPage(createPage([2, 1]), createPage([9, 8], '8'))).toEqual(
+    createPage([9, 8], '8'),
+  );
 });
 
 it('takes the cursor of an older page', () => {

@@ -6,6 +6,7 @@ import {
   callApi,
   getQueryKey,
   invalidateEndpoints,
+  isTransientError,
   PERSISTENT_QUERY_OPTIONS,
   queryClient,
   useApiMutation,
@@ -62,7 +63,8 @@ export function useHistory(rideId: string) {
       const page = await callApi(listMessages, { params: { id: rideId }, query, signal });
       return addNewerPage(getHistory(rideId), page);
     },
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: ({ state: { error } }) =>
+      (!error || isTransientError(error)) && POLL_INTERVAL_MS,
     ...PERSISTENT_QUERY_OPTIONS,
   });
 }

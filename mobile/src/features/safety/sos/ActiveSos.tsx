@@ -2,7 +2,7 @@ import type { SosEvent } from '@ekraah/core/api/safety';
 import { GUTTER, RADIUS, SPACE } from '@ekraah/core/tokens';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
@@ -19,6 +19,9 @@ import { useCurrentUser, useIsOnline } from '../../../services';
 import { callEmergencyNumber, composeEmergencySms } from './emergency-actions';
 import { SosProgress } from './SosProgress';
 import type { SosTrip } from './use-sos-press';
+
+/** On a shorter screen, the icon would push who has been told out of view. */
+const MIN_HEIGHT_FOR_ICON = 720;
 
 const PHASE_ICONS = {
   sending: 'radio',
@@ -43,6 +46,7 @@ export function ActiveSos({ phase, event, vehicle, isMarkingSafe, onSafe }: Acti
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
+  const showsIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   const pageStyle = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -62,11 +66,13 @@ export function ActiveSos({ phase, event, vehicle, isMarkingSafe, onSafe }: Acti
       </Row>
       <ScrollView contentContainerStyle={styles.content}>
         <Stack gap="sm" align="center" aria-live="assertive">
-          <View style={[styles.ring, { borderColor: colors.onFillFaint }]}>
-            <View style={[styles.disc, { backgroundColor: colors.onFill }]}>
-              <Icon name={PHASE_ICONS[phase]} size={36} color="sos" />
+          {showsIcon && (
+            <View style={[styles.ring, { borderColor: colors.onFillFaint }]}>
+              <View style={[styles.disc, { backgroundColor: colors.onFill }]}>
+                <Icon name={PHASE_ICONS[phase]} size={36} color="sos" />
+              </View>
             </View>
-          </View>
+          )}
           <Text role="heading" variant="display" color="onFill" align="center">
             {t(`sos.${phase}.title`)}
           </Text>

@@ -11,7 +11,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../../design-system';
 
 /** Wide enough to be seen around a thumb. */
-const RING_SIZE = 104;
+const RING_SIZE = 96;
 const STROKE_WIDTH = 6;
 const RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
