@@ -15,10 +15,10 @@ export function openNotice(navigation: Navigation, notice: Notice): void {
     case 'request_withdrawn':
     case 'request_missed':
     case 'booking_cancelled':
-    case 'dispute_opened': { // The booking in a driver's notice belongs to the rider.
+    case 'dispute_opened':
+      // The booking in a driver's notice belongs to the rider.
       openTrip(navigation, { rideId, bookingId: null });
       return;
-    }
     case 'commute_match':
     case 'search_match':
       if (rideId) navigation.navigate('RideDetail', { rideId, from: details.from, to: details.to });
@@ -33,28 +33,23 @@ export function openNotice(navigation: Navigation, notice: Notice): void {
     case 'refund_issued':
     case 'payout_sent':
     case 'dispute_refunded':
-    case 'dispute_dismissed': {
+    case 'dispute_dismissed':
       openTab(navigation, 'Wallet');
       return;
-    }
-    case 'payout_account_needed': {
+    case 'payout_account_needed':
       navigation.navigate('EditPayoutAccount');
       return;
-    }
     case 'verification_approved':
-    case 'verification_rejected': {
+    case 'verification_rejected':
       navigation.navigate('Verification');
       return;
-    }
     case 'account_suspended':
-    case 'account_reinstated': {
+    case 'account_reinstated':
       openTab(navigation, 'Profile');
       return;
-    }
-    default: {
+    default:
       openTrip(navigation, notice);
       return;
-    }
   }
 }
 
