@@ -1,5 +1,4 @@
 import { getCoordinateDistanceKm, type LatLng } from './coordinates';
-import { decodeCoordinates } from './polyline';
 
 /** A polyline with the cumulative distance at each vertex. */
 export interface Path {
@@ -9,36 +8,41 @@ export interface Path {
   lengthKm: number;
 }
 
+export type PathArrays = Omit<Path, 'lengthKm'>;
+
 export function createPath(points: readonly LatLng[]): Path {
-  const coordinates = [];
-  for (const { lat, lng } of points) coordinates.push(lat, lng);
-  return createCoordinatePath(coordinates);
+  const arrays = allocatePath(points.length);
+  points.forEach(({ lat, lng }, index) => {
+    arrays.lats[index] = lat;
+    arrays.lngs[index] = lng;
+  });
+  return measurePath(arrays);
 }
 
-export function decodePath(polyline: string): Path {
-  return createCoordinatePath(decodeCoordinates(polyline));
-}
-
-/** `coordinates` holds alternating latitudes and longitudes. */
-export function createCoordinatePath(coordinates: readonly number[]): Path {
-  const vertexCount = coordinates.length >> 1;
-  if (vertexCount < 2) {
-    throw new RangeError(`A path must hold at least 2 vertices, received ${vertexCount}`);
-  }
-  // The arrays share one buffer, since allocating one costs as much as measuring a short path.
+/** The arrays share one buffer, since allocating one costs as much as measuring a short path. */
+export function allocatePath(vertexCount: number): PathArrays {
   const byteCount = vertexCount * Float64Array.BYTES_PER_ELEMENT;
   const buffer = new ArrayBuffer(3 * byteCount);
-  const lats = new Float64Array(buffer, 0, vertexCount);
-  const lngs = new Float64Array(buffer, byteCount, vertexCount);
-  const vertexKm = new Float64Array(buffer, 2 * byteCount, vertexCount);
+  return {
+    lats: new Float64Array(buffer, 0, vertexCount),
+    lngs: new Float64Array(buffer, byteCount, vertexCount),
+    vertexKm: new Float64Array(buffer, 2 * byteCount, vertexCount),
+  };
+}
+
+/** Fills `vertexKm` from `lats` and `lngs`. */
+export function measurePath({ lats, lngs, vertexKm }: PathArrays): Path {
+  if (lats.length < 2) {
+    throw new RangeError(`lats must hold at least 2 vertices, received ${lats.length}`);
+  }
   let lengthKm = 0;
-  for (let index = 0; index < vertexCount; index++) {
-    const lat = coordinates[2 * index]!;
-    const lng = coordinates[2 * index + 1]!;
-    if (index > 0)
-      lengthKm += getCoordinateDistanceKm(lats[index - 1]!, lngs[index - 1]!, lat, lng);
-    lats[index] = lat;
-    lngs[index] = lng;
+  for (let index = 1; index < lats.length; index++) {
+    lengthKm += getCoordinateDistanceKm(
+      lats[index - 1]!,
+      lngs[index - 1]!,
+      lats[index]!,
+      lngs[index]!,
+    );
     vertexKm[index] = lengthKm;
   }
   return { lats, lngs, vertexKm, lengthKm };
@@ -87,6 +91,6 @@ export function slicePath(path: Path, fromKm: number, toKm: number): LatLng[] {
   return points;
 }
 
-export function clampFraction(value: number): number {
+function clampFraction(value: number): number {
   return Math.min(1, Math.max(0, value));
 }

@@ -1,5 +1,6 @@
 import polylineCodec from '@mapbox/polyline';
 import type { LatLng } from './coordinates';
+import { allocatePath, measurePath, type Path, type PathArrays } from './path';
 
 const PRECISION = 5;
 const UNITS_PER_DEGREE = 10 ** PRECISION;
@@ -15,35 +16,43 @@ export function encodePolyline(points: readonly LatLng[]): string {
 }
 
 export function decodePolyline(polyline: string): LatLng[] {
-  const coordinates = decodeCoordinates(polyline);
-  return Array.from({ length: coordinates.length / 2 }, (_value, index) => ({
-    lat: coordinates[2 * index]!,
-    lng: coordinates[2 * index + 1]!,
-  }));
+  const { lats, lngs } = decodeVertices(polyline);
+  return Array.from(lats, (lat, index) => ({ lat, lng: lngs[index]! }));
 }
 
-/**
- * Alternating latitudes and longitudes. The library's decoder allocates an array per vertex, which
- * is too slow for a search that decodes dozens of routes.
- */
-export function decodeCoordinates(polyline: string): number[] {
-  const coordinates: number[] = [];
+export function decodePath(polyline: string): Path {
+  return measurePath(decodeVertices(polyline));
+}
+
+/** The library's decoder allocates an array per vertex, and a search decodes dozens of routes. */
+function decodeVertices(polyline: string): PathArrays {
+  let valueCount = 0;
+  for (let index = 0; index < polyline.length; index++) {
+    valueCount += Number(polyline.charCodeAt(index) < CHARACTER_OFFSET + CONTINUATION_BIT);
+  }
+  const arrays = allocatePath(valueCount >> 1);
+  let position = 0;
+
+  function readDeltaUnits(): number {
+    let zigzag = 0;
+    for (
+      let shift = 0, chunk = CONTINUATION_BIT;
+      chunk >= CONTINUATION_BIT;
+      shift += CHUNK_BIT_COUNT
+    ) {
+      chunk = polyline.charCodeAt(position++) - CHARACTER_OFFSET;
+      zigzag |= (chunk & ~CONTINUATION_BIT) << shift;
+    }
+    return (zigzag >> 1) ^ -(zigzag & 1);
+  }
+
   let latUnits = 0;
   let lngUnits = 0;
-  let zigzag = 0;
-  let shift = 0;
-  for (let index = 0; index < polyline.length; index++) {
-    const chunk = polyline.charCodeAt(index) - CHARACTER_OFFSET;
-    zigzag |= (chunk & ~CONTINUATION_BIT) << shift;
-    shift += CHUNK_BIT_COUNT;
-    if (chunk & CONTINUATION_BIT) continue;
-
-    const deltaUnits = (zigzag >> 1) ^ -(zigzag & 1);
-    const units =
-      coordinates.length % 2 === 0 ? (latUnits += deltaUnits) : (lngUnits += deltaUnits);
-    coordinates.push(units / UNITS_PER_DEGREE);
-    zigzag = 0;
-    shift = 0;
+  for (let index = 0; index < arrays.lats.length; index++) {
+    latUnits += readDeltaUnits();
+    lngUnits += readDeltaUnits();
+    arrays.lats[index] = latUnits / UNITS_PER_DEGREE;
+    arrays.lngs[index] = lngUnits / UNITS_PER_DEGREE;
   }
-  return coordinates;
+  return arrays;
 }

@@ -1,5 +1,5 @@
 import { getKmPerDegreeLng, getVectorLength, KM_PER_DEGREE, type LatLng } from './coordinates';
-import { clampFraction, findSegmentIndex, type Path } from './path';
+import { findSegmentIndex, type Path } from './path';
 
 // Distances in this file are planar, in kilometres, with the source point at the origin.
 
@@ -24,13 +24,32 @@ export function projectOntoPath(
   fromKm = 0,
   toKm = path.lengthKm,
 ): PathProjection {
-  const firstIndex = findSegmentIndex(path, fromKm);
-  return findNearestPoint(path, point, firstIndex, findSegmentIndex(path, toKm), Infinity);
+  const kmPerDegreeLng = getKmPerDegreeLng(point.lat);
+  const lastIndex = findSegmentIndex(path, toKm);
+  let nearest = { alongKm: fromKm, gapKm: Infinity };
+  for (let index = findSegmentIndex(path, fromKm); index <= lastIndex;) {
+    const { alongKm, gapKm, endGapKm } = projectOntoSegment(path, index, point, kmPerDegreeLng);
+    if (gapKm < nearest.gapKm) nearest = { alongKm, gapKm };
+    index = skipSegments(path, index + 1, endGapKm - nearest.gapKm);
+  }
+  return nearest;
 }
 
 /** Distance from `point` to `path`, capped at `maxGapKm`. A lower cap skips more of the path. */
-export function getGapToPathKm(path: Path, point: LatLng, maxGapKm: number): number {
-  return findNearestPoint(path, point, 0, path.vertexKm.length - 2, maxGapKm).gapKm;
+export function getGapToPathKm(path: Path, { lat, lng }: LatLng, maxGapKm: number): number {
+  const { lats, lngs } = path;
+  const kmPerDegreeLng = getKmPerDegreeLng(lat);
+  let gapKm = maxGapKm;
+  for (let index = 0; index < lats.length - 1;) {
+    const endX = (lngs[index + 1]! - lng) * kmPerDegreeLng;
+    const endY = (lats[index + 1]! - lat) * KM_PER_DEGREE;
+    const backX = (lngs[index]! - lngs[index + 1]!) * kmPerDegreeLng;
+    const backY = (lats[index]! - lats[index + 1]!) * KM_PER_DEGREE;
+    const fraction = getNearestFraction(endX, endY, backX, backY);
+    gapKm = Math.min(gapKm, getVectorLength(endX + fraction * backX, endY + fraction * backY));
+    index = skipSegments(path, index + 1, getVectorLength(endX, endY) - gapKm);
+  }
+  return gapKm;
 }
 
 /** The nearest point of each unbroken stretch of `path` within `radiusKm` of `point`, in order. */
@@ -66,30 +85,10 @@ export function getNearestFraction(
   deltaY: number,
 ): number {
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
-  if (squaredLength === 0) return 0;
-  return clampFraction(-(startX * deltaX + startY * deltaY) / squaredLength);
-}
-
-function findNearestPoint(
-  path: Path,
-  point: LatLng,
-  firstIndex: number,
-  lastIndex: number,
-  maxGapKm: number,
-): PathProjection {
-  const kmPerDegreeLng = getKmPerDegreeLng(point.lat);
-  let nearestAlongKm = path.vertexKm[firstIndex]!;
-  let nearestGapKm = maxGapKm;
-
-  for (let index = firstIndex; index <= lastIndex;) {
-    const { alongKm, gapKm, endGapKm } = projectOntoSegment(path, index, point, kmPerDegreeLng);
-    if (gapKm < nearestGapKm) {
-      nearestAlongKm = alongKm;
-      nearestGapKm = gapKm;
-    }
-    index = skipSegments(path, index + 1, endGapKm - nearestGapKm);
-  }
-  return { alongKm: nearestAlongKm, gapKm: nearestGapKm };
+  const dotProduct = -(startX * deltaX + startY * deltaY);
+  // Most segments are nearest at an end, which needs no division.
+  if (dotProduct <= 0) return 0;
+  return dotProduct >= squaredLength ? 1 : dotProduct / squaredLength;
 }
 
 function projectOntoSegment(path: Path, index: number, point: LatLng, kmPerDegreeLng: number) {

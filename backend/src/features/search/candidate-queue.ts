@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
+import type { FlagQuery } from './ride-index/flag-table';
 import type { Outline } from './ride-index/outline';
-import type { OutlineFilter, OutlineList } from './ride-index/outline-list';
+import type { OutlineList } from './ride-index/outline-list';
 
 export interface ScoreBounds {
   /** At least the ride's exact score, or null if the ride certainly does not match. */
@@ -21,7 +22,7 @@ export class CandidateQueue {
   private readonly takenRideIds = new Set<string>();
 
   constructor(
-    private readonly filter: OutlineFilter,
+    private readonly footprintQuery: FlagQuery,
     private readonly bounds: ScoreBounds,
   ) {}
 
@@ -30,7 +31,7 @@ export class CandidateQueue {
   }
 
   addOutlines(outlines: OutlineList): void {
-    for (const outline of outlines.findOutlines(this.filter)) {
+    for (const outline of outlines.findOutlines(this.footprintQuery)) {
       const scoreBound = this.bounds.getScoreBound(outline);
       if (scoreBound !== null) this.pushCandidate({ outline, scoreBound, isBoundTight: false });
     }

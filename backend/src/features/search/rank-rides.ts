@@ -9,11 +9,12 @@ import type { Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { CandidateQueue, type ScoreBounds } from './candidate-queue';
 import { loadCandidateRides, type CandidateRide } from './candidate-rides';
+import { createFootprintQuery } from './ride-index/footprints';
 import { getRideIndex } from './ride-index/ride-index';
 
 // Bounds overestimate and some rides are full, so a batch takes extra rides to save a round trip.
 const FIRST_BATCH_FACTOR = 1.4;
-const NEXT_BATCH_FACTOR = 0.4;
+const NEXT_BATCH_FACTOR = 0.5;
 const MIN_BATCH_SIZE = 8;
 const MAX_BATCH_SIZE = 256;
 
@@ -47,7 +48,7 @@ export async function rankRides<Result extends RankedMatch>(
 
   const rideIndex = getRideIndex(context);
   const { buckets, snapshot } = await rideIndex.readWindow(window);
-  const queue = new CandidateQueue({ window, from: trip.from, to: trip.to, radiusKm }, ranking);
+  const queue = new CandidateQueue(createFootprintQuery(trip, radiusKm, window), ranking);
   for (const bucket of buckets) queue.addOutlines(bucket);
 
   let results: Result[] = [];
@@ -55,7 +56,13 @@ export async function rankRides<Result extends RankedMatch>(
   // The first round trip also returns the rides that the index has yet to see.
   let changedSince: string | null = snapshot;
   do {
-    const batch = await loadCandidateRides(context, { user, now, rideIds, changedSince });
+    const batch = await loadCandidateRides(context, {
+      user,
+      seatCount: trip.seatCount,
+      now,
+      rideIds,
+      changedSince,
+    });
     if (changedSince !== null) {
       const changedOutlines = rideIndex.applyChanges(changedSince, batch.changes);
       if (!changedOutlines) return rankRides(context, user, ranking);

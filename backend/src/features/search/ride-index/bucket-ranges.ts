@@ -1,5 +1,4 @@
 import { HOUR_MS } from '@ekraah/core/time';
-import type { TimeWindow } from './outline-list';
 
 // A bucket holds the rides of one duration class that depart in one range of time. Classes keep
 // a search for short rides from looking back as far as the longest ride requires.
@@ -7,6 +6,11 @@ import type { TimeWindow } from './outline-list';
 /** The longest ride of each class. The SQL function get_duration_class assigns the classes. */
 const MAX_DURATIONS_MS = [1, 2, 8, 32, 128, 4096].map((hours) => hours * HOUR_MS);
 const BUCKETS_PER_MAX_DURATION = 4;
+
+export interface TimeWindow {
+  startMs: number;
+  endMs: number;
+}
 
 export interface BucketRange {
   key: string;

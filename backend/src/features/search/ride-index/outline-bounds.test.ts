@@ -12,6 +12,7 @@ import {
 } from '@ekraah/test/route-shapes';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { createFootprintQuery } from './footprints';
 import { getMaxOverlapShare, getMinOffsetMs } from './outline-bounds';
 import { encodeOutline } from './outline-encoding';
 import { OutlineList } from './outline-list';
@@ -34,7 +35,7 @@ function findOutline(
 ) {
   const outlines = new OutlineList();
   outlines.appendOutlines(encodeOutline(ride));
-  return outlines.findOutlines({ window, from, to, radiusKm: MAX_GAP_KM })[0];
+  return outlines.findOutlines(createFootprintQuery({ from, to }, MAX_GAP_KM, window))[0];
 }
 
 it('keeps the id of the ride', () => {

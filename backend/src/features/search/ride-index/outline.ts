@@ -1,8 +1,9 @@
 import {
-  createCoordinatePath,
+  allocatePath,
   getKmPerDegreeLng,
   getNearestFraction,
   KM_PER_DEGREE,
+  measurePath,
   type LatLng,
   type Path,
 } from '@ekraah/core/geometry';
@@ -24,6 +25,9 @@ export interface Interval {
   start: number;
   end: number;
 }
+
+const WHOLE_OUTLINE: Interval = { start: 0, end: MAX_WORD };
+const EMPTY_INTERVAL: Interval = { start: Infinity, end: -Infinity };
 
 export function readDepartSeconds(words: Uint16Array, offset: number): number {
   return (
@@ -62,12 +66,8 @@ export class Outline {
     return Buffer.from(this.words.buffer, byteOffset, RIDE_ID_BYTE_COUNT).toString('hex');
   }
 
-  get wholeInterval(): Interval {
-    return { start: 0, end: this.readHeader(HEADER.vertexCount) - 1 };
-  }
-
   /** The distance from `point` to the segments that `interval` touches. */
-  getGapKm(point: LatLng, interval = this.wholeInterval): number {
+  getGapKm(point: LatLng, interval = WHOLE_OUTLINE): number {
     const { words } = this;
     const { originX, originY, scaleX, scaleY } = this.getPlanarFrame(point);
     let minSquaredKm = Infinity;
@@ -90,7 +90,7 @@ export class Outline {
   }
 
   /** From the first to the last position within `radiusKm` of `point`, on the segments of `interval`. */
-  findIntervalNear(point: LatLng, radiusKm: number, interval = this.wholeInterval): Interval {
+  findIntervalNear(point: LatLng, radiusKm: number, interval = WHOLE_OUTLINE): Interval {
     const { words } = this;
     const { originX, originY, scaleX, scaleY } = this.getPlanarFrame(point);
     const firstIndex = this.getSegmentIndex(interval.start);
@@ -123,7 +123,7 @@ export class Outline {
         end = index + Math.min(1, middle + halfChord);
       }
     }
-    return { start, end };
+    return start <= end ? { start, end } : EMPTY_INTERVAL;
   }
 
   getTimeMs(position: number): number {
@@ -141,15 +141,13 @@ export class Outline {
 
   toPath(): Path {
     const { words } = this;
-    const coordinates = [];
-    for (let index = 0; index < this.readHeader(HEADER.vertexCount); index++) {
+    const arrays = allocatePath(this.readHeader(HEADER.vertexCount));
+    for (let index = 0; index < arrays.lats.length; index++) {
       const offset = this.getVertexOffset(index);
-      coordinates.push(
-        this.toDegrees(words[offset + VERTEX.y]!, HEADER.south, HEADER.north),
-        this.toDegrees(words[offset + VERTEX.x]!, HEADER.west, HEADER.east),
-      );
+      arrays.lats[index] = this.toDegrees(words[offset + VERTEX.y]!, HEADER.south, HEADER.north);
+      arrays.lngs[index] = this.toDegrees(words[offset + VERTEX.x]!, HEADER.west, HEADER.east);
     }
-    return createCoordinatePath(coordinates);
+    return measurePath(arrays);
   }
 
   /** Converts vertex words to planar kilometres, with `point` at (0, 0). */

@@ -2,9 +2,14 @@ import { DAY_MS } from '@ekraah/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
 import { defineServerState, type Context } from '../../../lib/context';
-import { getBucketRange, listBucketRanges, type BucketRange } from './bucket-ranges';
+import {
+  getBucketRange,
+  listBucketRanges,
+  type BucketRange,
+  type TimeWindow,
+} from './bucket-ranges';
 import { encodeOutline } from './outline-encoding';
-import { OutlineList, type TimeWindow } from './outline-list';
+import { OutlineList } from './outline-list';
 import {
   loadBucketOutlines,
   MAX_CHANGE_COUNT,
