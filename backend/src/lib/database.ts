@@ -20,7 +20,8 @@ export function createPool(
     ...limits,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Prisma's adapter sends timestamps without an offset, so the session must read them as UTC.
-    options: '-c TimeZone=UTC',
+    // On large tables, JIT compilation takes longer than any of these queries takes to run.
+    options: '-c TimeZone=UTC -c jit=off',
   });
   // Without a listener on both the pool and each client, a dropped connection ends the process.
   pool.on('error', () => undefined);
