@@ -5,7 +5,7 @@ export function canPromptOver(
   route: { name: string; params?: object } | undefined,
   rideId: string,
 ): boolean {
-  if (!route) return false;
+  if (!route) return true;
   if (route.name !== 'LiveTrip') return PROMPT_ROUTE_NAMES.includes(route.name);
   return route.params !== undefined && 'rideId' in route.params && route.params.rideId === rideId;
 }
