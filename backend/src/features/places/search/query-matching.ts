@@ -24,13 +24,18 @@ export function matchQuery(
   const terms: SearchTerm[] = [{ key: toSearchKey(words), focus }];
   const trailingTown = parseTrailingTown(index, words);
   if (trailingTown) terms.push(toTownTerm(trailingTown));
-  for (const term of terms) scorePrefixMatches(index, term, scores);
+  // `scores` may hold typo matches of another word form, which must not count as exact matches.
+  const exactScores: PlaceScores = new Map();
+  for (const term of terms) scorePrefixMatches(index, term, exactScores);
+  for (const [placeId, score] of exactScores) {
+    scores.set(placeId, Math.max(score, scores.get(placeId) ?? score));
+  }
 
   const leadingTown = scores.size === 0 && parseLeadingTown(index, words);
   if (leadingTown) scorePrefixMatches(index, toTownTerm(leadingTown), scores);
 
   const minKeyLength =
-    scores.size < SUFFICIENT_MATCH_COUNT ? MIN_TYPO_KEY_LENGTH : DISTINCTIVE_KEY_LENGTH;
+    exactScores.size < SUFFICIENT_MATCH_COUNT ? MIN_TYPO_KEY_LENGTH : DISTINCTIVE_KEY_LENGTH;
   for (const term of terms) {
     if (term.key.length >= minKeyLength) scoreTypoMatches(index, term, scores);
   }
