@@ -15,7 +15,9 @@ export function PositionPills({ sos, car }: { sos: SosPosition | null; car: CarP
     <>
       <PositionAge at={position.at} />
       <Pill tone="neutral">{formatCoordinates(position)}</Pill>
-      {sos && car && isCarPositionNewer(car, sos) && <PositionAge at={car.at} subject={t('map.car')} />}
+      {sos && car && isCarPositionNewer(car, sos) && (
+        <PositionAge at={car.at} subject={t('map.car')} />
+      )}
     </>
   );
 }

@@ -69,7 +69,9 @@ export function RouteMap({
 
   const carPoints = car ? [car] : [];
   const visiblePoints = sos
-    ? [sos, ...carPoints.filter((point) => isCarPositionNewer(point, sos))].flatMap(listSurroundingCorners)
+    ? [sos, ...carPoints.filter((point) => isCarPositionNewer(point, sos))].flatMap(
+        listSurroundingCorners,
+      )
     : [...segmentPoints, ...activePoints, ...carPoints];
 
   return (

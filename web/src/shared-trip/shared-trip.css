@@ -1,7 +1,7 @@
 .trip-page {
   display: flex;
   flex-direction: column;
-  max-width: 720px;
+  max-width: 760px;
   min-height: 100dvh;
   margin: auto;
 }

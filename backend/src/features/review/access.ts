@@ -1,6 +1,6 @@
 import { LIVE_BOOKING_STATUSES } from '@ekraah/core/entities';
 import type { DataContext } from '../../lib/context';
-import type { Prisma, Row } from '../../lib/database';
+import { Prisma, type Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
 import { assertReviewer } from '../users';
 
@@ -34,24 +34,40 @@ export async function assertNoSharedBooking(
   }
 }
 
-/** Matches the rides that a user drives or has booked. */
-export function getRidesOfUser(userId: string): Prisma.RideWhereInput {
-  return { OR: [{ driverId: userId }, { bookings: { some: { riderId: userId } } }] };
+/** Matches the cases that `reviewer` is not part of. Any other case is hidden from them. */
+export async function loadCaseScope(
+  { db, config }: DataContext,
+  reviewer: Row.User,
+): Promise<Prisma.ReviewCaseWhereInput> {
+  assertReviewer(config, reviewer);
+  // Starting from the reviewer's own rides keeps the cost independent of the number of cases.
+  const ownCases = await db.$queryRaw<{ id: string }[]>`
+    WITH own_rides AS (${buildOwnRidesQuery(reviewer)})
+    SELECT id FROM review_cases WHERE user_id = ${reviewer.id}::uuid
+    UNION
+    SELECT id FROM own_rides JOIN review_cases USING (ride_id)
+    UNION
+    SELECT id FROM review_cases WHERE kind = 'three_strikes'
+      AND user_id IN (SELECT driver_id FROM own_rides JOIN strikes USING (ride_id))
+    UNION
+    SELECT id FROM review_cases WHERE kind = 'deletion_flag'
+      AND user_id IN (SELECT user_id FROM own_rides JOIN sos_events USING (ride_id))`;
+  return { NOT: { id: { in: ownCases.map(({ id }) => id) } } };
 }
 
-/** Matches the cases that `reviewer` is not part of. Any other case is hidden from them. */
-export function getCaseScope(
-  { config }: DataContext,
+/** A reviewer must not learn that someone in their own car raised an SOS. */
+export async function listHiddenIncidentIds(
+  { db }: DataContext,
   reviewer: Row.User,
-): Prisma.ReviewCaseWhereInput {
-  assertReviewer(config, reviewer);
-  const ride = getRidesOfUser(reviewer.id);
-  return {
-    NOT: [
-      { userId: reviewer.id },
-      { ride },
-      { kind: 'three_strikes', user: { strikes: { some: { ride } } } },
-      { kind: 'deletion_flag', user: { sosEvents: { some: { ride } } } },
-    ],
-  };
+): Promise<string[]> {
+  const incidents = await db.$queryRaw<{ id: string }[]>`
+    SELECT id FROM sos_events WHERE ride_id IN (${buildOwnRidesQuery(reviewer)})`;
+  return incidents.map(({ id }) => id);
+}
+
+function buildOwnRidesQuery({ id }: Row.User): Prisma.Sql {
+  return Prisma.sql`
+    SELECT ride_id FROM bookings WHERE rider_id = ${id}::uuid
+    UNION
+    SELECT id FROM rides WHERE driver_id = ${id}::uuid`;
 }

@@ -4,6 +4,7 @@ import type { DataContext } from '../../lib/context';
 import type { Prisma, Row } from '../../lib/database';
 import { getKeysetArgs, mapPage, toKeysetPage } from '../../lib/pagination';
 import { assertReviewer } from '../users';
+import { listHiddenIncidentIds } from './access';
 import { USER_REFERENCE_SELECT } from './serializers';
 
 type NewAuditEntry = Omit<Prisma.AuditEntryUncheckedCreateInput, 'id' | 'reviewerId' | 'at'>;
@@ -22,7 +23,7 @@ export async function listAuditEntries(
   query: AuditQuery,
 ): Promise<Page<AuditEntry>> {
   assertReviewer(context.config, reviewer);
-  const hiddenIncidentIds = await listOwnRideIncidentIds(context, reviewer.id);
+  const hiddenIncidentIds = await listHiddenIncidentIds(context, reviewer);
   const { afterCursor, ...paging } = getKeysetArgs(query, 'at', 'desc');
   const entries = await context.db.auditEntry.findMany({
     where: {
@@ -40,15 +41,4 @@ export async function listAuditEntries(
   });
   const page = toKeysetPage(entries, query, ({ at, id }) => ({ at, id }));
   return mapPage(page, (entry) => ({ ...entry, at: entry.at.toISOString() }));
-}
-
-/** The log must not tell a reviewer that someone in their own car raised an SOS. */
-async function listOwnRideIncidentIds({ db }: DataContext, userId: string): Promise<string[]> {
-  const incidents = await db.$queryRaw<{ id: string }[]>`
-    SELECT id FROM sos_events WHERE ride_id IN (
-      SELECT id FROM rides WHERE driver_id = ${userId}::uuid
-      UNION ALL
-      SELECT ride_id FROM bookings WHERE rider_id = ${userId}::uuid
-    )`;
-  return incidents.map(({ id }) => id);
 }

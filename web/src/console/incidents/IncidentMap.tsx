@@ -15,7 +15,9 @@ export function IncidentMap({ incident }: { incident: SosIncident }) {
         {position && <NearestPlace position={position} />}
         <PositionPills sos={sos} car={car} />
         {sos?.source !== 'sender' && (
-          <Pill tone="warning">{t(position ? 'incidents.carPosition' : 'incidents.noPosition')}</Pill>
+          <Pill tone="warning">
+            {t(position ? 'incidents.carPosition' : 'incidents.noPosition')}
+          </Pill>
         )}
       </div>
     </div>
@@ -24,5 +26,7 @@ export function IncidentMap({ incident }: { incident: SosIncident }) {
 
 function NearestPlace({ position }: { position: LatLng }) {
   const place = useNearestPlace(position);
-  return place && <Pill tone="neutral">{[place.label, place.area].filter(Boolean).join(', ')}</Pill>;
+  return (
+    place && <Pill tone="neutral">{[place.label, place.area].filter(Boolean).join(', ')}</Pill>
+  );
 }

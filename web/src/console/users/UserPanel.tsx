@@ -48,7 +48,6 @@ export function UserPanel({ id }: { id: string }) {
       actions={
         suspendedAt ? (
           <Button
-            
             variant="primary"
             isBusy={reinstatement.isPending}
             onClick={() => reinstatement.mutate({ params })}

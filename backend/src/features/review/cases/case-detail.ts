@@ -2,7 +2,7 @@ import type { CaseDetail } from '@ekraah/core/api/review-cases';
 import type { DataContext } from '../../../lib/context';
 import type { Row } from '../../../lib/database';
 import { requireFound } from '../../../lib/errors';
-import { getCaseScope, getRidesOfUser } from '../access';
+import { listHiddenIncidentIds, loadCaseScope } from '../access';
 import { CASE_SUMMARY_INCLUDE, toCaseSummary, USER_REFERENCE_SELECT } from '../serializers';
 import { listCaseOptions } from './case-options';
 import { listUserCases } from './case-queue';
@@ -35,7 +35,7 @@ export async function getCase(
 
 export async function requireCase(context: DataContext, reviewer: Row.User, id: string) {
   const reviewCase = await context.db.reviewCase.findFirst({
-    where: { ...getCaseScope(context, reviewer), id },
+    where: { ...(await loadCaseScope(context, reviewer)), id },
     include: { ...CASE_SUMMARY_INCLUDE, reviewer: { select: USER_REFERENCE_SELECT } },
   });
   return requireFound(reviewCase, `Case ${id}`);
@@ -94,7 +94,8 @@ async function loadOpenItems(
   const incidents = await context.db.sosEvent.findMany({
     where: {
       status: 'open',
-      ride: { ...getRidesOfUser(userId), NOT: getRidesOfUser(reviewer.id) },
+      id: { notIn: await listHiddenIncidentIds(context, reviewer) },
+      ride: { OR: [{ driverId: userId }, { bookings: { some: { riderId: userId } } }] },
     },
     select: { id: true, at: true },
     orderBy: { at: 'asc' },

@@ -3,7 +3,7 @@ import type { Page } from '@ekraah/core/schema';
 import type { DataContext } from '../../../lib/context';
 import type { Prisma, Row } from '../../../lib/database';
 import { getKeysetArgs, mapPage, toKeysetPage } from '../../../lib/pagination';
-import { getCaseScope } from '../access';
+import { loadCaseScope } from '../access';
 import { CASE_SUMMARY_INCLUDE, toCaseSummary } from '../serializers';
 
 const MAX_CASES_PER_ROLE = 20;
@@ -13,7 +13,7 @@ export async function listCases(
   reviewer: Row.User,
   query: CaseQuery,
 ): Promise<Page<CaseSummary>> {
-  const scope = getCaseScope(context, reviewer);
+  const scope = await loadCaseScope(context, reviewer);
   const { where, ...paging } =
     query.status === 'closed' ? getClosedCaseArgs(query) : getOpenCaseArgs(query);
   const cases = await context.db.reviewCase.findMany({
@@ -34,9 +34,10 @@ export async function listUserCases(
   reviewer: Row.User,
   userId: string,
 ): Promise<CaseSummary[]> {
+  const scope = await loadCaseScope(context, reviewer);
   const findLatestCases = (where: Prisma.ReviewCaseWhereInput) =>
     context.db.reviewCase.findMany({
-      where: { ...getCaseScope(context, reviewer), ...where },
+      where: { ...scope, ...where },
       include: CASE_SUMMARY_INCLUDE,
       orderBy: { openedAt: 'desc' },
       take: MAX_CASES_PER_ROLE,
