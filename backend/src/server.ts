@@ -1,25 +1,23 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { createServer, type Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Router } from 'express';
-import { pino } from 'pino';
 import { Server } from 'socket.io';
 import { features } from './features';
 import { AdvisoryLocks } from './lib/advisory-locks';
 import type { Context, ServerDependencies } from './lib/context';
-import { createPool, createPrismaClient, releaseEndedClients } from './lib/database';
+import { createPool, createPrismaClient } from './lib/database';
 import { JOB_POOL_SIZE, startJobRunner } from './lib/jobs';
+import { createLogger } from './lib/logger';
+import { createMetrics } from './lib/metrics';
 import { assertDatabaseReady } from './lib/migrations';
 import { Realtime } from './lib/realtime';
+import { createSocketPool } from './lib/socket-pool';
 import { startSweeper } from './lib/sweep';
 import { MAX_JSON_BYTES } from './middleware/body-parsers';
 import { createApiRouter } from './transport/api-router';
 import { createHttpApp } from './transport/http-app';
+import { disableKeepAlive, startListening } from './transport/http-server';
 import { attachSocketHandlers, type SocketServer } from './transport/socket-handlers';
-
-// One connection listens and one publishes. More publishers would reorder events.
-const SOCKET_POOL_SIZE = 2;
 
 export interface Backend {
   context: Context;
@@ -33,18 +31,16 @@ export interface Backend {
 
 export async function createBackend(dependencies: ServerDependencies): Promise<Backend> {
   const { config } = dependencies;
-  const logger = pino({ level: config.logLevel });
+  const logger = createLogger(config.logLevel);
   const logConnectionError = (error: Error) =>
     logger.error({ err: error }, 'Database connection failed');
 
   const pools = {
     queries: createPool(config.databaseUrl, { max: config.databasePoolSize }, logConnectionError),
     jobs: createPool(config.databaseUrl, { max: JOB_POOL_SIZE }, logConnectionError),
-    sockets: createPool(config.databaseUrl, { max: SOCKET_POOL_SIZE }, logConnectionError),
+    sockets: createSocketPool(config.databaseUrl, logConnectionError),
     locks: createPool(config.databaseUrl, { max: 1, idleTimeoutMillis: 0 }, logConnectionError),
   };
-  // The Socket.IO adapter replaces a dropped listener without releasing it, which would fill its pool.
-  releaseEndedClients(pools.sockets);
   const io: SocketServer = new Server({
     adapter: createAdapter(pools.sockets, { errorHandler: logConnectionError }),
     transports: ['websocket'],
@@ -54,6 +50,7 @@ export async function createBackend(dependencies: ServerDependencies): Promise<B
   const context: Context = {
     ...dependencies,
     logger,
+    metrics: createMetrics(),
     pool: pools.queries,
     db: createPrismaClient(pools.queries),
     locks: new AdvisoryLocks(pools.locks),
@@ -75,22 +72,24 @@ export async function createBackend(dependencies: ServerDependencies): Promise<B
   const sweeper = startSweeper(
     context,
     features.flatMap((feature) => feature.sweepTasks ?? []),
+    features.flatMap((feature) => feature.outboxes ?? []),
   );
   const apiRouter = createApiRouter(
     context,
     features.flatMap((feature) => feature.routes ?? []),
   );
+  let httpServer: HttpServer | undefined;
 
   return {
     context,
     runSweep: () => sweeper.runSweep(),
-    async listen(extraRouters = []) {
-      const httpServer = createServer(createHttpApp(context, [apiRouter, ...extraRouters]));
+    listen(extraRouters = []) {
+      httpServer = createServer(createHttpApp(context, [apiRouter, ...extraRouters]));
       io.attach(httpServer);
-      await once(httpServer.listen(config.port, config.host), 'listening');
-      return (httpServer.address() as AddressInfo).port;
+      return startListening(httpServer, config, 'PORT');
     },
     async stop() {
+      if (httpServer) disableKeepAlive(httpServer);
       await Promise.all([io.close(), sweeper.stop(), jobRunner.stop()]);
       for (const feature of features) await feature.onStop?.(context);
       await context.db.$disconnect();

@@ -20,6 +20,7 @@ import { getShellEnvironment, installRelease, runNpm } from './installation';
 
 const SETTINGS = {
   PORT: '0',
+  METRICS_PORT: '0',
   PUBLIC_URL: 'https://ekraah.example',
   SECRET_KEY: randomBytes(32).toString('base64'),
   ADAPTERS_MODULE: './adapters.js',
@@ -125,7 +126,7 @@ it('serves the web pages and no /dev route', async () => {
 it('refuses to start without settings, and lists every missing one', async () => {
   const failure = await runNpm(releaseDirectory, ['start']).catch((error) => error);
 
-  const { PORT, ...requiredSettings } = SETTINGS;
+  const { PORT, METRICS_PORT, ...requiredSettings } = SETTINGS;
   expect(failure.stderr.match(/\w+(?= is missing)/g).sort()).toEqual(
     ['DATABASE_URL', ...Object.keys(requiredSettings)].sort(),
   );

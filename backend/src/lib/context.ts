@@ -7,6 +7,7 @@ import type { SmsSender } from '../adapters/sms-sender';
 import type { AdvisoryLocks } from './advisory-locks';
 import type { Config } from './config';
 import type { Prisma, PrismaClient } from './database';
+import type { Metrics } from './metrics';
 import type { Realtime } from './realtime';
 
 /** What an entry point passes to the server. */
@@ -38,6 +39,7 @@ export interface Context extends ServerDependencies {
   locks: AdvisoryLocks;
   realtime: Realtime;
   logger: Logger;
+  metrics: Metrics;
 }
 
 // Requests that race for one ride queue behind its row lock, so Prisma's 2 s and 5 s are too short.

@@ -1,5 +1,6 @@
+import { SECOND_MS } from '@ekraah/core/time';
 import { PrismaPg } from '@prisma/adapter-pg';
-import { Pool, type PoolClient, type PoolConfig } from 'pg';
+import { Pool, type ClientConfig, type PoolConfig } from 'pg';
 import { Prisma, PrismaClient } from '../generated/prisma/client';
 import './json-columns';
 
@@ -9,36 +10,39 @@ export { Prisma, PrismaClient };
 export type * as Row from '../generated/prisma/client';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+const KEEPALIVE_SECONDS = 10;
+
+const SESSION_SETTINGS = [
+  // Prisma's adapter sends timestamps without an offset, so the session must read them as UTC.
+  'TimeZone=UTC',
+  // On large tables, JIT compilation takes longer than any of these queries takes to run.
+  'jit=off',
+  // PostgreSQL would otherwise keep the locks of a host that lost power for over two hours.
+  `tcp_keepalives_idle=${KEEPALIVE_SECONDS}`,
+  `tcp_keepalives_interval=${KEEPALIVE_SECONDS}`,
+  'tcp_keepalives_count=3',
+];
+
+export function getConnectionConfig(databaseUrl: string): ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_SECONDS * SECOND_MS,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+  };
+}
 
 export function createPool(
   databaseUrl: string,
   limits: Pick<PoolConfig, 'max' | 'idleTimeoutMillis'>,
   onError: (error: Error) => void,
 ): Pool {
-  const pool = new Pool({
-    connectionString: databaseUrl,
-    ...limits,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Prisma's adapter sends timestamps without an offset, so the session must read them as UTC.
-    // On large tables, JIT compilation takes longer than any of these queries takes to run.
-    options: '-c TimeZone=UTC -c jit=off',
-  });
+  const pool = new Pool({ ...getConnectionConfig(databaseUrl), ...limits });
   // Without a listener on both the pool and each client, a dropped connection ends the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', onError));
   return pool;
-}
-
-/** Frees the slot of a checked-out client whose connection ends, for a holder that never does. */
-export function releaseEndedClients(pool: Pool): void {
-  const checkedOutClients = new WeakSet<PoolClient>();
-  pool.on('acquire', (client) => checkedOutClients.add(client));
-  pool.on('release', (_error, client) => checkedOutClients.delete(client));
-  pool.on('connect', (client) =>
-    client.once('end', () => {
-      if (checkedOutClients.has(client)) client.release(true);
-    }),
-  );
 }
 
 export function createPrismaClient(pool: Pool): PrismaClient {

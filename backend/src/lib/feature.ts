@@ -4,14 +4,16 @@ import type { ClientSocketEvent, PayloadOf } from '@ekraah/core/api/socket-event
 import type { Context } from './context';
 import type { Row } from './database';
 import type { JobHandler } from './jobs';
-import type { SweepTask } from './sweep';
+import type { Outbox, SweepTask } from './sweep';
 
 /** What a feature directory contributes to the server. */
 export interface Feature {
   routes?: Route[];
   socketHandlers?: SocketHandler[];
   jobHandlers?: JobHandler[];
+  /** These must not call a vendor. Work that does belongs in `outboxes`. */
   sweepTasks?: SweepTask[];
+  outboxes?: Outbox[];
   /** Runs before the server accepts requests, for example to load a cache. */
   onStart?: (context: Context) => Promise<unknown>;
   /** Runs after requests and jobs have drained. */

@@ -1,9 +1,10 @@
-import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
+import { Logger, type Job, type JobHelpers, type TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Context, DataContext } from './context';
+import { startWorkerPool, type JobRunner } from './worker-pool';
 
 export const JOB_POOL_SIZE = 3;
-const JOB_CONCURRENCY = 8;
+const JOB_CONCURRENCY = 12;
 const MAX_JOB_ATTEMPTS = 10;
 // Workers are notified of a new job, but find a delayed one only by polling.
 const POLL_INTERVAL_MS = 500;
@@ -33,32 +34,78 @@ export async function enqueueJobs(
       json_build_object('id', id),
       run_at => now() + ${delayMs} * interval '1 millisecond',
       max_attempts => ${MAX_JOB_ATTEMPTS},
-      priority => ${isLowPriority ? 1 : 0}
+      priority => ${isLowPriority ? 1 : 0},
+      flags => ${[jobName]}::text[]
     )
     FROM unnest(${ids}::text[]) AS id`;
+}
+
+/** Counts the jobs that are due and that no worker has taken. */
+export async function countDueJobs({ db }: DataContext): Promise<number> {
+  const [{ count }] = await db.$queryRaw<[{ count: number }]>`
+    SELECT count(*)::int FROM graphile_worker.jobs
+    WHERE run_at <= now() AND locked_at IS NULL AND attempts < max_attempts`;
+  return count;
 }
 
 export function startJobRunner(
   context: Context,
   pool: Pool,
   handlers: JobHandler[],
-): Promise<Runner> {
-  const taskList: TaskList = {};
-  for (const { jobName, handleJob } of handlers) {
-    taskList[jobName] = async (payload) => {
-      await handleJob(context, (payload as { id: string }).id);
-    };
+): Promise<JobRunner> {
+  const { metrics } = context;
+  const jobNames = handlers.map((handler) => handler.jobName);
+  const activeJobs = new Set<Job>();
+
+  // Jobs of one name leave as many workers idle as they hold, so a hanging vendor blocks no others.
+  function isAtWorkerLimit(jobName: string): boolean {
+    const heldCount = [...activeJobs].filter((job) => job.task_identifier === jobName).length;
+    return heldCount >= JOB_CONCURRENCY - activeJobs.size;
   }
-  const logger = new Logger(() => (level: string, message: string) => {
-    context.logger[level === 'error' ? 'error' : 'debug'](message);
-  });
-  return run({
-    pgPool: pool,
-    taskList,
-    logger,
+
+  async function runJob({ jobName, handleJob }: JobHandler, job: Job): Promise<void> {
+    activeJobs.add(job);
+    metrics.activeJobs.inc();
+    try {
+      await handleJob(context, (job.payload as { id: string }).id);
+      metrics.jobs.inc({ name: jobName, outcome: 'ok' });
+    } catch (error) {
+      metrics.jobs.inc({ name: jobName, outcome: 'failed' });
+      // The queue stores and logs the message, and a vendor's may hold a phone number.
+      throw new Error('The job handler failed', { cause: error });
+    } finally {
+      activeJobs.delete(job);
+      metrics.activeJobs.dec();
+    }
+  }
+
+  const taskList: TaskList = {};
+  for (const handler of handlers) {
+    // Workers that fetch at the same moment all pass `forbiddenFlags`, so the limit is checked again.
+    taskList[handler.jobName] = (_payload, helpers) =>
+      isAtWorkerLimit(handler.jobName) ? requeueJob(helpers) : runJob(handler, helpers.job);
+  }
+  return startWorkerPool(pool, taskList, {
+    logger: createWorkerLogger(context),
     concurrency: JOB_CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
-    noHandleSignals: true,
-    parsedCronItems: [],
+    forbiddenFlags: () => jobNames.filter(isAtWorkerLimit),
+  });
+}
+
+async function requeueJob({ job, addJob }: JobHelpers): Promise<void> {
+  await addJob(job.task_identifier, job.payload, {
+    runAt: job.run_at,
+    priority: job.priority,
+    maxAttempts: job.max_attempts - job.attempts + 1,
+    flags: [job.task_identifier],
+  });
+}
+
+function createWorkerLogger({ logger }: Context): Logger {
+  return new Logger(() => (level: string, message: string, details) => {
+    // The lines after the first repeat the error's stack.
+    const [summary] = message.split('\n');
+    logger[level === 'error' ? 'error' : 'debug']({ err: details?.error }, summary);
   });
 }

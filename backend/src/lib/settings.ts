@@ -24,6 +24,8 @@ function createUrlSchema(protocols: string[]) {
   );
 }
 
+const portSchema = numberSchema.integer().min(0).max(65_535).label('a port number');
+
 // Each label says what the setting must hold, and is printed when it is missing or invalid.
 const settingsSchema = object({
   DATABASE_URL: createUrlSchema(['postgresql:', 'postgres:'])
@@ -63,7 +65,9 @@ const settingsSchema = object({
     .required()
     .label('the Indian mobile number that is told about an SOS which no reviewer takes'),
   HOST: string().default('127.0.0.1').label('the address to listen on'),
-  PORT: numberSchema.integer().min(0).max(65_535).default(4000).label('a port number'),
+  PORT: portSchema.default(4000),
+  METRICS_HOST: string().default('127.0.0.1').label('the private address to serve metrics on'),
+  METRICS_PORT: portSchema.default(9464),
   DATABASE_POOL_SIZE: numberSchema
     .integer()
     .min(2)

@@ -4,7 +4,6 @@ import type { Context } from './context';
 export const SWEEP_BATCH_SIZE = 200;
 
 const SWEEP_INTERVAL_MS = 5000;
-const SWEEP_LOCK_KEY = 'sweep';
 
 /**
  * Applies one kind of deadline that is due by the injected clock, or redoes unfinished work.
@@ -12,54 +11,98 @@ const SWEEP_LOCK_KEY = 'sweep';
  */
 export type SweepTask = (context: Context) => Promise<number>;
 
+/** Rows that wait for a call to a vendor. Each outbox is swept separately, since a vendor can hang. */
+export interface Outbox {
+  name: string;
+  /** Makes the calls whose job failed or was lost with its process. */
+  sendPending: SweepTask;
+  countPending: (context: Context) => Promise<number>;
+}
+
+/** Tasks that run in order, on one process at a time. */
+interface Sweep {
+  name: string;
+  tasks: SweepTask[];
+  scheduledRun?: Promise<void>;
+}
+
 export interface Sweeper {
   /** Waits for any sweep in progress on any process, then runs everything that is due. */
   runSweep(): Promise<void>;
   stop(): Promise<void>;
 }
 
-export function startSweeper(context: Context, tasks: SweepTask[]): Sweeper {
+export function getSweepLockKey(sweepName: string): string {
+  return `sweep:${sweepName}`;
+}
+
+export function startSweeper(
+  context: Context,
+  deadlineTasks: SweepTask[],
+  outboxes: Outbox[],
+): Sweeper {
+  const { locks, logger, metrics } = context;
+  const sweeps: Sweep[] = [
+    { name: 'deadlines', tasks: deadlineTasks },
+    ...outboxes.map(({ name, sendPending }) => ({ name, tasks: [sendPending] })),
+  ];
   let isStopping = false;
-  let scheduledSweep: Promise<void> | undefined;
 
   async function runTask(task: SweepTask): Promise<number> {
     try {
       return await task(context);
     } catch (error) {
-      context.logger.error({ err: error, task: task.name }, 'Sweep task failed');
+      logger.error({ err: error, task: task.name }, 'Sweep task failed');
+      metrics.sweepFailures.inc({ task: task.name });
       return 0;
     }
   }
 
-  // One task can create work for another, as a timeout does for refunds, so passes repeat.
-  async function runUntilIdle(): Promise<void> {
+  /** One task can create work for another, so passes repeat. Returns whether there was any work. */
+  async function runUntilIdle({ name, tasks }: Sweep): Promise<boolean> {
+    const stopTimer = metrics.sweepDuration.startTimer({ sweep: name });
+    let hasWorked = false;
     let processedCount;
     do {
       processedCount = 0;
       for (const task of tasks) processedCount += await runTask(task);
+      hasWorked ||= processedCount > 0;
     } while (processedCount > 0 && !isStopping);
+    stopTimer();
+    metrics.sweepCompletionTime.setToCurrentTime({ sweep: name });
+    return hasWorked;
   }
 
-  async function runScheduledSweep(): Promise<void> {
+  async function runScheduledSweep(sweep: Sweep): Promise<void> {
     try {
-      await context.locks.runIfUnlocked(SWEEP_LOCK_KEY, runUntilIdle);
+      await locks.runIfUnlocked(getSweepLockKey(sweep.name), () => runUntilIdle(sweep));
     } catch (error) {
-      context.logger.error({ err: error }, 'Sweep lock failed');
+      logger.error({ err: error, sweep: sweep.name }, 'Sweep lock failed');
     } finally {
-      scheduledSweep = undefined;
+      sweep.scheduledRun = undefined;
     }
   }
 
   const timer = setInterval(() => {
-    scheduledSweep ??= runScheduledSweep();
+    for (const sweep of sweeps) sweep.scheduledRun ??= runScheduledSweep(sweep);
   }, SWEEP_INTERVAL_MS);
 
   return {
-    runSweep: () => context.locks.runExclusive(SWEEP_LOCK_KEY, runUntilIdle),
+    // One sweep can create work for another, as a timeout does for refunds, so rounds repeat.
+    async runSweep() {
+      let hasWorked;
+      do {
+        hasWorked = false;
+        for (const sweep of sweeps) {
+          const lockKey = getSweepLockKey(sweep.name);
+          if (await locks.runExclusive(lockKey, () => runUntilIdle(sweep))) hasWorked = true;
+        }
+      } while (hasWorked && !isStopping);
+    },
     async stop() {
       isStopping = true;
       clearInterval(timer);
-      await scheduledSweep;
+      for (const sweep of sweeps) await sweep.scheduledRun;
     },
   };
 }

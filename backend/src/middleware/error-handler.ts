@@ -1,5 +1,6 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { isOutageError } from '../lib/error-causes';
 import { ApiError } from '../lib/errors';
 
 const PAYLOAD_TOO_LARGE = 413;
@@ -12,6 +13,10 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
     return error.status === PAYLOAD_TOO_LARGE
       ? new ApiError('too_large', 'The request body exceeds the size limit')
       : new ApiError('invalid_input', 'The request has a malformed URL or JSON body');
+  }
+  if (isOutageError(error)) {
+    logger.warn({ err: error }, 'Service unavailable');
+    return new ApiError('unavailable', 'The database or another required service is unreachable');
   }
   logger.error({ err: error }, 'Unhandled error');
   return new ApiError('internal', 'Internal server error');

@@ -1,12 +1,13 @@
 import type { RateLimitTier } from '@ekraah/core/api/endpoint';
 import { MINUTE_MS } from '@ekraah/core/time';
-import type { RequestHandler } from 'express';
+import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { ApiError } from '../lib/errors';
 import './locals';
 
 export const STANDARD_CALLS_PER_MINUTE = 1200;
 const STRICT_CALLS_PER_MINUTE = 120;
+const UNAUTHENTICATED_CALLS_PER_MINUTE = 600;
 
 export function createRateLimitError(callsPerMinute: number): ApiError {
   return new ApiError('rate_limited', `The limit of ${callsPerMinute} calls a minute is exceeded`);
@@ -14,21 +15,46 @@ export function createRateLimitError(callsPerMinute: number): ApiError {
 
 export function createRateLimiters(): Record<RateLimitTier, RequestHandler[]> {
   return {
-    standard: [createRateLimiter(STANDARD_CALLS_PER_MINUTE)],
-    strict: [createRateLimiter(STRICT_CALLS_PER_MINUTE)],
+    standard: [createRateLimiter(STANDARD_CALLS_PER_MINUTE, getCallerKey)],
+    strict: [createRateLimiter(STRICT_CALLS_PER_MINUTE, getCallerKey)],
     unlimited: [],
   };
 }
 
-function createRateLimiter(callsPerMinute: number): RequestHandler {
+/** Counts only the calls that fail authentication, so it never refuses a valid token. */
+export function createUnauthenticatedLimiter(): ErrorRequestHandler {
+  const limitCalls = createRateLimiter(UNAUTHENTICATED_CALLS_PER_MINUTE, getAddressKey);
+  return async (error: unknown, request, response, next) => {
+    if (error instanceof ApiError && error.code === 'unauthenticated') {
+      await limitCalls(request, response, (limitError?: unknown) => next(limitError ?? error));
+    } else {
+      next(error);
+    }
+  };
+}
+
+function getAddressKey(request: Request): string {
+  return ipKeyGenerator(request.ip ?? '');
+}
+
+/**
+ * Indian carriers put many users behind one address. So a signed-in caller counts alone, and each
+ * public route counts separately: a neighbour's map tiles cannot block the page of an SOS link.
+ */
+function getCallerKey(request: Request, { locals }: Response): string {
+  return locals.caller?.user.id ?? `${getAddressKey(request)} ${locals.endpoint?.path ?? ''}`;
+}
+
+function createRateLimiter(
+  callsPerMinute: number,
+  getKey: (request: Request, response: Response) => string,
+): RequestHandler {
   return rateLimit({
     windowMs: MINUTE_MS,
     limit: callsPerMinute,
     standardHeaders: true,
     legacyHeaders: false,
-    // Indian carriers put many users behind one address, so a signed-in caller counts alone.
-    keyGenerator: (request, response) =>
-      response.locals.caller?.user.id ?? ipKeyGenerator(request.ip ?? ''),
+    keyGenerator: getKey,
     handler: (_request, _response, next) => next(createRateLimitError(callsPerMinute)),
   });
 }

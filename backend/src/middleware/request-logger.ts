@@ -14,6 +14,11 @@ export function createRequestLogger(logger: Logger): RequestHandler {
       response.setHeader('X-Request-Id', requestId);
       return requestId;
     },
+    // The error handler logs the real error. pino-http would add one that only repeats the status.
+    customErrorObject: (_request, _response, _error, fields: object) => ({
+      ...fields,
+      err: undefined,
+    }),
     serializers: {
       req: (request: Request) => ({ id: request.id, method: request.method }),
       res: (response: Response) => ({

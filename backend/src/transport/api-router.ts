@@ -8,7 +8,7 @@ import type { Route } from '../lib/feature';
 import { parseJson, parseQuery } from '../lib/validation';
 import { createAuthentication } from '../middleware/authentication';
 import { getBodyParser } from '../middleware/body-parsers';
-import { createRateLimiters } from '../middleware/rate-limits';
+import { createRateLimiters, createUnauthenticatedLimiter } from '../middleware/rate-limits';
 
 const ID_PARAM_NAME = /^id$|Id$/;
 const URL_SAFE_PATTERN = /^[\w.-]{1,128}$/;
@@ -29,7 +29,7 @@ export function createApiRouter(context: Context, routes: Route[]): Router {
       createRouteHandler(context, route),
     );
   }
-  return router;
+  return router.use(createUnauthenticatedLimiter());
 }
 
 function countParams(endpoint: Endpoint): number {

@@ -5,15 +5,17 @@ import helmet from 'helmet';
 import type { Context } from '../lib/context';
 import { handleError, rejectUnknownRoute } from '../middleware/error-handler';
 import { createRequestLogger } from '../middleware/request-logger';
+import { createRequestMetrics } from '../middleware/request-metrics';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 600;
 
-export function createHttpApp({ config, logger }: Context, routers: Router[]): Express {
+export function createHttpApp({ config, logger, metrics }: Context, routers: Router[]): Express {
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
   // API responses are not cached, so hashing each one for an ETag is wasted work.
   app.set('etag', false);
   app.use(createRequestLogger(logger));
+  app.use(createRequestMetrics(metrics));
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'same-site' } }));
   app.use(
     cors({

@@ -43,7 +43,8 @@ export function attachSocketHandlers(
       await handler.handleEvent(context, userId, parseJson(handler.event.payload, payload ?? {}));
       return { ok: true };
     } catch (error) {
-      return { ok: false, error: toApiError(error, context.logger).toBody() };
+      const logger = context.logger.child({ event: handler.event.name });
+      return { ok: false, error: toApiError(error, logger).toBody() };
     }
   }
 
@@ -64,6 +65,8 @@ export function attachSocketHandlers(
   io.on('connection', (socket) => {
     const { userId, sessionId } = socket.data;
     void socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
+    context.metrics.sockets.inc();
+    socket.once('disconnect', () => context.metrics.sockets.dec());
 
     // A socket's events run one at a time, so that messages are stored in the order sent.
     let previousEvent = Promise.resolve();
@@ -75,6 +78,8 @@ export function attachSocketHandlers(
         const payload = args.find((arg) => arg !== sendAck);
         previousEvent = previousEvent.then(async () => {
           const ack = await dispatchEvent(handler, userId, payload);
+          const outcome = ack.ok ? 'ok' : ack.error.code;
+          context.metrics.socketEvents.inc({ event: handler.event.name, outcome });
           sendAck?.(ack);
         });
       });

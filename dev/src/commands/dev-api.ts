@@ -1,9 +1,9 @@
 import { runCommand } from '@ekraah/backend/lib/command';
+import { waitForShutdownSignal } from '@ekraah/backend/lib/shutdown';
 import { startDevServer } from '../api/dev-server';
 import { getDatabaseUrl } from '../database/database-url';
 import { prepareDatabase } from '../database/provisioning';
 import { LOOPBACK_HOST, readAvailablePort } from '../setup/ports';
-import { waitForShutdownSignal } from '../setup/shutdown';
 
 await runCommand(async () => {
   const databaseUrl = getDatabaseUrl();

@@ -1,12 +1,12 @@
 import { parseArgs } from 'node:util';
 import { CommandError, runCommand } from '@ekraah/backend/lib/command';
+import { waitForShutdownSignal } from '@ekraah/backend/lib/shutdown';
 import { startDevServer } from '../api/dev-server';
 import { getDatabaseUrl } from '../database/database-url';
 import { prepareDatabase } from '../database/provisioning';
 import { startMetro } from '../expo/expo-cli';
 import { BROWSER_TARGET, getPhoneTarget } from '../expo/targets';
 import { readAvailablePort } from '../setup/ports';
-import { waitForShutdownSignal } from '../setup/shutdown';
 
 await runCommand(async () => {
   const { values: options } = parseArgs({ options: { phone: { type: 'boolean' } } });

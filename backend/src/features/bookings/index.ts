@@ -1,5 +1,5 @@
 import type { Feature } from '../../lib/feature';
-import { RECONCILE_PAYMENT_JOB } from '../payments';
+import { countPendingPayments, RECONCILE_PAYMENT_JOB } from '../payments';
 import { expireDueClaims } from './locking';
 import { reconcileBooking, reconcileDueBookings } from './payment-events';
 import { bookingRoutes } from './routes';
@@ -13,5 +13,8 @@ export { assertTransition, endBooking, freeSeats, transitionBooking } from './tr
 export const bookingsFeature: Feature = {
   routes: bookingRoutes,
   jobHandlers: [{ jobName: RECONCILE_PAYMENT_JOB, handleJob: reconcileBooking }],
-  sweepTasks: [expireDueClaims, reconcileDueBookings],
+  sweepTasks: [expireDueClaims],
+  outboxes: [
+    { name: 'payments', sendPending: reconcileDueBookings, countPending: countPendingPayments },
+  ],
 };

@@ -1,4 +1,9 @@
 export { addGatewayTimeouts } from './gateway-timeouts';
 export { recordCapture, scheduleRideEarnings, settleBooking } from './ledger';
 export { reconcileDuePayments, reconcilePayment, type OrderState } from './reconciliation';
-export { openPayment, RECONCILE_PAYMENT_JOB, requestReconciliation } from './reconciliation-queue';
+export {
+  countPendingPayments,
+  openPayment,
+  RECONCILE_PAYMENT_JOB,
+  requestReconciliation,
+} from './reconciliation-queue';

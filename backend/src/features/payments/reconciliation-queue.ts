@@ -44,6 +44,13 @@ export async function listDueBookingIds({ db }: DataContext): Promise<string[]> 
   return payments.map((payment) => payment.bookingId);
 }
 
+/** Counts payments with a call due within a minute, which leaves out long-abandoned orders. */
+export async function countPendingPayments({ db }: DataContext): Promise<number> {
+  const [{ count }] = await db.$queryRaw<[{ count: number }]>`
+    SELECT count(*)::int FROM payments WHERE reconcile_at <= now() + interval '1 minute'`;
+  return count;
+}
+
 /** Does nothing if the booking changed during the attempt, since that change needs its own. */
 export async function markReconciled({ db }: DataContext, payment: Row.Payment): Promise<void> {
   await db.payment.updateMany({

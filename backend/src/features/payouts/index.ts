@@ -1,7 +1,12 @@
 import type { Feature } from '../../lib/feature';
 import { payOutDueEarnings } from './create-payouts';
 import { payoutRoutes } from './routes';
-import { SEND_PAYOUT_JOB, sendPayout, sendPendingPayouts } from './send-payouts';
+import {
+  countPendingPayouts,
+  SEND_PAYOUT_JOB,
+  sendPayout,
+  sendPendingPayouts,
+} from './send-payouts';
 
 export { findBankAccount, saveBankAccount } from './bank-accounts';
 export { payOutUserNow } from './create-payouts';
@@ -9,5 +14,8 @@ export { payOutUserNow } from './create-payouts';
 export const payoutsFeature: Feature = {
   routes: payoutRoutes,
   jobHandlers: [{ jobName: SEND_PAYOUT_JOB, handleJob: sendPayout }],
-  sweepTasks: [payOutDueEarnings, sendPendingPayouts],
+  sweepTasks: [payOutDueEarnings],
+  outboxes: [
+    { name: 'payouts', sendPending: sendPendingPayouts, countPending: countPendingPayouts },
+  ],
 };

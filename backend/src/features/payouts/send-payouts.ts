@@ -28,6 +28,10 @@ export async function sendPayout(context: Context, id: string): Promise<void> {
   });
 }
 
+export function countPendingPayouts({ db }: Context): Promise<number> {
+  return db.payout.count({ where: { sentAt: null } });
+}
+
 /** Sends payouts whose job failed or was lost with its process. */
 export async function sendPendingPayouts(context: Context): Promise<number> {
   const payouts = await context.db.payout.findMany({

@@ -1,9 +1,16 @@
 import type { Feature } from '../../lib/feature';
-import { clearExpiredSms, SEND_SMS_JOB, sendPendingSms, sendQueuedSms } from './outbox';
+import {
+  clearExpiredSms,
+  countPendingSms,
+  SEND_SMS_JOB,
+  sendPendingSms,
+  sendQueuedSms,
+} from './outbox';
 
 export { queueSms } from './outbox';
 
 export const smsFeature: Feature = {
   jobHandlers: [{ jobName: SEND_SMS_JOB, handleJob: sendQueuedSms }],
-  sweepTasks: [sendPendingSms, clearExpiredSms],
+  sweepTasks: [clearExpiredSms],
+  outboxes: [{ name: 'sms', sendPending: sendPendingSms, countPending: countPendingSms }],
 };

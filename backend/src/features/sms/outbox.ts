@@ -43,10 +43,18 @@ export function sendQueuedSms({ db, clock, locks, sms }: Context, id: string): P
   });
 }
 
+function getPendingFilter({ clock }: Context) {
+  return { sentAt: null, expiresAt: { gt: clock.now() }, text: { not: null } };
+}
+
+export function countPendingSms(context: Context): Promise<number> {
+  return context.db.smsMessage.count({ where: getPendingFilter(context) });
+}
+
 /** Sends messages whose job failed or was lost with its process. */
 export async function sendPendingSms(context: Context): Promise<number> {
   const messages = await context.db.smsMessage.findMany({
-    where: { sentAt: null, expiresAt: { gt: context.clock.now() }, text: { not: null } },
+    where: getPendingFilter(context),
     select: { id: true },
     take: SWEEP_BATCH_SIZE,
   });

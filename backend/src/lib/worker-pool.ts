@@ -1,0 +1,57 @@
+import { EventEmitter } from 'node:events';
+import {
+  runTaskList,
+  type TaskList,
+  type WorkerEvents,
+  type WorkerPoolOptions,
+} from 'graphile-worker';
+import type { Pool } from 'pg';
+
+export interface JobRunner {
+  /** Takes no further job, and resolves once the outcomes of the active ones are recorded. */
+  stop(): Promise<void>;
+}
+
+/**
+ * Runs graphile-worker so that it survives a lost connection. By default, a failure to record a
+ * job's outcome is an unhandled rejection, which ends the process. With the batch delays set, it
+ * emits `pool:fatalError` and stops only that pool of workers, which is then replaced.
+ */
+export async function startWorkerPool(
+  pool: Pool,
+  taskList: TaskList,
+  options: WorkerPoolOptions,
+): Promise<JobRunner> {
+  const events = new EventEmitter() as WorkerEvents;
+  const workerOptions: WorkerPoolOptions = {
+    ...options,
+    events,
+    noHandleSignals: true,
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
+  let workerPool = runTaskList(workerOptions, taskList, pool);
+  let isStopping = false;
+
+  events.on('pool:fatalError', (event) => {
+    if (event.workerPool !== workerPool || isStopping) return;
+    workerPool = runTaskList(workerOptions, taskList, pool);
+  });
+
+  // The first fetch also registers the tasks, and graphile-worker never repeats that if it fails.
+  await new Promise((resolve, reject) => {
+    events.once('job:start', resolve);
+    events.once('worker:getJob:empty', resolve);
+    events.once('worker:getJob:error', ({ error }) =>
+      reject(new Error('The job queue cannot be read', { cause: error })),
+    );
+  });
+
+  return {
+    async stop() {
+      isStopping = true;
+      // After a fatal error, `gracefulShutdown` may never settle.
+      const fatalError = new Promise((resolve) => events.once('pool:fatalError', resolve));
+      await Promise.race([Promise.resolve(workerPool.gracefulShutdown()), fatalError]);
+    },
+  };
+}
