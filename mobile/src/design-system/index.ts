@@ -36,6 +36,7 @@ export { showFormError, useSchemaForm } from './forms/use-schema-form';
 export { WeekdayPicker } from './forms/WeekdayPicker';
 
 export { ActionBar } from './layout/ActionBar';
+export { Columns } from './layout/Columns';
 export { DetailRow } from './layout/DetailRow';
 export { ListGroup } from './layout/ListGroup';
 export { ListRow } from './layout/ListRow';
@@ -43,7 +44,8 @@ export { CenteredPage } from './layout/Page';
 export { Screen, TabScreen } from './layout/Screen';
 export { SectionHeader, SectionLabel } from './layout/SectionHeader';
 
-export { confirmAction } from './overlays/confirm-action';
+export { TrailingRow } from './layout/TrailingRow';
+export { confirmAction, dismissConfirmation } from './overlays/confirm-action';
 export { ModalScreen } from './overlays/ModalScreen';
 export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
@@ -72,5 +74,6 @@ export { QueryFallback, QueryState } from './states/QueryState';
 export { Skeleton, SkeletonList } from './states/Skeleton';
 export { StatusHeader } from './states/StatusHeader';
 
+export { useIsSingleColumn } from './theme/font-scale';
 export { FONT_SOURCES, getFontStyle } from './theme/fonts';
 export { ThemeProvider, useTheme } from './theme/ThemeProvider';

@@ -2,8 +2,9 @@ import type { PublicProfile } from '@ekraah/core/entities';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPersonName } from '../../i18n';
+import { TrailingRow } from '../layout/TrailingRow';
 import { Icon } from '../primitives/Icon';
-import { Row, Stack } from '../primitives/Stack';
+import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Avatar } from './Avatar';
 import { Rating } from './Rating';
@@ -49,18 +50,19 @@ export function PersonRow({
   return (
     <Row style={{ gap: 10 }}>
       <Avatar person={person} size={AVATAR_SIZES[size]} />
-      {size === 'small' ? (
-        <Row flex wrap style={{ rowGap: 0 }}>
-          {name}
-          <Row>{caption}</Row>
-        </Row>
-      ) : (
-        <Stack flex gap="none">
-          {name}
-          {caption}
-        </Stack>
-      )}
-      {trailing}
+      <TrailingRow flex trailing={trailing}>
+        {size === 'small' ? (
+          <Row wrap style={{ rowGap: 0 }}>
+            {name}
+            {caption}
+          </Row>
+        ) : (
+          <>
+            {name}
+            {caption}
+          </>
+        )}
+      </TrailingRow>
     </Row>
   );
 }

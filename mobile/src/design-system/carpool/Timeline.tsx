@@ -1,10 +1,11 @@
 import { MIN_TOUCH_SIZE, SPACE } from '@ekraah/core/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatShortTime } from '../../i18n';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useFontScale, useIsSingleColumn } from '../theme/font-scale';
 import { useTheme } from '../theme/ThemeProvider';
 import { StopDot, type StopKind } from './StopDot';
 
@@ -50,14 +51,15 @@ interface StopRowProps {
 
 function StopRow({ stop, hasTimes, isFirst, isLast }: StopRowProps) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isSingleColumn = useIsSingleColumn();
   const isMuted = stop.isMuted ?? stop.kind === 'stop';
   const color = isMuted ? 'muted' : 'text';
   const lineFill = { backgroundColor: colors.track };
 
   const content = (
     <>
-      {hasTimes && (
+      {hasTimes && !isSingleColumn && (
         <Text
           variant="captionStrong"
           color={color}
@@ -72,7 +74,16 @@ function StopRow({ stop, hasTimes, isFirst, isLast }: StopRowProps) {
         <View style={[styles.line, !isLast && lineFill]} />
       </View>
       <Stack flex gap="none" style={styles.labels}>
-        <Text variant={isMuted ? 'body' : 'strong'} color={color} numberOfLines={2}>
+        {isSingleColumn && stop.at !== undefined && (
+          <Text variant="captionStrong" color="muted">
+            {formatShortTime(stop.at)}
+          </Text>
+        )}
+        <Text
+          variant={isMuted ? 'body' : 'strong'}
+          color={color}
+          numberOfLines={isSingleColumn ? undefined : 3}
+        >
           {stop.title}
         </Text>
         {stop.caption ? (

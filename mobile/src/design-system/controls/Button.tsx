@@ -6,6 +6,7 @@ import { Spinner } from '../primitives/Spinner';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { DISABLED_STYLE, Touchable } from '../primitives/Touchable';
+import { MAX_BAR_FONT_SCALE } from '../theme/font-scale';
 import { useTheme } from '../theme/ThemeProvider';
 import { usePendingPress } from './use-pending-press';
 
@@ -71,7 +72,12 @@ export function Button({
     >
       <Row justify="center" style={showsSpinner && styles.hidden}>
         {icon && <Icon name={icon} size={19} color={text} />}
-        <Text variant={size === 'small' ? 'strong' : 'button'} color={text} align="center">
+        <Text
+          variant={size === 'small' ? 'strong' : 'button'}
+          color={text}
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {label}
         </Text>
         <CountBadge count={badgeCount} />

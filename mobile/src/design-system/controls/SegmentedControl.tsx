@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDevice } from '../../services';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { MAX_BAR_FONT_SCALE } from '../theme/font-scale';
 import { useTheme } from '../theme/ThemeProvider';
 import type { SingleChoiceProps } from './options';
 
@@ -43,7 +44,12 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.selected }]}>
-              <Text variant="control" color={isSelected ? 'text' : 'muted'} align="center">
+              <Text
+                variant="control"
+                color={isSelected ? 'text' : 'muted'}
+                align="center"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { MAX_BAR_FONT_SCALE } from '../theme/font-scale';
 
 export interface TextButtonProps {
   label: string;
@@ -32,7 +33,7 @@ export function TextButton({
       style={styles.button}
     >
       {icon && <Icon name={icon} size={17} color={labelColor} />}
-      <Text variant="control" color={labelColor}>
+      <Text variant="control" color={labelColor} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>
@@ -47,6 +48,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     marginVertical: -SPACE.sm,
   },
 });

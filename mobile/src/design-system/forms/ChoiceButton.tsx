@@ -3,6 +3,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import { getDevice } from '../../services';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { MAX_BAR_FONT_SCALE } from '../theme/font-scale';
 import { useTheme } from '../theme/ThemeProvider';
 
 interface ChoiceButtonProps {
@@ -39,7 +40,7 @@ export function ChoiceButton({
         variant="strong"
         color={isChecked ? 'onFill' : 'neutral'}
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {label}
       </Text>
@@ -48,5 +49,5 @@ export function ChoiceButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, padding: SPACE.xxs },
+  button: { flexGrow: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, padding: SPACE.xxs },
 });

@@ -1,6 +1,7 @@
-import { RADIUS } from '@ekraah/core/tokens';
+import { RADIUS, SPACE } from '@ekraah/core/tokens';
 import type { SingleChoiceProps } from '../controls/options';
 import { Row } from '../primitives/Stack';
+import { useIsSingleColumn } from '../theme/font-scale';
 import { ChoiceButton } from './ChoiceButton';
 import { Field, type FieldProps } from './Field';
 
@@ -11,9 +12,13 @@ export function ChoiceGroup<Value extends string | number>({
   onChange,
   ...field
 }: FieldProps & SingleChoiceProps<Value>) {
+  const isSingleColumn = useIsSingleColumn();
+  // Large labels set their own widths, and wrap onto more lines.
+  const sizeStyle = isSingleColumn ? { paddingHorizontal: SPACE.lg } : { flexBasis: 0 };
+
   return (
     <Field {...field}>
-      <Row role="radiogroup" aria-label={field.label} align="stretch">
+      <Row wrap={isSingleColumn} role="radiogroup" aria-label={field.label} align="stretch">
         {options.map((option) => (
           <ChoiceButton
             key={option.value}
@@ -21,7 +26,7 @@ export function ChoiceGroup<Value extends string | number>({
             label={option.label}
             isChecked={option.value === value}
             onPress={() => onChange(option.value)}
-            style={{ borderRadius: RADIUS.control }}
+            style={{ ...sizeStyle, borderRadius: RADIUS.control }}
           />
         ))}
       </Row>

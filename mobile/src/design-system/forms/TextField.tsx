@@ -3,6 +3,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import type { IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { MAX_FONT_SCALE } from '../theme/font-scale';
 import { getFontStyle } from '../theme/fonts';
 import { useTheme } from '../theme/ThemeProvider';
 import { Field, FIELD_HEIGHT, FieldBox, type FieldProps } from './Field';
@@ -52,7 +53,7 @@ export function TextField({
           keyboardAppearance={colorScheme}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

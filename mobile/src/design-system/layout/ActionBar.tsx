@@ -1,10 +1,12 @@
 import { GUTTER, SPACE } from '@ekraah/core/tokens';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Row, Stack } from '../primitives/Stack';
+import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { MAX_BAR_FONT_SCALE } from '../theme/font-scale';
 import { useTheme } from '../theme/ThemeProvider';
+import { Columns } from './Columns';
 
 interface ActionBarProps extends PropsWithChildren {
   /** The figure on the left, usually a price. */
@@ -23,19 +25,23 @@ export function ActionBar({ title, caption, children }: ActionBarProps) {
   };
 
   return (
-    <Row gap="md" style={[styles.bar, barStyle]}>
-      {title ? (
-        <Stack flex gap="none" accessible aria-live="polite">
-          <Text variant="figure">{title}</Text>
-          {caption ? (
-            <Text variant="caption" color="muted">
-              {caption}
+    <View style={[styles.bar, barStyle]}>
+      <Columns>
+        {title ? (
+          <Stack flex gap="none" accessible aria-live="polite">
+            <Text variant="figure" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {title}
             </Text>
-          ) : null}
-        </Stack>
-      ) : null}
-      <Row flex>{children}</Row>
-    </Row>
+            {caption ? (
+              <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                {caption}
+              </Text>
+            ) : null}
+          </Stack>
+        ) : null}
+        {children}
+      </Columns>
+    </View>
   );
 }
 

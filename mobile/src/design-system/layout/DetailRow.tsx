@@ -1,6 +1,10 @@
 import type { ColorRole } from '@ekraah/core/tokens';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { useIsSingleColumn } from '../theme/font-scale';
+
+/** Keeps a short label on one line beside a long value. */
+const MIN_LABEL_WIDTH = '30%';
 
 interface DetailRowProps {
   label: string;
@@ -11,12 +15,21 @@ interface DetailRowProps {
 
 /** A line of a fare or a receipt. */
 export function DetailRow({ label, value, valueColor, isTotal }: DetailRowProps) {
+  const isSingleColumn = useIsSingleColumn();
   return (
-    <Row accessible gap="md" justify="space-between">
-      <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'muted'}>
+    <Row accessible wrap={isSingleColumn} gap="md" justify="space-between" style={{ rowGap: 0 }}>
+      <Text
+        variant={isTotal ? 'strong' : 'body'}
+        color={isTotal ? 'text' : 'muted'}
+        style={{ minWidth: MIN_LABEL_WIDTH }}
+      >
         {label}
       </Text>
-      <Text variant={isTotal ? 'section' : 'control'} color={valueColor} align="right">
+      <Text
+        variant={isTotal ? 'section' : 'control'}
+        color={valueColor}
+        align={isSingleColumn ? 'left' : 'right'}
+      >
         {value}
       </Text>
     </Row>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../controls/IconButton';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { MAX_BAR_FONT_SCALE } from '../theme/font-scale';
 
 interface HeaderProps {
   title?: string;
@@ -23,12 +24,24 @@ export function Header({ title, subtitle, onBack, right }: HeaderProps) {
       </Row>
       <Stack flex gap="none">
         {title ? (
-          <Text role="heading" variant="section" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="section"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="small" color="muted" align="center" numberOfLines={1}>
+          <Text
+            variant="small"
+            color="muted"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -51,7 +64,7 @@ export function LargeHeader({ title, overline, right }: LargeHeaderProps) {
     <Row style={styles.large}>
       <Stack flex gap="none">
         {overline ? (
-          <Text variant="label" color="accent">
+          <Text variant="label" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {overline}
           </Text>
         ) : null}

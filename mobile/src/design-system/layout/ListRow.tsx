@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../primitives/Icon';
 import { IconBadge } from '../primitives/IconBadge';
-import { Row, Stack } from '../primitives/Stack';
+import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { TrailingRow } from './TrailingRow';
 
 interface ListRowProps {
   title: string;
@@ -38,7 +39,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Stack flex gap="none">
+      <TrailingRow flex trailing={trailing}>
         <Text variant="strong" color={titleColor}>
           {title}
         </Text>
@@ -47,8 +48,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-      </Stack>
-      {trailing}
+      </TrailingRow>
     </>
   );
 

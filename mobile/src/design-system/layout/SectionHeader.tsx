@@ -12,12 +12,12 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, caption, action }: SectionHeaderProps) {
   return (
-    <Row justify="space-between" style={{ marginTop: SPACE.xs }}>
+    <Row wrap justify="space-between" style={{ marginTop: SPACE.xs, rowGap: 0 }}>
       <Text role="heading" variant="section">
         {title}
       </Text>
       {caption ? (
-        <Text variant="caption" color="muted" align="right">
+        <Text variant="caption" color="muted">
           {caption}
         </Text>
       ) : null}

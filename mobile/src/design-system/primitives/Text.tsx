@@ -1,10 +1,13 @@
 import { TYPE, type ColorRole, type TypeVariant } from '@ekraah/core/tokens';
 import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { MAX_FONT_SCALE } from '../theme/font-scale';
 import { getFontStyle } from '../theme/fonts';
 import { useTheme } from '../theme/ThemeProvider';
 
-const LARGE_FONT_SIZE = 20;
+const LARGE_FONT_SIZE = 18;
+/** Like the system's own headings, large text grows less than body text. */
+const MAX_LARGE_FONT_GROWTH = 14;
 
 interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
@@ -23,13 +26,16 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const { fontSize } = TYPE[variant];
   const content = Children.toArray(props.children)
     .filter((child) => typeof child === 'string')
     .join('');
 
   return (
     <NativeText
-      maxFontSizeMultiplier={TYPE[variant].fontSize < LARGE_FONT_SIZE ? 2 : 1.3}
+      maxFontSizeMultiplier={
+        fontSize < LARGE_FONT_SIZE ? MAX_FONT_SCALE : 1 + MAX_LARGE_FONT_GROWTH / fontSize
+      }
       style={[
         getFontStyle(variant, content),
         { color: colors[color], textAlign: align, flexShrink: 1 },
