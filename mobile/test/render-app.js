@@ -59,7 +59,7 @@ export function mockBackend(responses) {
 }
 
 /** Renders the whole app with the native device, and returns its token store. */
-export function renderApp({ token = 'stored-token' } = {}) {
+export function renderApp({ token = 'stored-token', initialNavigationState } = {}) {
   let storedToken = token;
   const tokenStore = {
     getToken: async () => storedToken,
@@ -73,6 +73,7 @@ export function renderApp({ token = 'stored-token' } = {}) {
       device={{ ...nativeDevice, tokenStore }}
       signIn={signIn}
       linkPrefixes={['ekraah://']}
+      initialNavigationState={initialNavigationState}
     />,
   );
   return tokenStore;

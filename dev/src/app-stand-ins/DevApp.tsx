@@ -8,7 +8,8 @@ import { createLocalNotifier } from './local-notifier';
 import { LoginChooser } from './LoginChooser';
 
 /** The real app, with the test logins in place of Google and the local notifier in place of push. */
-export function DevApp({ apiUrl, device }: Pick<AppProps, 'apiUrl' | 'device'>) {
+export function DevApp(props: Omit<AppProps, 'signIn' | 'notifier'>) {
+  const { apiUrl, device } = props;
   const [pendingChoice, setPendingChoice] = useState<{
     resolve: (claims: IdTokenClaims | null) => void;
   }>();
@@ -31,7 +32,7 @@ export function DevApp({ apiUrl, device }: Pick<AppProps, 'apiUrl' | 'device'>) 
 
   return (
     <>
-      <App apiUrl={apiUrl} device={device} signIn={signIn} notifier={notifier} />
+      <App {...props} signIn={signIn} notifier={notifier} />
       {pendingChoice && <LoginChooser onClose={pendingChoice.resolve} />}
     </>
   );

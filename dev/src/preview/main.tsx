@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
 import axios from 'axios';
 import { registerRootComponent } from 'expo';
-import { DevApp } from '../app-stand-ins/DevApp';
 import { createBrowserDevice } from './device';
 import { emulateSafeArea } from './device/safe-area';
+import { PreviewPhone } from './PreviewPhone';
 import { Workbench } from './workbench/Workbench';
 
 /** With `?phone=ID` the page is one phone's screen. Without it, it frames such pages beside the panel. */
@@ -19,7 +19,7 @@ async function startPreview(): Promise<void> {
   }
   emulateSafeArea();
   const device = createBrowserDevice(apiUrl, phoneId);
-  registerRootComponent(() => <DevApp apiUrl={apiUrl} device={device} />);
+  registerRootComponent(() => <PreviewPhone apiUrl={apiUrl} device={device} />);
 }
 
 async function fetchBackendPort(): Promise<string> {

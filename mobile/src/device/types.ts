@@ -4,6 +4,7 @@ import type { Language } from '@ekraah/core/i18n';
 import type { MapViewProps } from '@ekraah/core/map-view';
 import type { ColorScheme } from '@ekraah/core/tokens';
 import type { PositionFix } from '@ekraah/core/tracking';
+import type { InitialState } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 
 export type Unsubscribe = () => void;
@@ -117,4 +118,6 @@ export interface AppProps {
   notifier?: Notifier;
   /** The URL prefixes that open the app, such as `ekraah://`. Omit it to turn deep links off. */
   linkPrefixes?: string[];
+  /** The screens that a signed-in app opens on. Defaults to Home, or to a deep link's screen. */
+  initialNavigationState?: InitialState;
 }

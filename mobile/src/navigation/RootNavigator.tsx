@@ -15,13 +15,14 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function RootNavigator() {
   const { profileComplete } = useCurrentUser();
   const theme = useNavigationTheme();
-  const { linkPrefixes } = getPlatform();
+  const { linkPrefixes, initialNavigationState } = getPlatform();
   // Onboarding is in both lists, so its screens stay on the stack when the profile is completed.
   const features = profileComplete ? FEATURES : [onboardingFeature];
 
   return (
     <NavigationContainer
       theme={theme}
+      initialState={initialNavigationState}
       linking={linkPrefixes && createLinking(linkPrefixes)}
       documentTitle={{ enabled: false }}
     >

@@ -55,6 +55,7 @@ function createMap(container: HTMLElement, isInteractive: boolean): MapLibreMap 
     });
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
+    map.on('render', () => container.setAttribute('aria-busy', String(!map.loaded())));
     map.on('error', ({ error }) => {
       // Tiles are expected to fail offline, where the route and markers still draw.
       if (navigator.onLine) console.error(error);
