@@ -1,9 +1,6 @@
-import { once } from 'node:events';
 import { dropDatabase } from '@ekraah/dev/database/provisioning';
-import { exportPreview } from '@ekraah/dev/expo/expo-cli';
-import { createPreviewRoutes } from '@ekraah/dev/preview-routes';
-import express from 'express';
 import { createTemplateDatabase } from '../databases';
+import { servePreview } from './preview-server';
 
 /** Migrates a template database and serves the preview. Workers find both in the environment. */
 export default async function setUpJourneys() {
@@ -12,17 +9,13 @@ export default async function setUpJourneys() {
   let previewServer;
 
   async function tearDown() {
-    previewServer?.close();
+    previewServer?.stop();
     await dropDatabase(templateUrl);
   }
 
   try {
-    if (!process.env.PREVIEW_URL) {
-      const app = createPreviewRoutes().use(express.static(await exportPreview()));
-      previewServer = app.listen(0, '127.0.0.1');
-      await once(previewServer, 'listening');
-      process.env.PREVIEW_URL = `http://127.0.0.1:${previewServer.address().port}`;
-    }
+    previewServer = await servePreview();
+    process.env.PREVIEW_URL = previewServer.url;
   } catch (error) {
     await tearDown();
     throw error;

@@ -28,7 +28,8 @@ export function DetailRow({ label, value, valueColor, isTotal }: DetailRowProps)
       <Text
         variant={isTotal ? 'section' : 'control'}
         color={valueColor}
-        align={isSingleColumn ? 'left' : 'right'}
+        align="right"
+        style={{ flexGrow: 1 }}
       >
         {value}
       </Text>

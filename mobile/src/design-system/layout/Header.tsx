@@ -68,7 +68,7 @@ export function LargeHeader({ title, overline, right }: LargeHeaderProps) {
             {overline}
           </Text>
         ) : null}
-        <Text role="heading" variant="display" numberOfLines={1}>
+        <Text role="heading" variant="display" numberOfLines={1} maxFontSizeMultiplier={1.15}>
           {title}
         </Text>
       </Stack>

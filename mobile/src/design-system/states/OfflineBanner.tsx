@@ -4,6 +4,7 @@ import { useIsOnline } from '../../services';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { MAX_BAR_FONT_SCALE } from '../theme/font-scale';
 import { useTheme } from '../theme/ThemeProvider';
 
 export function OfflineBanner() {
@@ -21,7 +22,7 @@ export function OfflineBanner() {
       style={{ marginBottom: SPACE.sm, backgroundColor: tints.warning }}
     >
       <Icon name="cloud-offline-outline" size={15} color="warning" />
-      <Text variant="smallStrong" color="warning">
+      <Text variant="smallStrong" color="warning" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {t('states.offlineBanner')}
       </Text>
     </Row>

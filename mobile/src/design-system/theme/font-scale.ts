@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 /** The most that body text follows the phone's text size setting. */
 export const MAX_FONT_SCALE = 2;
 /** Headers and buttons often stay on the screen, and must leave room for the content. */
-export const MAX_BAR_FONT_SCALE = 1.4;
+export const MAX_BAR_FONT_SCALE = 1.5;
 /** The narrowest window, at the default text size, in which two labels fit side by side. */
 const MIN_TWO_COLUMN_WIDTH = 290;
 

@@ -1,7 +1,17 @@
 import type { Trip } from '@ekraah/core/api/trips';
 import { toIndiaDate } from '@ekraah/core/time';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Divider, Row, Stack, Text, Timeline, Touchable } from '../../design-system';
+import {
+  Button,
+  Card,
+  Divider,
+  Row,
+  Stack,
+  Text,
+  Timeline,
+  Touchable,
+  TrailingRow,
+} from '../../design-system';
 import { formatDay, formatTime, formatTimeUntil } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useNow } from '../../services';
@@ -29,12 +39,11 @@ export function FeaturedTripCard({ trip, isCommute }: { trip: Trip; isCommute: b
     <Card variant="highlighted" accessibilityLabel={getTitle()}>
       <Touchable onPress={openTrip}>
         <Stack gap="sm">
-          <Row>
-            <Text flex variant="label" color="accent">
+          <TrailingRow trailing={<TripStatusPill trip={trip} />}>
+            <Text variant="label" color="accent">
               {getTitle()}
             </Text>
-            <TripStatusPill trip={trip} />
-          </Row>
+          </TrailingRow>
           <Row wrap>
             <Text variant="title">{formatTime(startAt)}</Text>
             {isToday && !isUnderWay && <Text color="muted">{formatTimeUntil(startAt, now)}</Text>}

@@ -9,7 +9,7 @@ export function RideButtons() {
   const { isDriver } = useCurrentUser();
 
   return (
-    <Row>
+    <Columns>
       <Button
         flex
         icon="search"
@@ -23,6 +23,6 @@ export function RideButtons() {
         label={t('offerRide')}
         onPress={() => navigation.navigate(isDriver ? 'OfferRide' : 'Verification')}
       />
-    </Row>
+    </Columns>
   );
 }

@@ -1,7 +1,16 @@
 import type { Notice } from '@ekraah/core/entities';
 import { describeNotice } from '@ekraah/core/notices';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, IconBadge, Row, Stack, Text, useTheme } from '../../design-system';
+import {
+  Card,
+  Icon,
+  IconBadge,
+  Row,
+  Stack,
+  Text,
+  TrailingRow,
+  useTheme,
+} from '../../design-system';
 import { formatDayTime, formatRoute, formatTime } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useSettings } from '../../services';
@@ -25,15 +34,18 @@ export function NoticeCard({ notice }: { notice: Notice }) {
       <Row gap="md" align="flex-start">
         <IconBadge {...NOTICE_STYLES[notice.kind]} />
         <Stack flex gap="xxs">
-          <Row>
-            <Text flex variant="strong">
-              {title}
-            </Text>
-            <Text variant="small" color="muted">
-              {formatTime(notice.at)}
-            </Text>
-            {isUnread && <Icon name="ellipse" size={10} color="accent" label={t('unread')} />}
-          </Row>
+          <TrailingRow
+            trailing={
+              <Row>
+                <Text variant="small" color="muted">
+                  {formatTime(notice.at)}
+                </Text>
+                {isUnread && <Icon name="ellipse" size={10} color="accent" label={t('unread')} />}
+              </Row>
+            }
+          >
+            <Text variant="strong">{title}</Text>
+          </TrailingRow>
           <Text variant="caption" color="neutral">
             {body}
           </Text>

@@ -1,7 +1,7 @@
 import type { Series } from '@ekraah/core/entities';
 import type { Tone } from '@ekraah/core/tokens';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, Divider, Pill, Row, Stack, Text, Timeline } from '../../design-system';
+import { Banner, Card, Divider, Pill, Text, Timeline, TrailingRow } from '../../design-system';
 import { formatDate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { formatSeriesSchedule, OfferTerms } from '../trips';
@@ -26,18 +26,19 @@ export function SeriesSummary({ series }: { series: Series }) {
         />
       )}
       <Card>
-        <Row align="flex-start">
-          <Stack flex gap="none">
-            <Text variant="figure">{formatSeriesSchedule(series)}</Text>
-            <Text variant="caption" color="muted">
-              {t('dateRange', {
-                start: formatDate(series.startDate),
-                end: formatDate(series.endDate),
-              })}
-            </Text>
-          </Stack>
-          <Pill tone={STATUS_TONES[series.status]} label={t(`statuses.${series.status}`)} />
-        </Row>
+        <TrailingRow
+          trailing={
+            <Pill tone={STATUS_TONES[series.status]} label={t(`statuses.${series.status}`)} />
+          }
+        >
+          <Text variant="figure">{formatSeriesSchedule(series)}</Text>
+          <Text variant="caption" color="muted">
+            {t('dateRange', {
+              start: formatDate(series.startDate),
+              end: formatDate(series.endDate),
+            })}
+          </Text>
+        </TrailingRow>
         <Timeline
           stops={[
             { kind: 'pickup', title: series.origin.label },

@@ -1,11 +1,20 @@
 import type { SearchResult } from '@ekraah/core/api/search';
 import { SPACE } from '@ekraah/core/tokens';
 import { useTranslation } from 'react-i18next';
-import { Icon, PersonRow, Row, Stack, Text, Touchable } from '../../../design-system';
+import {
+  Icon,
+  PersonRow,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  useIsSingleColumn,
+} from '../../../design-system';
 import { formatRupees, formatTime } from '../../../i18n';
 
 export function MatchRow({ match, onPress }: { match: SearchResult; onPress: () => void }) {
   const { t } = useTranslation('commutes');
+  const isSingleColumn = useIsSingleColumn();
   const { driver, quote, score } = match;
 
   return (
@@ -15,7 +24,7 @@ export function MatchRow({ match, onPress }: { match: SearchResult; onPress: () 
         detail={t('next.score', { score: Math.round(score) })}
         trailing={
           <Row gap="xs">
-            <Stack gap="none" align="flex-end">
+            <Stack gap="none" align={isSingleColumn ? 'flex-start' : 'flex-end'}>
               <Text variant="button">{formatTime(quote.pickupAt)}</Text>
               <Text variant="captionStrong" color="muted">
                 {formatRupees(quote.farePerSeatInr)}

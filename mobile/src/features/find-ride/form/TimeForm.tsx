@@ -44,7 +44,7 @@ export function TimeForm({ initialTime, onSubmit }: TimeFormProps) {
           />
         ))}
       </Row>
-      <Row align="flex-start">
+      <Columns align="flex-start">
         <DateField
           flex
           label={t('date')}
@@ -60,8 +60,8 @@ export function TimeForm({ initialTime, onSubmit }: TimeFormProps) {
           error={isPast ? t('past') : undefined}
           onChange={setTimeOfDay}
         />
-      </Row>
-      <Row paddingY="xs">
+      </Columns>
+      <Columns paddingY="xs">
         <Button
           flex
           variant="secondary"
@@ -74,7 +74,7 @@ export function TimeForm({ initialTime, onSubmit }: TimeFormProps) {
           isDisabled={isPast}
           onPress={() => onSubmit(time.toISOString())}
         />
-      </Row>
+      </Columns>
     </>
   );
 }

@@ -16,6 +16,7 @@ import {
   Stack,
   Text,
   Touchable,
+  TrailingRow,
 } from '../../../design-system';
 import { formatDay, formatDuration, formatNumber, formatRupees, formatTime } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
@@ -84,16 +85,19 @@ export function RideCard({ quotedRide, search, match, pickup, drop }: RideCardPr
         </Stack>
       </Row>
       <RouteStrip distanceKm={ride.distanceKm} segment={quote} />
-      <Row>
-        <Text flex variant="control" numberOfLines={2}>
+      <TrailingRow
+        trailing={
+          <Text variant="caption" color="muted">
+            {detourKm < NEGLIGIBLE_DETOUR_KM
+              ? t('card.noDetour')
+              : t('card.detour', { kilometres: formatNumber(detourKm) })}
+          </Text>
+        }
+      >
+        <Text variant="control" numberOfLines={2}>
           {t('card.joinAt', { place: quote.pickup.label })}
         </Text>
-        <Text variant="caption" color="muted">
-          {detourKm < NEGLIGIBLE_DETOUR_KM
-            ? t('card.noDetour')
-            : t('card.detour', { kilometres: formatNumber(detourKm) })}
-        </Text>
-      </Row>
+      </TrailingRow>
       {isSameGender && (
         <Note icon="people" color="violet" message={t('common:preferences.sameGenderOnly')} />
       )}
@@ -113,11 +117,18 @@ export function RideCard({ quotedRide, search, match, pickup, drop }: RideCardPr
   );
 }
 
+/** A screen reader reaches it through the card's `nestedAction`. */
 function MatchPill({ score, onExplain }: Match) {
   const { t } = useTranslation('findRide');
   const percent = Math.round(score);
   return (
-    <Touchable role="link" onPress={onExplain} style={styles.pillTarget}>
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={onExplain}
+      style={styles.pillTarget}
+    >
       <Pill
         tone={percent >= MIN_STRONG_SCORE ? 'success' : 'accent'}
         label={t('card.match', { percent })}

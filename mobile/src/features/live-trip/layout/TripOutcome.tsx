@@ -40,17 +40,17 @@ export function TripOutcome({ outcome, totals, bookingId, travelledRideId }: Tri
       />
       {totals && (
         <Card variant="eco" paddingY="md" accessibilityLabel={t('outcomes.totals')}>
-          <Row align="flex-start">
+          <Columns align="flex-start">
             <OutcomeFigure {...totals.figure} />
             <OutcomeFigure
               value={t('common:units.kilograms', { value: formatNumber(totals.co2SavedKg) })}
               caption={t('outcomes.co2Saved')}
             />
-          </Row>
+          </Columns>
         </Card>
       )}
       {travelledRideId !== undefined && <RateTripButton rideId={travelledRideId} />}
-      <Row>
+      <Columns>
         {bookingId !== undefined && (
           <Button
             flex
@@ -60,7 +60,7 @@ export function TripOutcome({ outcome, totals, bookingId, travelledRideId }: Tri
           />
         )}
         <Button flex label={t('common:actions.done')} onPress={() => navigation.popToTop()} />
-      </Row>
+      </Columns>
     </Stack>
   );
 }

@@ -46,10 +46,10 @@ export function RiderTrip({ trip, booking, isFormerMember }: RiderTripProps) {
             detail={formatVehicle(vehicle)}
             trailing={<NumberPlate plate={vehicle.plate} />}
           />
-          <Row>
+          <Columns>
             <ChatButton rideId={ride.id} />
             <ShareTripButton rideId={ride.id} />
-          </Row>
+          </Columns>
         </TripPanel>
       ) : (
         <TripPanel>

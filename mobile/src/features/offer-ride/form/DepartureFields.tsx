@@ -17,7 +17,7 @@ export function DepartureFields({ form }: { form: OfferForm }) {
   }
 
   return (
-    <Row align="flex-start">
+    <Columns align="flex-start">
       {target.kind !== 'series' && (
         <DateField
           flex
@@ -35,6 +35,6 @@ export function DepartureFields({ form }: { form: OfferForm }) {
         error={errors.departAt}
         onChange={(departTime) => setDeparture(date, departTime)}
       />
-    </Row>
+    </Columns>
   );
 }

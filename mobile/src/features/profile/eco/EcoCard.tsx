@@ -18,10 +18,10 @@ export function EcoCard({ onPress, children }: PropsWithChildren<{ onPress?: () 
         </Text>
         {onPress && <Icon name="chevron-forward" size={17} color="success" />}
       </Row>
-      <Row align="flex-start">
+      <Columns align="flex-start">
         <EcoFigure value={formatKilograms(co2SavedKg)} caption={t('co2Saved')} />
         <EcoFigure value={formatLitres(fuelSavedLitres)} caption={t('fuelSaved')} />
-      </Row>
+      </Columns>
       {children}
     </Card>
   );

@@ -28,7 +28,7 @@ export function ProfileScreen() {
       <AccountWarnings />
       <EcoCard onPress={() => navigation.navigate('EcoImpact')} />
       <ProfileMenu />
-      <Row align="stretch">
+      <Columns>
         <Button flex variant="secondary" label={t('signOut.action')} onPress={confirmSignOut} />
         <Button
           flex
@@ -36,7 +36,7 @@ export function ProfileScreen() {
           label={t('privacy:deletion.title')}
           onPress={() => navigation.navigate('DeleteData')}
         />
-      </Row>
+      </Columns>
     </TabScreen>
   );
 }

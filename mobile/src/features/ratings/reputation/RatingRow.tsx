@@ -1,5 +1,5 @@
 import type { ReceivedRating } from '@ekraah/core/api/ratings';
-import { Avatar, Row, Stack, Text } from '../../../design-system';
+import { Avatar, Row, Stack, Text, TrailingRow } from '../../../design-system';
 import { formatDay, formatPersonName } from '../../../i18n';
 import { Stars } from '../Stars';
 
@@ -9,15 +9,14 @@ export function RatingRow({ rating }: { rating: ReceivedRating }) {
     <Stack gap="sm" paddingY="md">
       <Row>
         <Avatar person={author} size={32} />
-        <Stack flex gap="none">
+        <TrailingRow flex trailing={<Stars value={rating.stars} />}>
           <Text variant="strong" numberOfLines={1}>
             {formatPersonName(author)}
           </Text>
           <Text variant="small" color="muted">
             {formatDay(rating.at)}
           </Text>
-        </Stack>
-        <Stars value={rating.stars} />
+        </TrailingRow>
       </Row>
       {rating.comment !== null && <Text>{rating.comment}</Text>}
     </Stack>

@@ -11,7 +11,7 @@ export function RatingSummary({ reputation: { person, starCounts } }: { reputati
 
   return (
     <Card>
-      <Row gap="xl">
+      <Columns gap="xl">
         <Stack gap="xs" align="center">
           <Text variant="hero">{person.ratingAvg.toFixed(1)}</Text>
           <Stars value={person.ratingAvg} />
@@ -38,7 +38,7 @@ export function RatingSummary({ reputation: { person, starCounts } }: { reputati
             </Row>
           ))}
         </Stack>
-      </Row>
+      </Columns>
     </Card>
   );
 }

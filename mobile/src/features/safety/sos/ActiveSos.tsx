@@ -84,7 +84,7 @@ export function ActiveSos({ phase, event, vehicle, isMarkingSafe, onSafe }: Acti
       </ScrollView>
       <Stack gap="sm" paddingX="lg" paddingY="md">
         <Button variant="onSos" icon="call" label={t('sos.call')} onPress={callEmergencyNumber} />
-        <Row>
+        <Columns>
           {(event?.contactSms?.status !== 'sent' || !isOnline) && (
             <Button
               flex
@@ -100,7 +100,7 @@ export function ActiveSos({ phase, event, vehicle, isMarkingSafe, onSafe }: Acti
             isBusy={isMarkingSafe}
             onPress={onSafe}
           />
-        </Row>
+        </Columns>
       </Stack>
     </Stack>
   );

@@ -21,7 +21,7 @@ export function SosCard({ ride, vehicle, booking }: SosCardProps) {
 
   return (
     <Card>
-      <Row gap="lg">
+      <Columns gap="lg">
         <Stack flex gap="xxs">
           <Text variant="strong">{t('card.title')}</Text>
           <Text variant="caption" color="muted">
@@ -29,7 +29,7 @@ export function SosCard({ ride, vehicle, booking }: SosCardProps) {
           </Text>
         </Stack>
         <SosButton trip={{ rideId: ride.id, vehicle }} />
-      </Row>
+      </Columns>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { Trip } from '@ekraah/core/api/trips';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Row, Stack, Text } from '../../../design-system';
+import { Card, Icon, Row, Stack, Text, TrailingRow } from '../../../design-system';
 import { formatDayTime, formatRoute, formatTime } from '../../../i18n';
 import { formatTripDetail, getTripLeg } from '../trip-text';
 import { TripStatusPill } from './TripStatusPill';
@@ -20,8 +20,8 @@ export function CompactTripCard({ trip, isDayHidden }: CompactTripCardProps) {
   return (
     <Card onPress={openTrip}>
       <Stack gap="xs">
-        <Row>
-          <Row flex>
+        <TrailingRow trailing={<TripStatusPill trip={trip} />}>
+          <Row>
             <Text variant="button">
               {isDayHidden ? formatTime(startAt) : formatDayTime(startAt)}
             </Text>
@@ -29,9 +29,8 @@ export function CompactTripCard({ trip, isDayHidden }: CompactTripCardProps) {
               <Icon name="repeat" size={16} color="muted" label={t('card.repeats')} />
             )}
           </Row>
-          <TripStatusPill trip={trip} />
-        </Row>
-        <Text variant="caption" color="muted" numberOfLines={3}>
+        </TrailingRow>
+        <Text variant="caption" color="muted">
           {[formatRoute(from, to), formatTripDetail(trip)].filter(Boolean).join(' · ')}
         </Text>
       </Stack>

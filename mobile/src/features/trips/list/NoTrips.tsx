@@ -16,7 +16,7 @@ export function NoTrips({ period }: { period: TripPeriod }) {
         icon={period === 'upcoming' ? 'car-outline' : 'time-outline'}
         {...text}
       />
-      <Row>
+      <Columns>
         <Button flex label={t('findRide')} onPress={() => navigation.navigate('FindRide')} />
         <Button
           flex
@@ -24,7 +24,7 @@ export function NoTrips({ period }: { period: TripPeriod }) {
           label={t('offerRide')}
           onPress={() => navigation.navigate('OfferRide')}
         />
-      </Row>
+      </Columns>
     </Stack>
   );
 }

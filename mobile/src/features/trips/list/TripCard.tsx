@@ -10,6 +10,7 @@ import {
   Row,
   Text,
   Timeline,
+  TrailingRow,
 } from '../../../design-system';
 import { formatRupees, formatSeatNos, formatTime, formatVehicle } from '../../../i18n';
 import { UnreadChip } from '../../chat';
@@ -24,12 +25,9 @@ export function TripCard({ trip }: { trip: Trip }) {
 
   return (
     <Card onPress={openTrip}>
-      <Row>
-        <Text flex variant="figure">
-          {formatTime(startAt)}
-        </Text>
-        <TripStatusPill trip={trip} />
-      </Row>
+      <TrailingRow trailing={<TripStatusPill trip={trip} />}>
+        <Text variant="figure">{formatTime(startAt)}</Text>
+      </TrailingRow>
       <Timeline
         stops={[
           { kind: 'pickup', title: from.label, at: startAt },

@@ -1,6 +1,13 @@
 import type { Roster } from '@ekraah/core/api/trips';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, NumberPlate, Row, SectionHeader, Text } from '../../../design-system';
+import {
+  Card,
+  Divider,
+  NumberPlate,
+  SectionHeader,
+  Text,
+  TrailingRow,
+} from '../../../design-system';
 import { formatDistance, formatDuration, formatVehicle } from '../../../i18n';
 import { OfferTerms } from './OfferTerms';
 
@@ -13,12 +20,9 @@ export function OfferSection({ roster: { ride, vehicle } }: { roster: Roster }) 
         caption={`${formatDistance(ride.distanceKm)} · ${formatDuration(ride.durationMin)}`}
       />
       <Card>
-        <Row>
-          <Text flex variant="strong">
-            {formatVehicle(vehicle)}
-          </Text>
-          <NumberPlate plate={vehicle.plate} />
-        </Row>
+        <TrailingRow trailing={<NumberPlate plate={vehicle.plate} />}>
+          <Text variant="strong">{formatVehicle(vehicle)}</Text>
+        </TrailingRow>
         <Divider />
         <OfferTerms offer={ride} />
       </Card>

@@ -18,9 +18,9 @@ export function ChecklistSummary({ stage, steps }: Checklist) {
   const { t } = useTranslation('verification');
   return (
     <Card gap="lg">
-      <Row gap="md" align="flex-start" aria-live="polite">
+      <Columns gap="md" align="flex-start">
         <IconBadge {...STAGE_BADGES[stage]} size={48} />
-        <Stack flex gap="xxs">
+        <Stack flex gap="xxs" aria-live="polite">
           <Text role="heading" variant="figure">
             {t(`stages.${stage}.title`)}
           </Text>
@@ -28,7 +28,7 @@ export function ChecklistSummary({ stage, steps }: Checklist) {
             {t(`stages.${stage}.message`)}
           </Text>
         </Stack>
-      </Row>
+      </Columns>
       <StepProgress steps={steps} />
     </Card>
   );

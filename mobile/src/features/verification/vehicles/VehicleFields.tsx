@@ -51,10 +51,10 @@ export function VehicleFields({ form }: { form: UseFormReturn<VehicleInput, unkn
   return (
     <Stack gap="lg">
       <FormTextField {...getTextFieldProps('plate', 'make')} hint={t('plateHint')} />
-      <Row align="flex-start">
+      <Columns align="flex-start">
         <FormTextField flex {...getTextFieldProps('make', 'model')} />
         <FormTextField flex {...getTextFieldProps('model', 'colour')} />
-      </Row>
+      </Columns>
       <FormTextField {...getTextFieldProps('colour')} />
       <FormField
         control={control}

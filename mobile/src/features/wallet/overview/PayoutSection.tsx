@@ -44,7 +44,7 @@ function UnpaidEarnings({ summary }: { summary: WalletSummary }) {
   const { t } = useTranslation('wallet', { keyPrefix: 'unpaid' });
   return (
     <Stack paddingY="md">
-      <Row gap="md" align="flex-start">
+      <Columns gap="md" align="flex-start">
         <UnpaidAmount
           label={t('payable')}
           amountInr={summary.payableInr}
@@ -55,7 +55,7 @@ function UnpaidEarnings({ summary }: { summary: WalletSummary }) {
           amountInr={summary.pendingInr}
           caption={t('pendingHint', { hours: DISPUTE_WINDOW_MS / HOUR_MS })}
         />
-      </Row>
+      </Columns>
       {summary.disputedInr > 0 && (
         <Note
           color="warning"

@@ -1,7 +1,7 @@
 import type { RosterEntry } from '@ekraah/core/api/trips';
 import type { Stop } from '@ekraah/core/tracking';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Card, Row, Stack, Text } from '../../../../design-system';
+import { Avatar, Card, Row, Text, TrailingRow } from '../../../../design-system';
 import { formatSeatNos, formatShortTime } from '../../../../i18n';
 import { DropButton } from './DropButton';
 import { NoShowRow } from './NoShowRow';
@@ -25,7 +25,10 @@ export function StopCard({ stop, arrivalAt }: { stop: RiderStop; arrivalAt: Date
     >
       <Row gap="md">
         <Avatar person={rider} />
-        <Stack flex gap="none">
+        <TrailingRow
+          flex
+          trailing={kind === 'pickup' ? <PickupButton entry={stop} /> : <DropButton entry={stop} />}
+        >
           <Row wrap style={{ rowGap: 0 }}>
             <Text variant="strong" numberOfLines={1}>
               {rider.name}
@@ -37,8 +40,7 @@ export function StopCard({ stop, arrivalAt }: { stop: RiderStop; arrivalAt: Date
           <Text variant="caption" color="muted" numberOfLines={3}>
             {t(`detail.${kind}`, { place, time })}
           </Text>
-        </Stack>
-        {kind === 'pickup' ? <PickupButton entry={stop} /> : <DropButton entry={stop} />}
+        </TrailingRow>
       </Row>
       {booking.noShowAllowedAt !== null && (
         <NoShowRow entry={stop} allowedAt={booking.noShowAllowedAt} />

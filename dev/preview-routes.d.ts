@@ -1,0 +1,3 @@
+import type { Express } from 'express';
+
+export function createPreviewRoutes(backendPort?: string): Express;
