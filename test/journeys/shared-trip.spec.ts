@@ -31,5 +31,5 @@ test("a Hindi browser sees a stale position's age in Hindi", async ({ backend, o
 
   await backend.advanceClock(180_000);
 
-  await expect(page.getByText('आख़िरी लोकेशन 3 मिनट पहले')).toBeVisible();
+  await expect(page.getByText('आखिरी लोकेशन 3 मिनट पहले')).toBeVisible();
 });

@@ -22,7 +22,7 @@ export const NOTICE_STRINGS_HI: TranslationOf<typeof NOTICE_STRINGS_EN> = {
     },
     overdue_ride_cancelled: {
       title: 'राइड रद्द हुई',
-      body: 'आपकी राइड ख़त्म नहीं की गई थी, इसलिए सपोर्ट ने उसे रद्द करके सवारियों के पैसे लौटा दिए।',
+      body: 'आपकी राइड खत्म नहीं की गई थी, इसलिए सपोर्ट ने उसे रद्द करके सवारियों के पैसे लौटा दिए।',
     },
     series_ride_skipped: { title: 'एक नियमित राइड छोड़ दी गई', body: 'उसी समय आपकी एक और यात्रा है।' },
     dispute_opened: {
@@ -80,7 +80,7 @@ export const NOTICE_STRINGS_HI: TranslationOf<typeof NOTICE_STRINGS_EN> = {
       title: 'SOS बंद हुआ',
       body: 'सपोर्ट ने आपका SOS बंद कर दिया है। अब भी मदद चाहिए तो 112 पर कॉल करें।',
     },
-    account_suspended: { title: 'खाता निलंबित', body: 'अभी आप राइड बुक या ऑफ़र नहीं कर सकते।' },
-    account_reinstated: { title: 'खाता फिर चालू', body: 'अब आप फिर से राइड बुक और ऑफ़र कर सकते हैं।' },
+    account_suspended: { title: 'खाता निलंबित', body: 'अभी आप न राइड बुक कर सकते हैं, न दे सकते हैं।' },
+    account_reinstated: { title: 'खाता फिर चालू', body: 'अब आप फिर से राइड बुक कर सकते हैं और दे सकते हैं।' },
   },
 };
