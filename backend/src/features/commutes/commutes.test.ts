@@ -103,6 +103,30 @@ describe('notices for a published ride', () => {
     ]);
   });
 
+  it('announces a series by its second ride if the first takes no more requests', async () => {
+    const { rides } = await publishSeries(await backend.createDriver(), { mode: 'approval' });
+    await backend.setClock('2027-01-11T07:45:00+05:30');
+    const { rider } = await createCommuter();
+
+    await notifyMatchingSearches(backend.context, rides[1].id);
+
+    expect(await listNotices(rider)).toContainEqual(
+      expect.objectContaining({ rideId: rides[1].id }),
+    );
+  });
+
+  it('announces a ride of a series whose earlier rides are full', async () => {
+    const { rides } = await publishSeries(await backend.createDriver(), { seatsOffered: 1 });
+    await bookSeats(await backend.createUser(), rides[0]);
+    const { rider } = await createCommuter();
+
+    await notifyMatchingSearches(backend.context, rides[1].id);
+
+    expect(await listNotices(rider)).toContainEqual(
+      expect.objectContaining({ rideId: rides[1].id }),
+    );
+  });
+
   it.each([
     ['at the edge of the tolerance', {}, '2027-01-11T08:15:00+05:30'],
     ['after midnight', { time: '23:55', weekdays: [1] }, '2027-01-12T00:05:00+05:30'],

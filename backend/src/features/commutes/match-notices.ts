@@ -1,13 +1,5 @@
 import { decodePath } from '@ekraah/core/geometry';
-import type { Trip } from '@ekraah/core/matching';
-import { isScheduledDate } from '@ekraah/core/recurrence';
-import {
-  addMilliseconds,
-  DAY_MS,
-  MINUTE_MS,
-  toIndiaDate,
-  toIndiaTimeOfDay,
-} from '@ekraah/core/time';
+import { MINUTE_MS, toIndiaTimeOfDay } from '@ekraah/core/time';
 import { runTransaction, type Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { createNotices, type NewNotice } from '../notices';
@@ -18,6 +10,9 @@ import { findNextTrip } from './saved-searches';
 
 const NOTICE_KINDS = { commute: 'commute_match', alert: 'search_match' } as const;
 
+type SearchWithUser = Row.SavedSearch & { user: Row.User };
+type SearchMatch = Awaited<ReturnType<typeof matchSearches>>[number];
+
 /** Tells each rider whose commute or alert fits a newly published ride, once for each ride. */
 export async function notifyMatchingSearches(context: Context, rideId: string): Promise<void> {
   const ride = await context.db.ride.findUnique({ where: { id: rideId } });
@@ -25,16 +20,9 @@ export async function notifyMatchingSearches(context: Context, rideId: string): 
   const candidates = await listCandidateSearches(context, ride);
   if (candidates.length === 0) return;
 
-  const earlierOffsetsMs = await listEarlierRideOffsets(context, ride);
-  const riderTrips = candidates.flatMap((search) => {
-    const trip = findNextTrip(search, ride.departAt);
-    return trip && !fitsEarlierRide(search, trip, earlierOffsetsMs)
-      ? [{ search, trip, rider: search.user }]
-      : [];
-  });
-
+  const matches = await matchSearches(context, ride, candidates);
   const noticesByUserId = new Map<string, NewNotice>();
-  for (const { search, quote } of await findMatchingTrips(context, ride, riderTrips)) {
+  for (const { search, quote } of await excludeEarlierSeriesMatches(context, ride, matches)) {
     noticesByUserId.set(search.userId, {
       userId: search.userId,
       kind: NOTICE_KINDS[search.kind],
@@ -70,27 +58,33 @@ async function listCandidateSearches({ db }: Context, ride: Row.Ride) {
   });
 }
 
-/** The negative offset from `ride` to each earlier upcoming ride of its series at the same time of day. */
-async function listEarlierRideOffsets({ db, clock }: Context, ride: Row.Ride): Promise<number[]> {
-  if (!ride.seriesId) return [];
-  const earlierRides = await db.ride.findMany({
-    where: {
-      seriesId: ride.seriesId,
-      status: 'scheduled',
-      departAt: { gt: clock.now(), lt: ride.departAt },
-    },
-    select: { departAt: true },
+function matchSearches(context: Context, ride: Row.Ride, searches: SearchWithUser[]) {
+  const riderTrips = searches.flatMap((search) => {
+    const trip = findNextTrip(search, ride.departAt);
+    return trip ? [{ search, trip, rider: search.user }] : [];
   });
-  return earlierRides
-    .map(({ departAt }) => departAt.getTime() - ride.departAt.getTime())
-    .filter((offsetMs) => offsetMs % DAY_MS === 0);
+  return findMatchingTrips(context, ride, riderTrips);
 }
 
-// A series is announced by its first fitting ride, so that ten rides do not make ten notices.
-function fitsEarlierRide(search: Row.SavedSearch, trip: Trip, offsetsMs: number[]): boolean {
-  return offsetsMs.some((offsetMs) =>
-    isScheduledDate(search, toIndiaDate(addMilliseconds(trip.at, offsetMs))),
-  );
+/** A series is announced by the first ride that a rider can book, so ten rides make one notice. */
+async function excludeEarlierSeriesMatches(
+  context: Context,
+  { seriesId, departAt }: Row.Ride,
+  matches: SearchMatch[],
+): Promise<SearchMatch[]> {
+  if (!seriesId || matches.length === 0) return matches;
+  const earlierRides = await context.db.ride.findMany({
+    where: { seriesId, status: 'scheduled', departAt: { gt: context.clock.now(), lt: departAt } },
+  });
+
+  let searches = matches.map(({ search }) => search);
+  for (const earlierRide of earlierRides) {
+    const earlierMatches = await matchSearches(context, earlierRide, searches);
+    const matchedIds = new Set(earlierMatches.map(({ search }) => search.id));
+    searches = searches.filter(({ id }) => !matchedIds.has(id));
+    if (searches.length === 0) return [];
+  }
+  return matches.filter(({ search }) => searches.includes(search));
 }
 
 function createUnsentNotices(
