@@ -9,8 +9,8 @@ export const MIN_SEAT_REUSE_KM = 50;
 
 const MIN_RIDE_KM = 1;
 
-// A picker truncates "now" to the minute, and the driver may take another minute to publish.
-const DEPARTURE_GRACE_MS = 2 * MINUTE_MS;
+// A departure of "now" is slightly in the past by the time that its request arrives.
+const DEPARTURE_GRACE_MS = MINUTE_MS;
 
 /** The facts outside an offer that limit it. */
 export interface OfferConstraints {
@@ -47,7 +47,7 @@ export function findOfferErrors(
 
 export function findDepartureErrors(departAt: Date, mode: RideMode, now: Date): FieldErrors {
   const leadMs = departAt.getTime() - now.getTime();
-  if (leadMs < -DEPARTURE_GRACE_MS) return { departAt: 'departure_in_past' };
+  if (leadMs <= -DEPARTURE_GRACE_MS) return { departAt: 'departure_in_past' };
   if (leadMs > MAX_DEPARTURE_LEAD_MS) return { departAt: 'departure_too_far' };
   if (mode === 'approval' && leadMs <= APPROVAL_CUTOFF_MS) {
     return { departAt: 'departure_too_soon_for_approval' };
