@@ -15,9 +15,12 @@ export async function recordPickupArrivals(
   const reachedIds = waitingBookings
     .filter(({ pickup }) => isCarAtPickup(carPosition, pickup))
     .map(({ id }) => id);
-  if (reachedIds.length === 0) return;
-  await db.booking.updateMany({
-    where: { id: { in: reachedIds }, carArrivedAt: null },
-    data: { carArrivedAt: clock.now() },
-  });
+  // A ping does not hold the ride's lock, so one statement for several rows could deadlock with a
+  // cancellation that updates them in another order.
+  for (const id of reachedIds) {
+    await db.booking.updateMany({
+      where: { id, carArrivedAt: null },
+      data: { carArrivedAt: clock.now() },
+    });
+  }
 }
