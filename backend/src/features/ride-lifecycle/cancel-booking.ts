@@ -20,6 +20,7 @@ import {
 } from '../bookings';
 import { createNotices, type NewNotice } from '../notices';
 import { settleBooking } from '../payments';
+import { assertAutoCancelNotDue } from '../rides';
 import { completeRideIfFinished } from './complete-ride';
 import { assertExpectedRefund, type CancellationRequest } from './expected-refund';
 
@@ -35,6 +36,7 @@ export async function cancelBooking(
     const locked = await lockBooking(transaction, identity);
     const { endReason } = locked.booking;
     if (endReason === 'rider_cancelled' || endReason === 'request_withdrawn') return;
+    assertAutoCancelNotDue(locked.ride, transaction.clock.now());
     await cancelAsRider(transaction, locked, request);
   });
   return getBooking(context, riderId, bookingId);

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@ekraah/core/time';
 import { startTestBackend } from '@ekraah/test/backend';
-import { bookSeats, lockSeats } from '@ekraah/test/bookings';
+import { bookSeats, lockSeats, postBookingAction } from '@ekraah/test/bookings';
 import { publishRide, ROUTE_150_KM, ROUTE_20_KM } from '@ekraah/test/rides';
 import { expect, it } from 'vitest';
 
@@ -49,6 +49,19 @@ it.each([
   const { status, body } = await editRide({ pricePerSeatInr: 95 });
 
   expect([status, body.error.code]).toEqual([409, 'ride_has_riders']);
+});
+
+it.each([
+  ['15:59:59', 200],
+  ['16:00:00', 409],
+])('after its only rider cancels at %s, answers a move with %i', async (time, expectedStatus) => {
+  const { ride, editRide } = await publishEditableRide();
+  const rider = await backend.createUser();
+  const booking = await bookSeats(rider, ride);
+  await backend.setClock(`2027-01-10T${time}+05:30`);
+  await postBookingAction(rider, booking, 'cancel');
+
+  expect((await editRide({ departAt: '2027-02-10T18:00:00+05:30' })).status).toBe(expectedStatus);
 });
 
 it('accepts an edit once the lock has expired', async () => {

@@ -9,7 +9,7 @@ export {
   requireRideMember,
 } from './access';
 export { runWithOfferLock } from './edit-ride';
-export { assertRideEditable, findHeldRideIds } from './held-rides';
+export { assertAutoCancelNotDue, assertRideEditable, findHeldRideIds } from './held-rides';
 export { assertOfferValid, buildRideFields, routeOffer, type RoutedOffer } from './offers';
 export { insertRides, RIDE_PUBLISHED_JOB, updateRide } from './ride-writes';
 export {

@@ -1,14 +1,13 @@
 import type { SeatLock, SeatLockRequest } from '@ekraah/core/api/bookings';
 import { getSeatLockCooldownEnd, getSeatLockExpiry } from '@ekraah/core/bookings';
 import { LIVE_BOOKING_STATUSES, type Quote } from '@ekraah/core/entities';
-import { getStartWindowState } from '@ekraah/core/lifecycle';
 import { getClaimRange } from '@ekraah/core/matching';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { ApiError, createFieldError, requireFound } from '../../lib/errors';
 import { lockRidesInOrder } from '../bookings';
 import { assertCanJoinRide, quoteRide } from '../quotes';
-import { assertNoScheduleConflict } from '../rides';
+import { assertAutoCancelNotDue, assertNoScheduleConflict } from '../rides';
 import { assertCanTravel, lockUser } from '../users';
 import { listLockedRideIds, releaseActiveLocks } from './release-locks';
 
@@ -68,12 +67,7 @@ async function assertBookable(
   quote: Quote,
 ): Promise<void> {
   const { db, clock } = transaction;
-  if (
-    ride.status === 'scheduled' &&
-    getStartWindowState(ride.departAt, clock.now()) === 'too_late'
-  ) {
-    throw new ApiError('ride_closed', `Ride ${ride.id} was not started in time`);
-  }
+  assertAutoCancelNotDue(ride, clock.now());
   const liveBookingCount = await db.booking.count({
     where: { rideId: ride.id, riderId, status: { in: LIVE_BOOKING_STATUSES } },
   });

@@ -1,5 +1,5 @@
 import { startTestBackend } from '@ekraah/test/backend';
-import { bookSeats } from '@ekraah/test/bookings';
+import { bookSeats, postBookingAction } from '@ekraah/test/bookings';
 import { listDepartures, publishSeries } from '@ekraah/test/rides';
 import { expect, it } from 'vitest';
 
@@ -36,6 +36,17 @@ it('reports the state of each date', async () => {
     'skipped',
     'planned',
   ]);
+});
+
+it('reports a date with a late-cancellation fee as booked', async () => {
+  const [driver, rider] = [await backend.createDriver(), await backend.createUser()];
+  const { seriesId, rides } = await publishSeries(driver);
+  const booking = await bookSeats(rider, rides[0]);
+  await backend.setClock('2027-01-11T07:00:00+05:30');
+
+  await postBookingAction(rider, booking, 'cancel');
+
+  expect((await driver.get(`/series/${seriesId}`)).body.dates[0].state).toBe('booked');
 });
 
 it('refuses to skip a date with a rider', async () => {

@@ -38,12 +38,12 @@ export function skipSeriesDate(
   });
 }
 
-/** A ride with riders costs refunds and a strike, so it must be cancelled explicitly. */
+/** A held ride can cost refunds and a strike, so it must be cancelled explicitly. */
 async function cancelOpenRide(transaction: Transaction, rideId: string): Promise<void> {
   const ride = await lockRide(transaction, rideId);
   if (ride.status === 'cancelled') return;
   await assertRideEditable(transaction, ride);
-  await cancelLockedRide(transaction, ride, { expectedRefundInr: 0 });
+  await cancelLockedRide(transaction, ride);
 }
 
 export function endSeries(context: Context, driverId: string, seriesId: string): Promise<void> {

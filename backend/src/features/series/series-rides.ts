@@ -46,7 +46,7 @@ export async function buildMissingRides(
     }));
 }
 
-/** Locks the series' future scheduled rides, and returns those on which nobody holds a seat. */
+/** Locks the series' future scheduled rides, and returns those that are not held. */
 export async function lockOpenRides(
   transaction: Transaction,
   series: Row.RideSeries,
@@ -60,11 +60,7 @@ export async function lockOpenRides(
   const rideIds = lockedRides.map((ride) => ride.id);
   const heldRideIds = await findHeldRideIds(transaction, rideIds);
   return transaction.db.ride.findMany({
-    where: {
-      id: { in: rideIds.filter((id) => !heldRideIds.has(id)) },
-      // Cancelling a ride reverses its late-cancellation earnings, which needs the driver's consent.
-      bookings: { none: { earnedInr: { gt: 0 } } },
-    },
+    where: { id: { in: rideIds.filter((id) => !heldRideIds.has(id)) } },
     orderBy: { departAt: 'asc' },
   });
 }

@@ -23,9 +23,8 @@ export function RequestCard({ request }: { request: SeatRequest }) {
   const name = formatPersonName(rider);
 
   async function acceptRequest(): Promise<void> {
-    const { endedAt } = await acceptMutation.mutateAsync({ params: { id: booking.id } });
-    if (endedAt) showToast(t('paymentFailed', { name }), { kind: 'error' });
-    else showToast(t('accepted', { name }));
+    await acceptMutation.mutateAsync({ params: { id: booking.id } });
+    showToast(t('accepted', { name }));
   }
 
   return (
