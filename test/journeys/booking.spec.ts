@@ -81,6 +81,22 @@ test('Acceptance check 6: Approval timeout', async ({ backend, openPhone }) => {
     .toMatchObject([{ heldInr: 0, capturedInr: 0 }]);
 });
 
+test('a late request states the half refund only for after its acceptance', async ({
+  backend,
+  openPhone,
+}) => {
+  const { rider, ride } = await createOfferedRide(backend, { mode: 'approval' });
+  await backend.setClock('2027-01-10T17:00:00+05:30');
+  const phone = await openPhone(rider);
+  await searchRideSegment(phone, ride);
+  await setSearchTime(phone, '18:00');
+  await getResultCards(phone).click();
+
+  await phone.getByRole('button', { name: 'Request', exact: true }).click();
+
+  await expect(phone.getByText("Once it's accepted, cancelling refunds ₹40")).toBeVisible();
+});
+
 test('Acceptance check 7: Late cancellation', async ({ backend, openPhone }) => {
   const { rider } = await createBookedRide(backend);
   await backend.setClock('2027-01-10T17:00:00+05:30');

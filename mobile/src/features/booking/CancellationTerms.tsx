@@ -8,9 +8,11 @@ import { useNow } from '../../services';
 interface CancellationTermsProps {
   amountInr: number;
   departAt: string;
+  /** The terms start only once the driver accepts. */
+  needsApproval?: boolean;
 }
 
-export function CancellationTerms({ amountInr, departAt }: CancellationTermsProps) {
+export function CancellationTerms({ amountInr, departAt, needsApproval }: CancellationTermsProps) {
   const { t } = useTranslation('booking', { keyPrefix: 'terms' });
   const now = useNow();
   const deadline = getFullRefundDeadline(new Date(departAt));
@@ -19,7 +21,8 @@ export function CancellationTerms({ amountInr, departAt }: CancellationTermsProp
 
   if (now >= new Date(departAt)) return <Note message={t('departed', { lateRefund })} />;
   if (now >= deadline) {
-    return <Note message={t('late', { lateRefund, hours: FULL_REFUND_NOTICE_MS / HOUR_MS })} />;
+    const key = needsApproval ? 'lateRequest' : 'late';
+    return <Note message={t(key, { lateRefund, hours: FULL_REFUND_NOTICE_MS / HOUR_MS })} />;
   }
   return (
     <Note

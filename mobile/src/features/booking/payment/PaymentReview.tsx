@@ -46,7 +46,11 @@ export function PaymentReview({ detail, lock, from, to, onPay }: PaymentReviewPr
         <Banner message={t('onlyHeld', { amount, name: formatPersonName(driver) })} />
       )}
       <FareCard ride={ride} segment={lock.quote} seatCount={lock.seatNos.length} />
-      <CancellationTerms amountInr={lock.amountInr} departAt={ride.departAt} />
+      <CancellationTerms
+        amountInr={lock.amountInr}
+        departAt={ride.departAt}
+        needsApproval={needsApproval}
+      />
     </Screen>
   );
 }
