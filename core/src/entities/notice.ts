@@ -15,6 +15,7 @@ export const NOTICE_KINDS = [
   'request_received',
   'request_withdrawn',
   'request_missed',
+  'request_payment_failed',
   'booking_cancelled',
   'ride_auto_cancelled',
   'overdue_ride_cancelled',

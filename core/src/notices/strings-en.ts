@@ -11,6 +11,10 @@ export const NOTICE_STRINGS_EN = {
       title: 'Request timed out',
       body: '{{name}} got no answer in time, so the seat is free again.',
     },
+    request_payment_failed: {
+      title: 'Request cancelled',
+      body: "{{name}}'s payment did not go through, so the seat is free again.",
+    },
     booking_cancelled: {
       title: 'Booking cancelled',
       body: '{{name}} cancelled, so the seat is free again.',

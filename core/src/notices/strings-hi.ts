@@ -12,6 +12,10 @@ export const NOTICE_STRINGS_HI: TranslationOf<typeof NOTICE_STRINGS_EN> = {
       title: 'अनुरोध का समय खत्म',
       body: '{{name}} को समय पर जवाब नहीं मिला, इसलिए सीट फिर खाली है।',
     },
+    request_payment_failed: {
+      title: 'अनुरोध रद्द हुआ',
+      body: '{{name}} का भुगतान नहीं हो पाया, इसलिए सीट फिर खाली है।',
+    },
     booking_cancelled: {
       title: 'बुकिंग रद्द हुई',
       body: '{{name}} ने बुकिंग रद्द की, इसलिए सीट फिर खाली है।',

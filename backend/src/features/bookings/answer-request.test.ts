@@ -90,6 +90,46 @@ it('declines a request that is unanswered for 2 hours, and takes nothing', async
   expect(await getGatewayAmounts(backend, booking)).toEqual(NOTHING_TAKEN);
 });
 
+it('sends the SMS of a timeout 5 minutes after the deadline, even if no sweep ran between', async () => {
+  const { rider } = await createRequest();
+
+  await backend.advanceClock(2 * HOUR_MS + 5 * MINUTE_MS);
+
+  expect(await backend.listSmsTexts(rider.user.phone)).toEqual([
+    expect.stringContaining('did not answer in time'),
+  ]);
+});
+
+it('sends an unread acceptance by SMS', async () => {
+  const { rider, driver, booking } = await createRequest();
+  await postBookingAction(driver, booking, 'accept');
+
+  await backend.advanceClock(5 * MINUTE_MS);
+
+  expect(await backend.listSmsTexts(rider.user.phone)).toEqual([
+    expect.stringContaining('Your seat is booked'),
+  ]);
+});
+
+it('sends no SMS for an acceptance once its booking is cancelled', async () => {
+  const { rider, driver, booking } = await createRequest();
+  await postBookingAction(driver, booking, 'accept');
+  await postBookingAction(rider, booking, 'cancel');
+
+  await backend.advanceClock(5 * MINUTE_MS);
+
+  expect(await backend.listSmsTexts(rider.user.phone)).toEqual([]);
+});
+
+it('tells the driver that a refused capture was a payment failure', async () => {
+  const { driver, booking } = await createRequest();
+  await backend.setFaults({ refuseCapture: true });
+
+  await postBookingAction(driver, booking, 'accept');
+
+  expect(await listNoticeKinds(driver)).toEqual(['request_payment_failed', 'request_received']);
+});
+
 it('refuses an acceptance at the deadline without waiting for the sweep', async () => {
   const { driver, booking } = await createRequest();
   await backend.standIns.clock.setTime(booking.expiresAt);

@@ -1,4 +1,9 @@
-import { runTransaction, type Context, type Transaction } from '../../lib/context';
+import {
+  backdateTransaction,
+  runTransaction,
+  type Context,
+  type Transaction,
+} from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
 import { createNotices } from '../notices';
@@ -66,7 +71,8 @@ async function expireRideClaims(transaction: Transaction, rideId: string): Promi
     data: { status: 'expired' },
   });
   for (const booking of await db.booking.findMany({ where: { lockId: lockIds } })) {
-    await expireBooking(transaction, booking);
+    const deadline = booking.expiresAt ?? clock.now();
+    await expireBooking(backdateTransaction(transaction, deadline), booking);
   }
   await db.seatClaim.deleteMany({ where: { lockId: lockIds } });
 }
@@ -93,6 +99,8 @@ async function expireBooking(transaction: Transaction, booking: Row.Booking): Pr
 export async function failPayment(transaction: Transaction, booking: Row.Booking): Promise<void> {
   await endBooking(transaction, booking, 'payment_failed');
   const notices = [toRiderNotice(booking, 'payment_failed')];
-  if (booking.status === 'requested') notices.push(toDriverNotice(booking, 'booking_cancelled'));
+  if (booking.status === 'requested') {
+    notices.push(toDriverNotice(booking, 'request_payment_failed'));
+  }
   await createNotices(transaction, notices);
 }

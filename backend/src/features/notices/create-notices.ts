@@ -11,6 +11,7 @@ const URGENT_KINDS: NoticeKind[] = [
   'request_accepted',
   'request_declined',
   'request_expired',
+  'request_payment_failed',
   'booking_cancelled',
   'ride_cancelled',
   'ride_auto_cancelled',

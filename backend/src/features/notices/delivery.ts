@@ -2,6 +2,7 @@ import { noticeEvents } from '@ekraah/core/api/notices';
 import type { Notice } from '@ekraah/core/entities';
 import type { Language } from '@ekraah/core/i18n';
 import { describeNotice } from '@ekraah/core/notices';
+import { isPendingRequest } from '@ekraah/core/rides';
 import { toIndiaTime } from '@ekraah/core/time';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
@@ -30,7 +31,7 @@ export async function sendUnreadNoticesBySms(context: Context): Promise<number> 
 
   await runTransaction(context, async (transaction) => {
     const toNotice = await loadNoticeSerializer(transaction, rows);
-    for (const row of await excludeAnsweredRequests(transaction, rows)) {
+    for (const row of await excludeStaleNotices(transaction, rows)) {
       const { phone, language } = row.user;
       if (!phone) continue;
       await queueSms(transaction, {
@@ -48,18 +49,21 @@ export async function sendUnreadNoticesBySms(context: Context): Promise<number> 
   return rows.length;
 }
 
-async function excludeAnsweredRequests<NoticeRow extends Row.Notice>(
-  { db }: Transaction,
+/** Excludes a request that is no longer pending, and an acceptance that is no longer confirmed. */
+async function excludeStaleNotices<NoticeRow extends Row.Notice>(
+  { db, clock }: Transaction,
   rows: NoticeRow[],
 ): Promise<NoticeRow[]> {
-  const pendingRequests = await db.booking.findMany({
-    where: { id: { in: rows.flatMap((row) => row.bookingId ?? []) }, status: 'requested' },
-    select: { id: true },
+  const bookings = await db.booking.findMany({
+    where: { id: { in: rows.flatMap((row) => row.bookingId ?? []) } },
   });
-  return rows.filter(
-    (row) =>
-      row.kind !== 'request_received' || pendingRequests.some(({ id }) => id === row.bookingId),
-  );
+  return rows.filter(({ kind, bookingId }) => {
+    const booking = bookings.find(({ id }) => id === bookingId);
+    if (kind === 'request_received') {
+      return booking !== undefined && isPendingRequest(booking, clock.now());
+    }
+    return kind !== 'request_accepted' || booking?.status === 'confirmed';
+  });
 }
 
 function formatSms(notice: Notice, language: Language): string {

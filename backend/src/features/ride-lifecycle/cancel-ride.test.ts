@@ -130,6 +130,23 @@ describe('a ride that is never started', () => {
     expect(await backend.db.ride.findUnique({ where: { id: ride.id } })).toMatchObject({ status });
   });
 
+  it('ends at its deadline, however late the sweep runs', async () => {
+    const { driver, ride } = await createBookedRide(backend);
+
+    await backend.setClock('2027-01-20T12:00:00+05:30');
+
+    expect((await driver.get(`/rides/${ride.id}`)).body.ride.endedAt).toBe(
+      '2027-01-10T14:30:00.000Z',
+    );
+  });
+
+  it("refuses a rider's late cancellation between the deadline and the sweep", async () => {
+    const { rider, booking } = await createBookedRide(backend);
+    await backend.standIns.clock.setTime('2027-01-10T20:00:00+05:30');
+
+    expect((await postBookingAction(rider, booking, 'cancel')).status).toBe(409);
+  });
+
   it('refunds its riders and gives a strike', async () => {
     const { driver, booking } = await createBookedRide(backend);
 

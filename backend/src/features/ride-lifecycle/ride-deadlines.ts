@@ -1,6 +1,11 @@
 import { AUTO_CANCEL_DELAY_MS, OVERDUE_DELAY_MS } from '@ekraah/core/lifecycle';
 import { addMilliseconds } from '@ekraah/core/time';
-import { runTransaction, type Context, type Transaction } from '../../lib/context';
+import {
+  backdateTransaction,
+  runTransaction,
+  type Context,
+  type Transaction,
+} from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
 import { lockRideSeats } from '../bookings';
@@ -92,8 +97,10 @@ async function cancelUnstartedRide(
   await lockUser(transaction, driverId);
   const ride = await lockRideSeats(transaction, id);
   if (ride.status !== 'scheduled' || ride.departAt > latestDepartAt) return;
-  await cancelLockedRide(transaction, ride);
-  await createNotices(transaction, [toAutoCancelNotice(ride)]);
+  const deadline = addMilliseconds(ride.departAt, AUTO_CANCEL_DELAY_MS);
+  const backdatedTransaction = backdateTransaction(transaction, deadline);
+  await cancelLockedRide(backdatedTransaction, ride);
+  await createNotices(backdatedTransaction, [toAutoCancelNotice(ride)]);
 }
 
 function toAutoCancelNotice({ id, driverId }: RideIdentity): NewNotice {

@@ -7,6 +7,7 @@ export const NOTICE_STYLES: Record<NoticeKind, { icon: IconName; tone: Tone }> =
   request_received: { icon: 'hand-right', tone: 'warning' },
   request_withdrawn: { icon: 'arrow-undo', tone: 'neutral' },
   request_missed: { icon: 'time', tone: 'warning' },
+  request_payment_failed: { icon: 'card', tone: 'danger' },
   booking_cancelled: { icon: 'person-remove', tone: 'danger' },
   ride_auto_cancelled: { icon: 'close', tone: 'danger' },
   overdue_ride_cancelled: { icon: 'close', tone: 'danger' },

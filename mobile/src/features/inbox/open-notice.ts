@@ -14,6 +14,7 @@ export function openNotice(navigation: Navigation, notice: Notice): void {
     case 'request_received':
     case 'request_withdrawn':
     case 'request_missed':
+    case 'request_payment_failed':
     case 'booking_cancelled':
     case 'dispute_opened':
       // The booking in a driver's notice belongs to the rider.
