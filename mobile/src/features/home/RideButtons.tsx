@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Row } from '../../design-system';
+import { Button, Columns } from '../../design-system';
 import { useAppNavigation } from '../../navigation';
 import { useCurrentUser } from '../../services';
 

@@ -9,7 +9,7 @@ import {
 } from '@ekraah/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, DateField, Row, TimeField } from '../../../design-system';
+import { Button, Chip, Columns, DateField, Row, TimeField } from '../../../design-system';
 import { formatDay } from '../../../i18n';
 import { useNow } from '../../../services';
 import { getSoonestSearchTime } from '../search-criteria';

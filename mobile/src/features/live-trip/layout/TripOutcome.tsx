@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Row, Stack, StatusHeader, Text } from '../../../design-system';
+import { Button, Card, Columns, Stack, StatusHeader, Text } from '../../../design-system';
 import { formatNumber } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { RateTripButton } from '../../ratings';

@@ -1,7 +1,7 @@
 import type { Booking } from '@ekraah/core/entities';
 import { listBookingStops } from '@ekraah/core/tracking';
 import { useTranslation } from 'react-i18next';
-import { Divider, NumberPlate, Row } from '../../../design-system';
+import { Columns, Divider, NumberPlate } from '../../../design-system';
 import { formatDistance, formatVehicle } from '../../../i18n';
 import { ChatButton } from '../../chat';
 import { PersonLink } from '../../ratings';

@@ -1,7 +1,7 @@
 import { MAX_DEPARTURE_LEAD_MS } from '@ekraah/core/rides';
 import { addMilliseconds, toIndiaDate, toIndiaTimeOfDay } from '@ekraah/core/time';
 import { useTranslation } from 'react-i18next';
-import { DateField, Row, TimeField } from '../../../design-system';
+import { Columns, DateField, TimeField } from '../../../design-system';
 import type { OfferForm } from './use-offer-form';
 
 export function DepartureFields({ form }: { form: OfferForm }) {

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Row, Stack, Text } from '../../../design-system';
+import { Card, Columns, Icon, Row, Stack, Text } from '../../../design-system';
 import { useCurrentUser } from '../../../services';
 import { formatKilograms, formatLitres } from './format-eco';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, confirmAction, Row, TabScreen } from '../../../design-system';
+import { Button, Columns, confirmAction, TabScreen } from '../../../design-system';
 import { useAppNavigation, useRefetchOnFocus } from '../../../navigation';
 import { signOut, useCurrentUserQuery } from '../../../services';
 import { EcoCard } from '../eco/EcoCard';

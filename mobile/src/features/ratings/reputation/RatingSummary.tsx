@@ -1,7 +1,7 @@
 import type { Reputation } from '@ekraah/core/api/ratings';
 import { SPACE } from '@ekraah/core/tokens';
 import { useTranslation } from 'react-i18next';
-import { Card, ProgressBar, Row, Stack, Text } from '../../../design-system';
+import { Card, Columns, ProgressBar, Row, Stack, Text } from '../../../design-system';
 import { Stars } from '../Stars';
 
 /** The average beside a bar for each number of stars. */

@@ -1,7 +1,7 @@
 import type { Booking, Ride } from '@ekraah/core/entities';
 import { canRiderRaiseSos, isSosWindowOpen } from '@ekraah/core/safety';
 import { useTranslation } from 'react-i18next';
-import { Card, Row, Stack, Text } from '../../../design-system';
+import { Card, Columns, Stack, Text } from '../../../design-system';
 import { useNow } from '../../../services';
 import { SosButton } from './SosButton';
 import type { SosTrip } from './use-sos-press';

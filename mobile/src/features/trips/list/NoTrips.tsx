@@ -1,6 +1,6 @@
 import type { TripPeriod } from '@ekraah/core/api/trips';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Row, Stack, StatusHeader } from '../../../design-system';
+import { Button, Columns, EmptyState, Stack, StatusHeader } from '../../../design-system';
 import { useAppNavigation } from '../../../navigation';
 
 export function NoTrips({ period }: { period: TripPeriod }) {

@@ -10,7 +10,7 @@ import {
 import { EV_EQUIVALENT_KM_PER_LITRE } from '@ekraah/core/fares';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceGroup, FormField, FormTextField, Row, Stack } from '../../../design-system';
+import { ChoiceGroup, Columns, FormField, FormTextField, Stack } from '../../../design-system';
 
 const SEAT_OPTIONS = Array.from(
   { length: MAX_VEHICLE_SEATS - MIN_VEHICLE_SEATS + 1 },

@@ -2,7 +2,7 @@ import type { WalletSummary } from '@ekraah/core/api/wallet';
 import { DISPUTE_WINDOW_MS } from '@ekraah/core/bookings';
 import { HOUR_MS } from '@ekraah/core/time';
 import { useTranslation } from 'react-i18next';
-import { IconBadge, ListGroup, ListRow, Note, Row, Stack, Text } from '../../../design-system';
+import { Columns, IconBadge, ListGroup, ListRow, Note, Stack, Text } from '../../../design-system';
 import { formatDay, formatRupees } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { formatMaskedAccount } from '../entry-display';
