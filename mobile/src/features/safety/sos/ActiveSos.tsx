@@ -4,7 +4,17 @@ import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Columns, Icon, IconButton, Row, Stack, Text, useTheme, type IconName } from '../../../design-system';
+import {
+  Button,
+  Columns,
+  Icon,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  useTheme,
+  type IconName,
+} from '../../../design-system';
 import { useAppNavigation } from '../../../navigation';
 import { useCurrentUser, useIsOnline } from '../../../services';
 import { callEmergencyNumber, composeEmergencySms } from './emergency-actions';

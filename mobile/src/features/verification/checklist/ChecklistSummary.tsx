@@ -1,7 +1,16 @@
 import { RADIUS, type Tone } from '@ekraah/core/tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Columns, IconBadge, Row, Stack, Text, useTheme, type IconName } from '../../../design-system';
+import {
+  Card,
+  Columns,
+  IconBadge,
+  Row,
+  Stack,
+  Text,
+  useTheme,
+  type IconName,
+} from '../../../design-system';
 import { STATUS_TONES } from '../status-tones';
 import type { Checklist, ChecklistStep } from './checklist';
 
