@@ -1,4 +1,4 @@
-import { jest } from '@jest/globals';
+import { afterEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 120_000 });
@@ -27,4 +27,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('react-native-maps', () => jest.requireActual('./maps-mock'));
-jest.mock('socket.io-client', () => jest.requireActual('./socket-mock'));
+jest.mock('socket.io-client', () => jest.requireActual('@ekraah/test/socket-server'));
+
+afterEach(() => jest.requireMock('socket.io-client').socketServer.resetState());

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@ekraah/core/time';
+import { socketServer } from '@ekraah/test/socket-server';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { closeApp, mockBackend, renderApp, TEST_USER } from '../../../test/render-app';
-import { socketServer } from '../../../test/socket-mock';
 
 // jest-expo's mock of this module returns no value.
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

@@ -1,15 +1,10 @@
 import { EventEmitter } from 'node:events';
-import { afterEach } from '@jest/globals';
 
 function createServerState() {
   return { isAccepting: false, socket: null, receivedEvents: [], nextAcks: [] };
 }
 
 let state = createServerState();
-
-afterEach(() => {
-  state = createServerState();
-});
 
 /** The part of a Socket.IO client that the app uses. */
 class ClientSocket extends EventEmitter {
@@ -38,6 +33,7 @@ class ClientSocket extends EventEmitter {
   }
 }
 
+/** Replaces the `io` of socket.io-client in the app's tests. */
 export function io() {
   state.socket = new ClientSocket();
   return state.socket;
@@ -45,6 +41,10 @@ export function io() {
 
 /** A stand-in for the backend's socket server. It is unreachable until it accepts connections. */
 export const socketServer = {
+  resetState() {
+    state = createServerState();
+  },
+
   acceptConnections() {
     state.isAccepting = true;
     if (state.socket?.active) state.socket.connect();
