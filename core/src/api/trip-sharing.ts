@@ -56,7 +56,7 @@ const sharedTripSchema = object({
   /** The estimated time at `to`. Null once the person's trip has ended. */
   etaAt: timestampSchema.nullable().defined(),
   endedAt: timestampSchema.nullable().defined(),
-  /** Null before the ride starts, and once the person's trip has ended. */
+  /** Never from after the person's trip. Once that has ended, only an open SOS keeps it. */
   carPosition: carPositionSchema.nullable().defined(),
   sos: object({
     state: createEnumSchema(SOS_STATES).required(),

@@ -96,3 +96,8 @@ export function getBounds(points: Iterable<LatLng>): Bounds {
 export function isInBounds({ lat, lng }: LatLng, bounds: Bounds): boolean {
   return lat >= bounds.south && lat <= bounds.north && lng >= bounds.west && lng <= bounds.east;
 }
+
+/** Five decimal places are about a metre. */
+export function formatCoordinates({ lat, lng }: LatLng): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

@@ -1,8 +1,7 @@
-import { getDrivingTimeMs } from '../eta';
-import { getDistanceKm, getVectorLength } from '../geometry';
+import { getDistanceKm, getVectorLength, interpolateAlongPath } from '../geometry';
 import type { TimedRoute } from '../matching';
-import { addMilliseconds, HOUR_MS } from '../time';
-import { getRoutePoint, type RoutePosition } from './route-scale';
+import { addMilliseconds, HOUR_MS, SECOND_MS } from '../time';
+import { getRoutePoint, toPathKm, type RoutePosition } from './route-scale';
 
 const OFF_ROUTE_SPEED_KMH = 22;
 
@@ -37,4 +36,10 @@ export function estimateArrival(
     at: addMilliseconds(now, getVectorLength(alongMs, gapMs)),
     distanceKm: getVectorLength(toKm - fromKm, gapKm),
   };
+}
+
+function getDrivingTimeMs(route: TimedRoute, fromKm: number, toKm: number): number {
+  const getSeconds = (km: number) =>
+    interpolateAlongPath(route.path, route.vertexSeconds, toPathKm(route, km));
+  return Math.round(getSeconds(toKm) - getSeconds(fromKm)) * SECOND_MS;
 }

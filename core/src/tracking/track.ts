@@ -17,7 +17,7 @@ const MAX_REORDER_MS = MINUTE_MS;
 const MAX_GPS_ACCURACY_METRES = 100;
 const GPS_TIMEOUT_MS = 20 * SECOND_MS;
 
-/** A fix without a time has no speed, so only its distance from the route can discredit it. */
+/** A fix without a time has no speed, so only its distance from the route is checked. */
 const MAX_UNTIMED_GAP_KM = 5;
 
 export interface PositionFix extends LatLng {

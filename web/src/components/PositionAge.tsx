@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@ekraah/core/time';
+import { isPositionStale } from '@ekraah/core/tracking';
 import { radioOutline, timeOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { useServerTimeMs } from '../api/server-clock';
@@ -6,13 +6,11 @@ import { formatAge } from '../i18n/format';
 import { Icon } from './Icon';
 import { Pill } from './Pill';
 
-const MAX_LIVE_AGE_MS = 30 * SECOND_MS;
-
 /** `subject` says whose position it is, where a map shows two. */
 export function PositionAge({ at, subject }: { at: string; subject?: string }) {
   const { t } = useTranslation();
   const nowMs = useServerTimeMs();
-  const isLive = nowMs - Date.parse(at) <= MAX_LIVE_AGE_MS;
+  const isLive = !isPositionStale(new Date(at), new Date(nowMs));
   return (
     <Pill tone={isLive ? 'success' : 'warning'}>
       <Icon icon={isLive ? radioOutline : timeOutline} />

@@ -1,8 +1,8 @@
 import type { CarPosition } from '@ekraah/core/api/tracking';
 import type { SosPosition } from '@ekraah/core/api/trip-sharing';
+import { formatCoordinates } from '@ekraah/core/geometry';
 import { MINUTE_MS } from '@ekraah/core/time';
 import { useTranslation } from 'react-i18next';
-import { formatCoordinates } from '../i18n/format';
 import { Pill } from './Pill';
 import { PositionAge } from './PositionAge';
 
@@ -16,7 +16,10 @@ export function PositionPills({ sos, car }: { sos: SosPosition | null; car: CarP
       <PositionAge at={position.at} />
       <Pill tone="neutral">{formatCoordinates(position)}</Pill>
       {sos && car && isCarPositionNewer(car, sos) && (
-        <PositionAge at={car.at} subject={t('map.car')} />
+        <>
+          <PositionAge at={car.at} subject={t('map.car')} />
+          <Pill tone="neutral">{formatCoordinates(car)}</Pill>
+        </>
       )}
     </>
   );

@@ -1,8 +1,6 @@
 import {
   decodePolyline,
-  getBearingDegrees,
   getBounds,
-  getPointAlongPath,
   decodePath,
   offsetPoint,
   type LatLng,
@@ -10,13 +8,13 @@ import {
 import type { CarPosition } from '@ekraah/core/api/tracking';
 import type { SosPosition } from '@ekraah/core/api/trip-sharing';
 import { buildRouteOverlay, type MapCamera, type MapMarker } from '@ekraah/core/map-view';
+import { getCarPose } from '@ekraah/core/tracking';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCarPositionNewer } from './PositionPills';
 
 const SOS_RADIUS_KM = 2;
-const HEADING_SPAN_KM = 0.05;
 
 /** Room for the pills of a `.map-overlay`. */
 const OVERLAY_INSETS = { top: 32, bottom: 0 };
@@ -92,12 +90,7 @@ export function RouteMap({
 }
 
 function getCarBearing({ polyline, distanceKm }: RouteMapProps['route'], car: CarPosition): number {
-  const path = decodePath(polyline);
-  const alongKm = (car.progressKm / distanceKm) * path.lengthKm;
-  return getBearingDegrees(
-    getPointAlongPath(path, alongKm - HEADING_SPAN_KM),
-    getPointAlongPath(path, alongKm + HEADING_SPAN_KM),
-  );
+  return getCarPose({ path: decodePath(polyline), distanceKm }, car, car.progressKm).bearingDegrees;
 }
 
 // A changed camera undoes the user's panning, so it is built from rounded points and their bounds.

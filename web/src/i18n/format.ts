@@ -1,5 +1,4 @@
 import type { Vehicle } from '@ekraah/core/entities';
-import type { LatLng } from '@ekraah/core/geometry';
 import { DAY_MS, HOUR_MS, INDIA_TIME_ZONE_NAME, MINUTE_MS, SECOND_MS } from '@ekraah/core/time';
 import { getLanguage, i18n } from './instance';
 
@@ -59,11 +58,6 @@ export function formatDistance(km: number): string {
 /** ₹1,20,000 */
 export function formatRupees(amountInr: number): string {
   return `₹${amountInr.toLocaleString('en-IN')}`;
-}
-
-/** Five decimals are about a metre. */
-export function formatCoordinates({ lat, lng }: LatLng): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 export function formatVehicle({

@@ -12,6 +12,7 @@ import { useCamera } from './use-camera';
 import { useMapInstance } from './use-map-instance';
 import { useMapMetadata } from './use-map-metadata';
 import { useStableValue } from './use-stable-value';
+import { useTileRecovery } from './use-tile-recovery';
 
 const NO_INSETS = { top: 0, bottom: 0 };
 
@@ -40,6 +41,7 @@ export function MapView({
   const metadata = useMapMetadata(apiUrl);
   // The user can pan to a label that an interactive map cuts off.
   const edgePoints = useEdgePoints(isInteractive ? null : map);
+  useTileRecovery(map);
   useCamera(map, { camera, insets, onCenterChange });
 
   const fixedMarkers = markers.filter((marker) => marker.kind !== 'car');
