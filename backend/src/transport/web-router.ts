@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { LANGUAGES } from '@ekraah/core/i18n';
 import express, { Router, type RequestHandler } from 'express';
 import helmet from 'helmet';
+import { describeActiveSos, findSharedTrip } from '../features/trip-sharing';
+import type { Context } from '../lib/context';
 import { BACKEND_DIRECTORY } from '../lib/paths';
 
 /** The paths of what Vite builds from web/. */
@@ -18,6 +21,9 @@ export const RELEASE_WEB_BUILD: WebBuild = {
   consolePage: path.join(BUILD_DIRECTORY, 'console.html'),
   sharedTripPage: path.join(BUILD_DIRECTORY, 'shared-trip.html'),
 };
+
+const PAGE_HEADERS = { 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex, nofollow' };
+const ROOT_START_TAG = '<div id="root">';
 
 const SELF = "'self'";
 const GOOGLE_SIGN_IN_URL = 'https://accounts.google.com/gsi/';
@@ -40,7 +46,7 @@ const CONSOLE_DIRECTIVES = {
 };
 
 /** Serves the review console at /admin, and the shared-trip page at /trip/:token. */
-export function createWebRouter(build: WebBuild): Router {
+export function createWebRouter(context: Context, build: WebBuild): Router {
   return Router()
     .use('/assets', express.static(build.assetsDirectory, { immutable: true, maxAge: '1y' }))
     .get(
@@ -49,19 +55,36 @@ export function createWebRouter(build: WebBuild): Router {
       // Google's sign-in checks the referring origin, and its pop-up answers through the opener.
       helmet.referrerPolicy({ policy: 'strict-origin-when-cross-origin' }),
       helmet.crossOriginOpenerPolicy({ policy: 'same-origin-allow-popups' }),
-      createPageHandler(build.consolePage),
+      createConsoleHandler(build.consolePage),
     )
     .get(
       '/trip/:token',
       helmet.contentSecurityPolicy({ useDefaults: false, directives: PAGE_DIRECTIVES }),
       helmet.referrerPolicy({ policy: 'no-referrer' }),
-      createPageHandler(build.sharedTripPage),
+      createSharedTripHandler(context, build.sharedTripPage),
     );
 }
 
-function createPageHandler(pagePath: string): RequestHandler {
+function createConsoleHandler(pagePath: string): RequestHandler {
   return async (_request, response) => {
-    const html = await readFile(pagePath, 'utf8');
-    response.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex, nofollow' }).send(html);
+    response.set(PAGE_HEADERS).send(await readFile(pagePath, 'utf8'));
   };
+}
+
+/** The HTML itself states an SOS, because an old phone or a weak network may never run the script. */
+function createSharedTripHandler(context: Context, pagePath: string): RequestHandler {
+  return async (request, response) => {
+    const trip = await findSharedTrip(context, String(request.params.token));
+    const language = request.acceptsLanguages(...LANGUAGES) === 'hi' ? 'hi' : 'en';
+    const summary = trip ? escapeHtml(describeActiveSos(trip, language)) : '';
+    const html = await readFile(pagePath, 'utf8');
+    response
+      .status(trip ? 200 : 404)
+      .set(PAGE_HEADERS)
+      .send(html.replace(ROOT_START_TAG, (startTag) => startTag + summary));
+  };
+}
+
+function escapeHtml(text: string): string {
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 }

@@ -35,7 +35,7 @@ export async function startDevServer(
   const backend = await createBackend({ config, clock, identity: issuer.verifier, payments, sms });
   const { context, runSweep } = backend;
 
-  const webPages = createDevWebPages();
+  const webPages = createDevWebPages(context);
   const port = await backend.listen([
     createApiRouter(context, createDevRoutes(standIns, runSweep)),
     webPages.router,

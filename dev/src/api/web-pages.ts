@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { Context } from '@ekraah/backend/lib/context';
 import { createWebRouter } from '@ekraah/backend/transport/web-router';
 import { Router } from 'express';
 
@@ -13,7 +14,7 @@ const CONSOLE_PAGE = 'dev/console/index.html';
 const SHARED_TRIP_PAGE = 'web/shared-trip.html';
 
 /** Serves the web pages, with the console's test logins. The first request for one builds them. */
-export function createDevWebPages() {
+export function createDevWebPages(context: Context) {
   const outputDirectory = path.join(tmpdir(), `ekraah-web-${randomUUID()}`);
   let pendingBuilder: ReturnType<typeof startBuilder> | undefined;
 
@@ -24,7 +25,7 @@ export function createDevWebPages() {
       next();
     })
     .use(
-      createWebRouter({
+      createWebRouter(context, {
         assetsDirectory: path.join(outputDirectory, 'assets'),
         consolePage: path.join(outputDirectory, CONSOLE_PAGE),
         sharedTripPage: path.join(outputDirectory, SHARED_TRIP_PAGE),

@@ -6,9 +6,10 @@ import {
   createCompletedRide,
   createStartedRide,
 } from '@ekraah/test/booking-scenarios';
-import { dropRider, listNoticeKinds, pickUpRider } from '@ekraah/test/bookings';
+import { bookSeats, dropRider, listNoticeKinds, pickUpRider } from '@ekraah/test/bookings';
 import { getPointAtKm } from '@ekraah/test/rides';
 import { listContactSmsTexts, openContactLink, raiseSos, requestSos } from '@ekraah/test/safety';
+import { sendPing } from '@ekraah/test/tracking';
 import { describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
@@ -35,6 +36,19 @@ describe('position', () => {
     await backend.setClock(ride.departAt);
 
     expect(await raiseSos(rider, ride)).toMatchObject({ status: 'open', lat: null, lng: null });
+  });
+
+  it("is the last ping before a rider's drop, although the car has moved on", async () => {
+    const { driver, rider, ride, booking } = await createStartedRide(backend, {}, { toKm: 10 });
+    await bookSeats(await backend.createUser(), ride, { seatNos: [2], fromKm: 12 });
+    const socket = await driver.connectSocket();
+    await pickUpRider(driver, booking);
+    await sendPing(socket, ride, 10);
+    await dropRider(driver, booking);
+    await backend.advanceClock(MINUTE_MS);
+    await sendPing(socket, ride, 15);
+
+    expect(await raiseSos(rider, ride)).toMatchObject(getPointAtKm(ride, 10));
   });
 
   it("stays the rider's own after their drop", async () => {

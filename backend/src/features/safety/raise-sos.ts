@@ -7,6 +7,7 @@ import type { Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
 import { getRide } from '../rides';
 import { queueSms } from '../sms';
+import { findLatestPing } from '../tracking';
 import { createTripLink, describeCar, getTripLinkUrl } from '../trip-sharing';
 import { lockUser } from '../users';
 import { announceSosChange, ESCALATION_DELAY_MS } from './alerts';
@@ -101,16 +102,22 @@ async function openIncident(transaction: Transaction, { user, ride, booking }: S
   return event;
 }
 
-/** The car's last ping. It replaces a known position only if the sender has not left the car. */
+/** The car's last ping during the sender's trip. A rider may not see where it went afterwards. */
 async function findFallbackPosition(
-  { db }: Transaction,
+  transaction: Transaction,
   { ride, booking }: Sender,
   { positionAt }: Row.SosEvent,
 ) {
-  const car = await db.carPosition.findUnique({ where: { rideId: ride.id } });
-  if (!car) return null;
-  if (positionAt && (booking?.endedAt || positionAt > car.at)) return null;
-  return toPositionColumns(car, car.at, 'car');
+  const endedAt = booking?.endedAt;
+  if (endedAt && positionAt) return null;
+  const car = await transaction.db.carPosition.findUnique({ where: { rideId: ride.id } });
+  if (!car || (positionAt && positionAt > car.at)) return null;
+
+  const ping =
+    endedAt && car.at > endedAt
+      ? await findLatestPing(transaction, ride.id, { lte: endedAt })
+      : car;
+  return ping && toPositionColumns(ping, ping.at, 'car');
 }
 
 async function alertContact(transaction: Transaction, { user, ride }: Sender, eventId: string) {

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@ekraah/core/time';
 import { createApiClient } from '@ekraah/test/api-client';
 import { startTestBackend } from '@ekraah/test/backend';
+import { startBackendProcess } from '@ekraah/test/backend-process';
 import { createBookedRide, createStartedRide } from '@ekraah/test/booking-scenarios';
 import {
   bookSeats,
@@ -12,7 +13,7 @@ import {
 } from '@ekraah/test/bookings';
 import { getPointAtKm } from '@ekraah/test/rides';
 import { receiveEvent, sendPing } from '@ekraah/test/tracking';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 const backend = await startTestBackend();
 const secondBackend = await startTestBackend({ databaseUrl: backend.databaseUrl });
@@ -81,9 +82,11 @@ describe('sending', () => {
 });
 
 describe('delivery', () => {
-  it('reaches a rider who is connected to another server', async () => {
+  it('reaches a rider who is connected to another process', async () => {
     const { rider, ride, driverSocket } = await createTrackedRide();
-    const socket = await createApiClient(secondBackend.url, rider.token).connectSocket();
+    const otherProcess = await startBackendProcess(backend.databaseUrl);
+    onTestFinished(() => otherProcess.stop('SIGKILL'));
+    const socket = await createApiClient(otherProcess.url, rider.token).connectSocket();
     const update = receiveEvent(socket, 'ping:update');
 
     expect(await sendPing(driverSocket, ride, 2)).toEqual({ ok: true });

@@ -1,8 +1,8 @@
-import type { ContactSms, SosPosition } from '@ekraah/core/api/trip-sharing';
+import type { ContactSms, SharedTrip, SosPosition } from '@ekraah/core/api/trip-sharing';
 import type { DataContext } from '../../lib/context';
 import type { Row } from '../../lib/database';
 
-export function describeCar({ colour, make, model, plate }: Row.Vehicle): string {
+export function describeCar({ colour, make, model, plate }: SharedTrip['vehicle']): string {
   return `${colour} ${make} ${model}, ${plate}`;
 }
 

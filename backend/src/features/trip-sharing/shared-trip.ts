@@ -9,14 +9,21 @@ import type { Context } from '../../lib/context';
 import { hashToken } from '../../lib/crypto';
 import type { Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
-import { toCarPosition } from '../tracking';
+import { findLatestPing, toCarPosition } from '../tracking';
 import { toSosPosition } from './serializers';
 import { getDriverLeg, getRiderLeg, type TripLeg } from './trip-leg';
 
 /** A link outlasts its trip or incident by this long, so that the contact can see how it ended. */
 const EXPIRY_DELAY_MS = HOUR_MS;
 
-export async function getSharedTrip({ db, clock }: Context, token: string): Promise<SharedTrip> {
+export async function getSharedTrip(context: Context, token: string): Promise<SharedTrip> {
+  const trip = await findSharedTrip(context, token);
+  if (!trip) throw new ApiError('not_found', 'The trip link is unknown, revoked or expired');
+  return trip;
+}
+
+export async function findSharedTrip(context: Context, token: string): Promise<SharedTrip | null> {
+  const { db, clock } = context;
   const link = await db.tripLink.findUnique({
     where: { tokenHash: hashToken(token), revokedAt: null },
     include: {
@@ -25,7 +32,7 @@ export async function getSharedTrip({ db, clock }: Context, token: string): Prom
       ride: { include: { driver: { select: { name: true } }, vehicle: true, carPosition: true } },
     },
   });
-  if (!link) throw createInvalidLinkError();
+  if (!link) return null;
 
   const { ride, rideId, userId, bookingId } = link;
   const leg = bookingId
@@ -35,10 +42,10 @@ export async function getSharedTrip({ db, clock }: Context, token: string): Prom
   const now = clock.now();
   // An open incident keeps alive every link that had not expired when it was raised.
   const expiresAt = link.sosEvent ? getSosLinkExpiry(link.sosEvent) : getShareExpiry(ride, leg);
-  if (expiresAt && (openIncident?.at ?? now) >= expiresAt) throw createInvalidLinkError();
+  if (expiresAt && (openIncident?.at ?? now) >= expiresAt) return null;
 
   const incident = openIncident ?? link.sosEvent;
-  const isCarVisible = !leg.endedAt && incident?.status !== 'handled';
+  const car = await findVisibleCar(context, ride, leg, incident);
   const { make, model, colour, plate } = ride.vehicle;
   return {
     ...leg,
@@ -50,13 +57,24 @@ export async function getSharedTrip({ db, clock }: Context, token: string): Prom
     startAt: leg.startAt.toISOString(),
     endedAt: leg.endedAt?.toISOString() ?? null,
     etaAt: leg.endedAt ? null : estimateLegEnd(ride, ride.carPosition, leg, now).toISOString(),
-    carPosition: isCarVisible && ride.carPosition ? toCarPosition(ride.carPosition) : null,
+    carPosition: car && toCarPosition(car),
     sos: incident && toSharedSos(incident),
   };
 }
 
-function createInvalidLinkError(): ApiError {
-  return new ApiError('not_found', 'The trip link is unknown, revoked or expired');
+/** After the leg, an open incident shows where it ended, unless the sender's position is newer. */
+async function findVisibleCar(
+  context: Context,
+  ride: Row.Ride & { carPosition: Row.CarPosition | null },
+  { endedAt, toKm }: TripLeg,
+  incident: Row.SosEvent | null,
+) {
+  if (incident?.status === 'handled') return null;
+  if (!endedAt) return ride.carPosition;
+  if (!incident) return null;
+  const timeRange = { gt: incident.positionAt ?? undefined, lt: endedAt };
+  const ping = await findLatestPing(context, ride.id, timeRange);
+  return ping && { ...ping, progressKm: toKm };
 }
 
 function getSosLinkExpiry({ closedAt }: Row.SosEvent): Date | null {

@@ -1,9 +1,10 @@
-import { HOUR_MS } from '@ekraah/core/time';
+import { HOUR_MS, MINUTE_MS } from '@ekraah/core/time';
 import { startTestBackend } from '@ekraah/test/backend';
 import { createStartedRide } from '@ekraah/test/booking-scenarios';
 import { bookSeats, dropRider, pickUpRider, postBookingAction } from '@ekraah/test/bookings';
 import { getPointAtKm } from '@ekraah/test/rides';
 import { listContactSmsTexts, openContactLink, raiseSos } from '@ekraah/test/safety';
+import { sendPing } from '@ekraah/test/tracking';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
@@ -74,6 +75,19 @@ describe("the contact's link", () => {
     await backend.advanceClock(5 * HOUR_MS);
 
     expect((await openLink()).body.sos.state).toBe('active');
+  });
+
+  it('shows where a rider was dropped whose phone has been silent since their SOS', async () => {
+    await bookSeats(await backend.createUser(), ride, { seatNos: [2], fromKm: 12 });
+    const socket = await driver.connectSocket();
+    await raiseSos(rider, ride);
+    await backend.advanceClock(MINUTE_MS);
+    await sendPing(socket, ride, 8);
+    await backend.advanceClock(MINUTE_MS);
+    await completeTrip();
+    await sendPing(socket, ride, 15);
+
+    expect((await openLink()).body.carPosition).toMatchObject(getPointAtKm(ride, 8));
   });
 
   it('is not revived by a later incident', async () => {
