@@ -1,5 +1,5 @@
 import { offsetPoint } from '@ekraah/core/geometry';
-import { HOUR_MS, SECOND_MS } from '@ekraah/core/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@ekraah/core/time';
 import { getStorageKey } from '@ekraah/dev/preview/phone-storage';
 import {
   createBookedRide,
@@ -10,6 +10,7 @@ import { bookSeats, getBooking, pickUpRider, startRide } from '@ekraah/test/book
 import { expect as baseExpect, test } from '@ekraah/test/browser/fixtures';
 import { getRatingTotals } from '@ekraah/test/ratings';
 import { getPointAtKm, listTrips } from '@ekraah/test/rides';
+import { sendPing } from '@ekraah/test/tracking';
 
 // A car that is placed far from its last position moves only after three pings agree.
 const expect = baseExpect.configure({ timeout: 45 * SECOND_MS });
@@ -137,6 +138,62 @@ test('a driver marks a no-show after the wait', async ({ backend, openPhone }) =
 
   await expect(getHeading(phone, 'Ride completed')).toBeVisible();
   expect(await getBooking(rider, booking)).toMatchObject({ status: 'no_show', refundedInr: 40 });
+});
+
+test('a driver ends a ride that nobody has booked', async ({ backend, openPhone }) => {
+  const { driver, ride } = await createOfferedRide(backend);
+  await backend.setClock(ride.departAt);
+  await startRide(driver, ride);
+  const phone = await openLiveTrip(openPhone, driver, { location: ride.origin });
+
+  await getButton(phone, 'End ride').click();
+  await getButton(phone.getByRole('alertdialog'), /^End/).click();
+
+  await expect(getHeading(phone, 'Ride completed')).toBeVisible();
+});
+
+test("a rider is warned once the car's position is stale", async ({ backend, openPhone }) => {
+  const { rider } = await createStartedRide(backend);
+  const phone = await openLiveTrip(openPhone, rider);
+
+  await backend.advanceClock(2 * MINUTE_MS);
+
+  await expect(phone.getByText('Last seen · 2 min ago')).toBeVisible();
+  await expect(phone.getByText("We've lost the signal from Arjun's phone")).toBeVisible();
+});
+
+test('the car glides to the position of a ping', async ({ backend, openPhone }) => {
+  const { driver, rider, ride } = await createStartedRide(backend, {}, { fromKm: 1 });
+  const phone = await openLiveTrip(openPhone, rider, { reducedMotion: 'no-preference' });
+  const car = phone.getByRole('img', { name: 'The car' });
+  await expect(car).toBeVisible();
+  const drawnOffsets = await car.evaluateHandle((element) => {
+    const offsets = new Set();
+    const recordOffset = () => offsets.add(element.getBoundingClientRect().y);
+    new MutationObserver(recordOffset).observe(element.parentElement, { attributes: true });
+    return offsets;
+  });
+
+  await sendPing(await driver.connectSocket(), ride, 0.3);
+
+  await expect.poll(() => drawnOffsets.evaluate((offsets) => offsets.size)).toBeGreaterThan(4);
+});
+
+test('the map reloads its tiles after a time offline', async ({ backend, openPhone }) => {
+  const { rider } = await createStartedRide(backend);
+  const phone = await openLiveTrip(openPhone, rider);
+  const waitForTile = (eventName) =>
+    phone.context().waitForEvent(eventName, (request) => request.url().includes('/map/tiles/'));
+  await waitForTile('requestfinished');
+  await phone.setOffline(true);
+  await Promise.all([
+    waitForTile('requestfailed'),
+    getButton(phone, 'Show the whole route').click(),
+  ]);
+
+  const [request] = await Promise.all([waitForTile('requestfinished'), phone.setOffline(false)]);
+
+  expect((await request.response()).ok()).toBe(true);
 });
 
 test('a driver who leaves the route is led to the next pickup', async ({ backend, openPhone }) => {

@@ -1,7 +1,8 @@
+import { SPACE } from '@ekraah/core/tokens';
 import { createStartedRide } from '@ekraah/test/booking-scenarios';
 import { expect, test } from '@ekraah/test/browser/fixtures';
 import { holdSosButton } from '@ekraah/test/browser/sos';
-import { openContactLink } from '@ekraah/test/safety';
+import { openContactLink, raiseSos } from '@ekraah/test/safety';
 
 const LOCATION = { lat: 27.41, lng: 70.2 };
 
@@ -61,6 +62,17 @@ test("an SOS follows the rider's position until they are safe", async ({ backend
 
   await expect(phone.getByRole('heading', { name: "Glad you're safe" })).toBeVisible();
   expect((await getSharedSos()).state).toBe('safe');
+});
+
+test('the bar of an active SOS sits directly below the tabs', async ({ backend, openPhone }) => {
+  const { rider, ride } = await createStartedRide(backend);
+  await raiseSos(rider, ride);
+  const phone = await openPhone(rider, { location: LOCATION });
+
+  const bar = await phone.getByRole('button', { name: 'Your SOS is active' }).boundingBox();
+  const tab = await phone.getByRole('tab', { name: 'Home' }).boundingBox();
+
+  expect(bar.y - (tab.y + tab.height)).toBe(SPACE.xs);
 });
 
 test('a rider shares a trip and stops sharing it', async ({ backend, openPhone }) => {

@@ -41,9 +41,12 @@ export type LocationPermission = 'granted' | 'undetermined' | 'denied' | 'blocke
 
 export interface DeviceLocation {
   getPermission(): Promise<LocationPermission>;
+  /** Also offers to turn on location services. No other method opens a system dialog. */
   requestPermission(): Promise<LocationPermission>;
   /** Rejects without permission or without a position fix. */
   getCurrentPosition(): Promise<LatLng>;
+  /** The system's cached fix, if it is recent enough. Rejects without permission. */
+  getLastKnownPosition(maxAgeMs: number): Promise<LatLng | null>;
   watchPosition(onPosition: (fix: PositionFix) => void): Promise<Unsubscribe>;
 }
 

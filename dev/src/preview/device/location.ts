@@ -26,6 +26,7 @@ export function createLocation(phoneId: string): DeviceLocation {
     getPermission,
     requestPermission: getPermission,
     getCurrentPosition,
+    getLastKnownPosition: getCurrentPosition,
     async watchPosition(onPosition) {
       onPosition(await getFix());
       // As on a phone, a watch falls silent when its permission is withdrawn.

@@ -55,7 +55,8 @@ export const nativeDevice: Device = {
   },
 
   speakText(text, language) {
-    Speech.speak(text, { language: `${language}-IN` });
+    // In a separate audio session, iOS ducks the driver's music instead of stopping it.
+    Speech.speak(text, { language: `${language}-IN`, useApplicationAudioSession: false });
   },
 
   stopSpeech() {

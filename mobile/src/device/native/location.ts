@@ -3,7 +3,14 @@ import { SECOND_MS } from '@ekraah/core/time';
 import * as Location from 'expo-location';
 import type { DeviceLocation, LocationPermission } from '../types';
 
+// With location turned off, Android would open a dialog, which cancels a hold of the SOS button.
+const FIX_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  mayShowUserSettingsDialog: false,
+};
+
 const WATCH_OPTIONS: Location.LocationOptions = {
+  ...FIX_OPTIONS,
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: SECOND_MS,
   distanceInterval: 0,
@@ -15,11 +22,21 @@ export const nativeLocation: DeviceLocation = {
   },
 
   async requestPermission() {
-    return toPermission(await Location.requestForegroundPermissionsAsync());
+    const permission = toPermission(await Location.requestForegroundPermissionsAsync());
+    if (permission === 'granted' && !(await Location.hasServicesEnabledAsync())) {
+      // It rejects if the user declines, and the caller then finds no fix.
+      await Promise.allSettled([Location.enableNetworkProviderAsync()]);
+    }
+    return permission;
   },
 
   async getCurrentPosition() {
-    return toLatLng(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+    return toLatLng(await Location.getCurrentPositionAsync(FIX_OPTIONS));
+  },
+
+  async getLastKnownPosition(maxAgeMs) {
+    const location = await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs });
+    return location && toLatLng(location);
   },
 
   async watchPosition(onPosition) {

@@ -1,10 +1,10 @@
-import { MIN_TOUCH_SIZE } from '@ekraah/core/tokens';
+import { MIN_TOUCH_SIZE, SPACE } from '@ekraah/core/tokens';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Row, Text, Touchable, useTheme } from '../../../design-system';
 import { useAppNavigation, useTopRoute } from '../../../navigation';
 
-/** Leads back to the SOS screen from any other. It sits below the navigator, so it covers nothing. */
+/** Leads back to the SOS screen from any other. It sits below the navigator, clear of its content. */
 export function ActiveSosBar({ isQueued }: { isQueued: boolean }) {
   const { t } = useTranslation('safety', { keyPrefix: 'bar' });
   const { colors } = useTheme();
@@ -13,11 +13,14 @@ export function ActiveSosBar({ isQueued }: { isQueued: boolean }) {
   const isSosScreenOpen = useTopRoute()?.name === 'Sos';
   if (isSosScreenOpen) return null;
 
+  const barStyle = {
+    // Each screen pads itself for the home indicator, so the bar overlaps that empty padding.
+    marginTop: -Math.max(0, insets.bottom - SPACE.xs),
+    paddingBottom: insets.bottom,
+    backgroundColor: colors.sos,
+  };
   return (
-    <Touchable
-      onPress={() => navigation.navigate('Sos')}
-      style={{ paddingBottom: insets.bottom, backgroundColor: colors.sos }}
-    >
+    <Touchable onPress={() => navigation.navigate('Sos')} style={barStyle}>
       <Row paddingX="lg" paddingY="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
         <Icon name="radio" color="onFill" />
         <Text flex variant="strong" color="onFill">

@@ -44,7 +44,7 @@ export function SosButton({ trip }: { trip: SosTrip }) {
     if (await confirmAction({ ...question, isDestructive: true })) raiseSos();
   }
 
-  const hold = Gesture.LongPress()
+  const longPressGesture = Gesture.LongPress()
     .runOnJS(true)
     .minDuration(HOLD_DURATION_MS)
     // A finger slips in a moving car.
@@ -53,12 +53,12 @@ export function SosButton({ trip }: { trip: SosTrip }) {
     .onBegin(() => setIsHeld(true))
     .onStart(raiseSos)
     .onFinalize(() => setIsHeld(false));
-  const tap = Gesture.Tap()
+  const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .onStart(() => showToast(t('tapHint'), { kind: 'info' }));
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(hold, tap)}>
+    <GestureDetector gesture={Gesture.Simultaneous(longPressGesture, tapGesture)}>
       <View
         accessible
         collapsable={false}

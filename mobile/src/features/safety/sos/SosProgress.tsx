@@ -17,7 +17,7 @@ interface SosProgressProps {
   isSending: boolean;
 }
 
-/** Who has been reached. A row is ticked only on the server's word. */
+/** Who has been reached. A step is done only once the server confirms it. */
 export function SosProgress({ event, isSending }: SosProgressProps) {
   const { t } = useTranslation('safety', { keyPrefix: 'progress' });
   const { colors } = useTheme();
@@ -68,7 +68,7 @@ function LocationRow({ position }: Pick<SosEvent, 'position'>) {
 
   return (
     <StepRow title={t('location')} {...step}>
-      {permission && permission !== 'granted' && (
+      {permission && (permission !== 'granted' || step.status === 'failed') && (
         <TextButton
           color="onFill"
           icon="locate"

@@ -1,12 +1,10 @@
 import type { User } from '@ekraah/core/entities';
+import { formatCoordinates } from '@ekraah/core/geometry';
 import { EMERGENCY_NUMBER } from '@ekraah/core/safety';
 import { formatVehicle, i18n } from '../../../i18n';
 import { getDevice, showToast } from '../../../services';
 import { findRecentPosition } from './position';
 import type { SosTrip } from './use-sos-press';
-
-/** Five decimal places are about a metre. */
-const COORDINATE_DECIMALS = 5;
 
 export async function callEmergencyNumber(): Promise<void> {
   try {
@@ -25,11 +23,7 @@ export async function composeEmergencySms(
   const position = await findRecentPosition();
   const sentences = [t('help', { name })];
   if (vehicle) sentences.push(t('car', { car: formatVehicle(vehicle), plate: vehicle.plate }));
-  if (position) {
-    const lat = position.lat.toFixed(COORDINATE_DECIMALS);
-    const lng = position.lng.toFixed(COORDINATE_DECIMALS);
-    sentences.push(t('position', { lat, lng }));
-  }
+  if (position) sentences.push(t('position', { coordinates: formatCoordinates(position) }));
 
   const recipients = emergencyPhone ? [emergencyPhone, EMERGENCY_NUMBER] : [EMERGENCY_NUMBER];
   try {

@@ -5,23 +5,19 @@ import { getDevice } from '../../../services';
 const FIX_TIMEOUT_MS = SECOND_MS;
 const MAX_FIX_AGE_MS = MINUTE_MS;
 
-let lastFix: { position: LatLng; timestamp: number } | undefined;
-
 /** Resolves to null without permission or a fix. It never prompts. */
-export async function requestFix(): Promise<LatLng | null> {
-  try {
-    lastFix = { position: await getDevice().location.getCurrentPosition(), timestamp: Date.now() };
-    return lastFix.position;
-  } catch {
-    return null;
-  }
+export function requestFix(): Promise<LatLng | null> {
+  return getDevice()
+    .location.getCurrentPosition()
+    .catch(() => null);
 }
 
 /** The best position that is known within a second, since an SOS must not wait for GPS. */
 export async function findRecentPosition(): Promise<LatLng | null> {
-  await Promise.race([
+  const { location } = getDevice();
+  const fix = await Promise.race([
     requestFix(),
-    new Promise<void>((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS)),
+    new Promise<null>((resolve) => setTimeout(() => resolve(null), FIX_TIMEOUT_MS)),
   ]);
-  return lastFix && Date.now() - lastFix.timestamp <= MAX_FIX_AGE_MS ? lastFix.position : null;
+  return fix ?? location.getLastKnownPosition(MAX_FIX_AGE_MS).catch(() => null);
 }

@@ -10,11 +10,16 @@ export function LocationWarning() {
   const failure = useStore(positionStore, (state) => state.failure);
   const isOnline = useIsOnline();
 
-  if (failure === 'denied') {
-    const action = { label: t('allow'), onPress: requestLocationAccess };
-    return <Banner tone="danger" message={t('denied')} action={action} />;
+  if (failure) {
+    const label = t(failure === 'denied' ? 'allow' : 'turnOn');
+    return (
+      <Banner
+        tone="danger"
+        message={t(failure)}
+        action={{ label, onPress: requestLocationAccess }}
+      />
+    );
   }
-  if (failure === 'unavailable') return <Banner tone="danger" message={t('unavailable')} />;
   return isOnline ? null : <Banner tone="warning" icon="cloud-offline" message={t('offline')} />;
 }
 

@@ -8,6 +8,9 @@ interface PositionState {
   failure: 'denied' | 'unavailable' | null;
 }
 
+/** A watch reports nothing more after an error on iOS, or with location turned off on Android. */
+const MAX_CHECKS_WITHOUT_FIX = 6;
+
 const INITIAL_STATE: PositionState = { fix: null, failure: null };
 
 /** The driver's own position, for as long as they have a ride under way. */
@@ -17,23 +20,31 @@ export const positionStore = createStore(() => INITIAL_STATE);
 export function startPositionWatch(): Unsubscribe {
   const { location } = getDevice();
   let isStopped = false;
+  let checksWithoutFix = 0;
   let stopWatch: Unsubscribe | undefined;
   let checkTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function releaseWatch(state: PositionState): void {
     stopWatch?.();
     stopWatch = undefined;
+    checksWithoutFix = 0;
     positionStore.setState(state);
   }
 
+  function storeFix(fix: PositionFix): void {
+    checksWithoutFix = 0;
+    positionStore.setState({ fix, failure: null });
+  }
+
   async function checkWatch(): Promise<void> {
+    checksWithoutFix += 1;
     try {
-      if ((await location.getPermission()) === 'granted') {
-        stopWatch ??= await location.watchPosition((fix) =>
-          positionStore.setState({ fix, failure: null }),
-        );
-      } else {
+      if ((await location.getPermission()) !== 'granted') {
         releaseWatch({ fix: null, failure: 'denied' });
+      } else if (checksWithoutFix > MAX_CHECKS_WITHOUT_FIX) {
+        releaseWatch({ fix: null, failure: 'unavailable' });
+      } else {
+        stopWatch ??= await location.watchPosition(storeFix);
       }
     } catch {
       releaseWatch({ fix: null, failure: 'unavailable' });

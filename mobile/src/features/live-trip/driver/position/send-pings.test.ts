@@ -85,6 +85,21 @@ it('resumes when a withdrawn permission is granted again', async () => {
   expect(positionStore.getState()).toEqual({ fix: FIX, failure: null });
 });
 
+it('reports a watch that has given no fix for 35 seconds', async () => {
+  startDriving();
+  await jest.advanceTimersByTimeAsync(35_000);
+  expect(positionStore.getState()).toEqual({ fix: null, failure: 'unavailable' });
+});
+
+it('restarts a watch that has stopped giving fixes', async () => {
+  startDriving();
+  await jest.advanceTimersByTimeAsync(35_000);
+  positionStore.setState({ fix: null });
+
+  await advanceIntervals(1);
+  expect(positionStore.getState()).toEqual({ fix: FIX, failure: null });
+});
+
 it('reports a ride that was ended elsewhere', async () => {
   emitSocketEvent.mockRejectedValue({ code: 'ride_not_started' });
   const { onRideEnded } = startDriving();
