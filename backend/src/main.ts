@@ -35,7 +35,7 @@ await runCommand(async () => {
     host: settings.METRICS_HOST,
     port: settings.METRICS_PORT,
   });
-  const port = await backend.listen([createWebRouter(RELEASE_WEB_BUILD)]);
+  const port = await backend.listen([createWebRouter(backend.context, RELEASE_WEB_BUILD)]);
   logger.info({ port, metricsPort: metricsServer.port }, 'Listening');
 
   await shutdownSignal;
