@@ -8,3 +8,18 @@ model ProfilePhoto {
 
   @@map("profile_photos")
 }
+
+/// A user's running totals, in both roles, for the trips that began in one month.
+model EcoMonth {
+  userId          String @map("user_id") @db.Uuid
+  /// YYYY-MM in Asia/Kolkata.
+  month           String
+  tripCount       Int    @map("trip_count")
+  co2SavedKg      Float  @map("co2_saved_kg")
+  fuelSavedLitres Float  @map("fuel_saved_litres")
+
+  user User @relation(fields: [userId], references: [id])
+
+  @@id([userId, month])
+  @@map("eco_months")
+}

@@ -9,10 +9,11 @@ model SmsMessage {
   /// Cleared once sent or expired, since it may hold an OTP or a trip link.
   text            String?
   createdAt       DateTime  @map("created_at") @db.Timestamptz(3)
-  expiresAt       DateTime  @map("expires_at") @db.Timestamptz(3)
+  /// Cleared with `text`, so that the sweep reads only pending messages.
+  expiresAt       DateTime? @map("expires_at") @db.Timestamptz(3)
   sentAt          DateTime? @map("sent_at") @db.Timestamptz(3)
 
-  @@index([sentAt, expiresAt])
+  @@index([expiresAt])
   @@index([userId])
   @@index([mentionedUserId])
   @@map("sms_messages")

@@ -62,6 +62,7 @@ model User {
   sessions        Session[]
   vehicles        Vehicle[]
   savedPlaces     SavedPlace[]
+  ecoMonths       EcoMonth[]
   rides           Ride[]
   series          RideSeries[]
   seatLocks       SeatLock[]

@@ -1,15 +1,18 @@
 import type { DataContext, Transaction } from '../../lib/context';
-import { buildUserRideFilter } from './user-rides';
+import { buildUserRidesQuery } from './user-rides';
 
 /** Whether the user is a party to an open dispute, or was in the car of an open SOS incident. */
 async function hasOpenCase({ db }: DataContext, userId: string): Promise<boolean> {
-  const disputeCount = await db.reviewCase.count({
-    where: { kind: 'dispute', closedAt: null, OR: [{ userId }, { booking: { driverId: userId } }] },
-  });
-  const incidentCount = await db.sosEvent.count({
-    where: { status: 'open', ride: buildUserRideFilter(userId) },
-  });
-  return disputeCount + incidentCount > 0;
+  const openCases = await db.$queryRaw<unknown[]>`
+    SELECT id FROM review_cases
+    WHERE user_id = ${userId}::uuid AND kind = 'dispute' AND closed_at IS NULL
+    UNION ALL
+    SELECT review_cases.id FROM bookings JOIN review_cases ON booking_id = bookings.id
+    WHERE driver_id = ${userId}::uuid AND kind = 'dispute' AND closed_at IS NULL
+    UNION ALL
+    SELECT id FROM sos_events WHERE status = 'open' AND ride_id IN (${buildUserRidesQuery(userId)})
+    LIMIT 1`;
+  return openCases.length > 0;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { startTestBackend } from '@ekraah/test/backend';
 import { createBookedRide, createCompletedRide } from '@ekraah/test/booking-scenarios';
+import { bookSeats, completeRide } from '@ekraah/test/bookings';
 import { expect, it } from 'vitest';
 
 const backend = await startTestBackend();
@@ -18,6 +19,18 @@ it.each(['rider', 'driver'])('credits the %s of a 10 km segment with 1.2 kg', as
     tripCount: 1,
     co2SavedKg: expect.closeTo(1.2),
     fuelSavedLitres: expect.closeTo(10 / 15),
+  });
+});
+
+it("adds up two riders' savings as one trip of their driver", async () => {
+  const { driver, ride, booking } = await createBookedRide(backend);
+  const secondBooking = await bookSeats(await backend.createUser(), ride, { seatNos: [2] });
+
+  await completeRide(backend, driver, ride, [booking, secondBooking]);
+
+  expect((await listMonths(driver)).items[0]).toMatchObject({
+    tripCount: 1,
+    co2SavedKg: expect.closeTo(4.8),
   });
 });
 

@@ -18,6 +18,7 @@ async function searchUserIds(q) {
 
 it.each([
   'kav',
+  'ka d',
   " d'souza   KAVYA ",
   '098765-43210',
   '+91 98765 43210',
@@ -30,6 +31,10 @@ it.each([
 
 it.each(['%', 'k_vya', '\\'])('treats %j as text rather than a pattern', async (text) => {
   expect(await searchUserIds(text)).toEqual([]);
+});
+
+it('matches two letters only at the start of a word', async () => {
+  expect(await searchUserIds('vy')).toEqual([]);
 });
 
 it("lists the newest accounts for a blank query, without the reviewer's own", async () => {

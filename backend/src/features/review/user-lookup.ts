@@ -13,6 +13,7 @@ import { listUserCases } from './cases/case-queue';
 import { USER_CONTACT_SELECT } from './serializers';
 
 const MAX_MATCH_COUNT = 100;
+const TRIGRAM_LENGTH = 3;
 
 export async function searchUsers(
   { db, config }: DataContext,
@@ -67,11 +68,17 @@ function buildSearchFilter(text: string): Prisma.UserWhereInput {
   const plate = normalizePlate(text);
   if (plate) return { vehicles: { some: { plate } } };
   if (text.includes('@')) return { email: text.toLowerCase() };
-  return {
-    AND: text.split(/\s+/).map((word) => ({
-      name: { contains: escapeLikePattern(word), mode: 'insensitive' },
-    })),
-  };
+  return { AND: text.split(/\s+/).map(buildNameFilter) };
+}
+
+/** The trigram index can find one or two letters only at the start of a word. */
+function buildNameFilter(word: string): Prisma.UserWhereInput {
+  const pattern = escapeLikePattern(word);
+  const filters =
+    word.length < TRIGRAM_LENGTH
+      ? [{ startsWith: pattern }, { contains: ` ${pattern}` }]
+      : [{ contains: pattern }];
+  return { OR: filters.map((filter) => ({ name: { ...filter, mode: 'insensitive' } })) };
 }
 
 /** Prisma passes `contains` to LIKE unescaped. */

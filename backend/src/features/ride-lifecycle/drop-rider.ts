@@ -1,7 +1,6 @@
 import type { Booking } from '@ekraah/core/entities';
 import { getCo2SavedKg, getFuelSavedLitres } from '@ekraah/core/fares';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
-import type { Row } from '../../lib/database';
 import {
   freeSeats,
   getBooking,
@@ -15,6 +14,7 @@ import { createNotices } from '../notices';
 import { settleBooking } from '../payments';
 import { lockUser } from '../users';
 import { completeRideIfFinished } from './complete-ride';
+import { addToUserTotals } from './user-totals';
 
 export async function dropRider(
   context: Context,
@@ -52,23 +52,4 @@ export async function dropLockedRider(
   await settleBooking(transaction, { ride, booking }, 'trip_completed');
   await addToUserTotals(transaction, droppedBooking);
   await createNotices(transaction, [toRiderNotice(booking, 'trip_completed')]);
-}
-
-async function addToUserTotals({ db }: Transaction, booking: Row.Booking): Promise<void> {
-  const savings = {
-    co2SavedKg: { increment: booking.co2SavedKg },
-    fuelSavedLitres: { increment: booking.fuelSavedLitres },
-  };
-  await db.user.update({
-    where: { id: booking.riderId },
-    data: { ...savings, tripCount: { increment: 1 } },
-  });
-  // A ride is one trip for its driver, however many riders it carries.
-  const dropCount = await db.booking.count({
-    where: { rideId: booking.rideId, status: 'dropped' },
-  });
-  await db.user.update({
-    where: { id: booking.driverId },
-    data: { ...savings, tripCount: { increment: dropCount === 1 ? 1 : 0 } },
-  });
 }

@@ -7,6 +7,7 @@ import { awaitWithTimeout } from '../../lib/timeout';
 export const SEND_SMS_JOB = 'send-sms';
 
 const SEND_TIMEOUT_MS = 10 * SECOND_MS;
+const NOT_PENDING = { text: null, expiresAt: null };
 
 interface SmsRequest {
   /** The user whose personal data the message holds, who need not be its recipient. */
@@ -39,12 +40,15 @@ export function sendQueuedSms({ db, clock, locks, sms }: Context, id: string): P
     if (!message?.text) return;
     const sending = sms.send({ idempotencyKey: id, to: message.to, text: message.text });
     await awaitWithTimeout(sending, SEND_TIMEOUT_MS, 'SmsSender.send');
-    await db.smsMessage.updateMany({ where: { id }, data: { sentAt: clock.now(), text: null } });
+    await db.smsMessage.updateMany({
+      where: { id },
+      data: { ...NOT_PENDING, sentAt: clock.now() },
+    });
   });
 }
 
 function getPendingFilter({ clock }: Context) {
-  return { sentAt: null, expiresAt: { gt: clock.now() }, text: { not: null } };
+  return { expiresAt: { gt: clock.now() } };
 }
 
 export function countPendingSms(context: Context): Promise<number> {
@@ -64,8 +68,8 @@ export async function sendPendingSms(context: Context): Promise<number> {
 
 export async function clearExpiredSms({ db, clock }: Context): Promise<number> {
   const { count } = await db.smsMessage.updateMany({
-    where: { sentAt: null, expiresAt: { lte: clock.now() }, text: { not: null } },
-    data: { text: null },
+    where: { expiresAt: { lte: clock.now() } },
+    data: NOT_PENDING,
   });
   return count;
 }

@@ -14,7 +14,7 @@ export function toSosPosition(event: Row.SosEvent): SosPosition | null {
 
 export function toContactSms({ to, sentAt, expiresAt }: Row.SmsMessage, now: Date): ContactSms {
   if (sentAt) return { phone: to, status: 'sent', sentAt: sentAt.toISOString() };
-  return { phone: to, status: now < expiresAt ? 'sending' : 'failed', sentAt: null };
+  return { phone: to, status: expiresAt && now < expiresAt ? 'sending' : 'failed', sentAt: null };
 }
 
 export async function loadContactSms(

@@ -22,6 +22,7 @@ export const PURGE_PLAN: Record<Prisma.ModelName, PurgeRule> = {
   VerificationDocument: ({ db, userId }) =>
     db.verificationDocument.deleteMany({ where: { userId } }),
   BankAccount: ({ db, userId }) => db.bankAccount.deleteMany({ where: { userId } }),
+  EcoMonth: ({ db, userId }) => db.ecoMonth.deleteMany({ where: { userId } }),
   SavedPlace: ({ db, userId }) => db.savedPlace.deleteMany({ where: { userId } }),
   SavedSearch: ({ db, userId }) => db.savedSearch.deleteMany({ where: { userId } }),
   Block: ({ db, userId }) =>

@@ -1,4 +1,4 @@
-import { buildUserRideFilter } from '../user-rides';
+import { buildUserRidesQuery } from '../user-rides';
 import type { PurgeScope } from './purge-scope';
 
 export async function eraseNotices({ db, userId }: PurgeScope): Promise<void> {
@@ -15,23 +15,19 @@ export async function eraseSms({ db, userId }: PurgeScope): Promise<void> {
 /** A reviewer's note on another person's incident can describe anyone who was in the car. */
 export async function eraseIncidents({ db, userId }: PurgeScope): Promise<void> {
   await db.sosEvent.deleteMany({ where: { userId } });
-  await db.sosEvent.updateMany({
-    where: { ride: buildUserRideFilter(userId) },
-    data: { note: null },
-  });
+  await db.$executeRaw`
+    UPDATE sos_events SET note = NULL WHERE ride_id IN (${buildUserRidesQuery(userId)})`;
 }
 
 /** A dispute stays without its text, since it explains a refund or still holds an earning. */
 export async function eraseCases({ db, userId }: PurgeScope): Promise<void> {
   await db.reviewCase.deleteMany({ where: { userId, kind: { not: 'dispute' } } });
-  await db.reviewCase.updateMany({
-    where: { OR: [{ userId }, { booking: { driverId: userId } }] },
-    data: { description: null, note: null },
-  });
-  await db.reviewCase.updateMany({
-    where: { ride: buildUserRideFilter(userId) },
-    data: { note: null },
-  });
+  // An OR across two tables could not use either index.
+  for (const where of [{ userId }, { booking: { driverId: userId } }]) {
+    await db.reviewCase.updateMany({ where, data: { description: null, note: null } });
+  }
+  await db.$executeRaw`
+    UPDATE review_cases SET note = NULL WHERE ride_id IN (${buildUserRidesQuery(userId)})`;
 }
 
 /** The stars stay, so no average changes. */
