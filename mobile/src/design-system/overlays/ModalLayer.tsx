@@ -1,11 +1,10 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 import { dismissConfirmation } from './confirm-action';
-import { createLayerStack, useIsTopLayer } from './layer-stack';
+import { createModalQueue, ModalQueueContext, useIsFirstInModalQueue } from './modal-queue';
 import { OverlayHost } from './OverlayHost';
-
-const modalStack = createLayerStack();
 
 export interface ModalLayerProps extends PropsWithChildren {
   isOpen: boolean;
@@ -15,7 +14,10 @@ export interface ModalLayerProps extends PropsWithChildren {
 
 /** A transparent, edge-to-edge modal in which gestures, toasts and confirmations work. */
 export function ModalLayer({ isOpen, title, onClose, children }: ModalLayerProps) {
-  const isTopmost = useIsTopLayer(modalStack, isOpen);
+  const isVisible = useIsFirstInModalQueue(isOpen);
+  const [childQueue] = useState(createModalQueue);
+  const isCovered = useStore(childQueue, ({ entries }) => entries.length > 0);
+
   return (
     <Modal
       transparent
@@ -23,14 +25,16 @@ export function ModalLayer({ isOpen, title, onClose, children }: ModalLayerProps
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      aria-hidden={!isTopmost}
-      visible={isOpen}
+      aria-hidden={isCovered}
+      visible={isVisible}
       onRequestClose={() => {
         if (!dismissConfirmation()) onClose();
       }}
     >
       <GestureHandlerRootView>
-        <OverlayHost>{children}</OverlayHost>
+        <ModalQueueContext value={childQueue}>
+          <OverlayHost>{children}</OverlayHost>
+        </ModalQueueContext>
       </GestureHandlerRootView>
     </Modal>
   );

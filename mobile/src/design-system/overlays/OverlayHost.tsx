@@ -1,20 +1,26 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useId, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { confirmStore } from './confirm-action';
 import { ConfirmDialog } from './ConfirmDialog';
-import { createLayerStack, useIsTopLayer } from './layer-stack';
 import { ToastHost } from './ToastHost';
 
-const hostStack = createLayerStack();
+const hostStore = createStore<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
 /**
  * Draws toasts and confirmations over `children`. A native modal covers the app's own host, so each
  * modal mounts another, and the newest one is used.
  */
 export function OverlayHost({ children }: PropsWithChildren) {
-  const isTopmost = useIsTopLayer(hostStack);
+  const hostId = useId();
+  const isTopmost = useStore(hostStore, ({ hostIds }) => hostIds.at(-1) === hostId);
   const request = useStore(confirmStore, (state) => (isTopmost ? state.request : null));
+
+  useEffect(() => {
+    hostStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () =>
+      hostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+  }, [hostId]);
 
   return (
     <>
