@@ -25,7 +25,7 @@ export function TripView({ trip, isOffline }: { trip: SharedTrip; isOffline: boo
       </div>
       <section className="trip-sheet">
         <TripHeadline trip={trip} />
-        <div className="row">
+        <div className="trip-driver row">
           <Avatar name={trip.driverName} />
           <div className="row-text">
             <strong>{t('driver', { name: trip.driverName })}</strong>

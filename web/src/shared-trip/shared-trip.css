@@ -7,6 +7,7 @@
 }
 
 .trip-header {
+  flex-wrap: wrap;
   padding: max(var(--space-sm), env(safe-area-inset-top)) var(--space-lg) var(--space-sm);
   strong {
     flex: 1;
@@ -77,6 +78,13 @@
   }
   p {
     color: var(--color-muted);
+  }
+}
+
+.trip-driver {
+  flex-wrap: wrap;
+  .row-text {
+    flex-basis: 7rem;
   }
 }
 

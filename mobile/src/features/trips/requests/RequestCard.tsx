@@ -1,7 +1,16 @@
 import type { SeatRequest } from '@ekraah/core/api/trips';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, PersonRow, Pill, RouteStrip, Row, Text } from '../../../design-system';
+import {
+  Button,
+  Card,
+  Columns,
+  PersonRow,
+  Pill,
+  RouteStrip,
+  Row,
+  Text,
+} from '../../../design-system';
 import {
   formatDayTime,
   formatPersonName,
@@ -45,7 +54,7 @@ export function RequestCard({ request }: { request: SeatRequest }) {
           {formatDayTime(booking.pickupAt, now)}
         </Text>
       </Row>
-      <Row>
+      <Columns>
         <Button
           flex
           size="small"
@@ -61,7 +70,7 @@ export function RequestCard({ request }: { request: SeatRequest }) {
           isDisabled={acceptMutation.isSuccess}
           onPress={acceptRequest}
         />
-      </Row>
+      </Columns>
       <DeclineSheet request={request} isOpen={isDeclining} onClose={() => setIsDeclining(false)} />
     </Card>
   );
