@@ -12,6 +12,10 @@ const NETWORK_ERROR_CODES = [
   'ENOTFOUND',
   'EPIPE',
   'ETIMEDOUT',
+  // Prisma's adapter renames some of the above.
+  'ConnectionClosed',
+  'DatabaseNotReachable',
+  'SocketTimeout',
 ];
 
 // Prisma's connection errors, and its timeouts for a connection and for a transaction.
@@ -44,14 +48,20 @@ export function listErrorChain(error: unknown): Error[] {
   return chain;
 }
 
+/** The fields that Prisma's adapter extracts from an error of pg. Empty for any other error. */
+function getAdapterDetails(error: Error): Partial<Record<string, string>> {
+  return error.name === 'DriverAdapterError' ? (error.cause as Record<string, string>) : {};
+}
+
 export function getErrorCode(error: Error): string | undefined {
-  return 'code' in error && typeof error.code === 'string' ? error.code : undefined;
+  return 'code' in error && typeof error.code === 'string'
+    ? error.code
+    : getAdapterDetails(error).kind;
 }
 
 export function getPostgresError(error: Error): PostgresError | undefined {
   if (error instanceof DatabaseError) return { sqlState: error.code ?? '', message: error.message };
-  if (error.name !== 'DriverAdapterError') return undefined;
-  const { originalCode, originalMessage = '' } = error.cause as Partial<Record<string, string>>;
+  const { originalCode, originalMessage = '' } = getAdapterDetails(error);
   return originalCode ? { sqlState: originalCode, message: originalMessage } : undefined;
 }
 
