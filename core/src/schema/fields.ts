@@ -62,9 +62,10 @@ export const idSchema = string()
 function normalizeTimestamp(text: string): string | null {
   // An unescaped "+" in a query string is decoded as a space.
   const timestamp = text.replace(/ (?=\d\d:?\d\d$)/, '+');
-  return TIMESTAMP_PATTERN.test(timestamp)
-    ? DateTime.fromISO(timestamp, { zone: 'utc' }).toISO()
-    : null;
+  if (!TIMESTAMP_PATTERN.test(timestamp)) return null;
+  const utcTimestamp = DateTime.fromISO(timestamp, { zone: 'utc' }).toISO();
+  // The offset can move the first or the last day out of the supported years.
+  return utcTimestamp?.startsWith('20') ? utcTimestamp : null;
 }
 
 /** Text with a canonical form. `normalize` returns null for text that is invalid. */
