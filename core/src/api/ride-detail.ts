@@ -33,7 +33,7 @@ const seatSchema = object({
   free: boolean().required(),
   /** Held by the viewer alone, through a lock or a booking. */
   isOwn: boolean().required(),
-  /** The first letter of a confirmed occupant's name. */
+  /** The first letter of a confirmed occupant's name. With seat reuse, only the driver gets it. */
   occupantInitial: string().nullable().defined(),
 });
 export type Seat = InferType<typeof seatSchema>;

@@ -68,6 +68,15 @@ describe('seats', () => {
     ]);
   });
 
+  it('shows the occupant of a reused seat only to the driver', async () => {
+    const ride = await publishRide(driver, { ...ROUTE_150_KM, reuseSeats: true });
+    await bookSeats(coRider, ride, { seatNos: [1], fromKm: 60 });
+
+    const details = await Promise.all([rider, driver].map((user) => getRideDetail(user, ride)));
+
+    expect(details.map(({ seats }) => seats[0].occupantInitial)).toEqual([null, 'N']);
+  });
+
   it.each([
     [60, true],
     [59, false],

@@ -5,13 +5,17 @@ import type { Occupancy } from '../quotes';
 
 const graphemeSegmenter = new Intl.Segmenter();
 
-/** The state of each seat over `range`. A rider who is not yet confirmed stays anonymous. */
+/**
+ * The state of each seat over `range`. A rider who is not yet confirmed stays anonymous. With seat
+ * reuse only the driver gets initials, because varying `range` would reveal each rider's pickup.
+ */
 export function buildSeatMap(
-  ride: Occupancy & { seatsOffered: number },
+  ride: Occupancy & { seatsOffered: number; reuseSeats: boolean },
   range: ClaimRange,
   membersById: ReadonlyMap<string, PublicProfile>,
   viewerId: string,
 ): Seat[] {
+  const showsInitials = !ride.reuseSeats || ride.driver.id === viewerId;
   return listSeatNos(ride.seatsOffered).map((seatNo) => {
     const holderIds = listConflictingClaims(ride.claims, seatNo, range)
       .sort((a, b) => a.fromMetres - b.fromMetres)
@@ -21,7 +25,7 @@ export function buildSeatMap(
       seatNo,
       free: holderIds.length === 0,
       isOwn: holderIds.length > 0 && holderIds.every((id) => id === viewerId),
-      occupantInitial: occupant ? getInitial(occupant.name) : null,
+      occupantInitial: occupant && showsInitials ? getInitial(occupant.name) : null,
     };
   });
 }
