@@ -2,10 +2,10 @@ import { expect, test } from '@ekraah/test/browser/fixtures';
 import { choosePlace } from '@ekraah/test/browser/places';
 import { listDepartures, listTrips } from '@ekraah/test/rides';
 
-async function openFormWithRoute(phone) {
+async function openFormWithRoute(phone, from = 'Hinjewadi', to = 'Shivajinagar') {
   await phone.getByRole('button', { name: 'Offer ride' }).click();
-  await choosePlace(phone, 'Leaving from', 'Hinjewadi');
-  await choosePlace(phone, 'Going to', 'Shivajinagar');
+  await choosePlace(phone, 'Leaving from', from);
+  await choosePlace(phone, 'Going to', to);
 }
 
 test('Acceptance check 2: Publishing without verification', async ({ backend, openPhone }) => {
@@ -89,4 +89,23 @@ test('a ride from the current location starts at a public point', async ({
   await expect(phone.getByRole('heading', { name: 'Your ride is live' })).toBeVisible();
   const [{ ride }] = await listTrips(driver);
   expect(ride.origin).not.toMatchObject(home);
+});
+
+test('a weekly return trip follows its start date', async ({ backend, openPhone }) => {
+  const driver = await backend.createDriver();
+  const phone = await openPhone(driver);
+  await openFormWithRoute(phone, 'Pune', 'Mumbai');
+  await phone.getByLabel('Date', { exact: true }).fill('2027-01-15');
+  await phone.getByLabel('Leaves').fill('09:00');
+  await expect(phone.getByText(/^Suggested ₹/)).toBeVisible();
+  await phone.getByRole('radio', { name: 'Repeat' }).click();
+  await phone.getByRole('button', { name: 'Publish 2 rides' }).click();
+  await expect(phone.getByRole('heading', { name: '2 rides are live' })).toBeVisible();
+
+  await phone.getByLabel('Starts').fill('2027-01-17');
+  await phone.getByRole('button', { name: 'Publish return trip' }).click();
+
+  await expect
+    .poll(() => listDepartures(driver))
+    .toEqual(['01-15 09:00', '01-17 09:00', '01-22 09:00', '01-24 09:00']);
 });

@@ -1,3 +1,4 @@
+export * from './commute-pattern';
 export * from './occupancy';
 export * from './offer-rules';
 export * from './return-trip';

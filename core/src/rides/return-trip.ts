@@ -8,8 +8,9 @@ import {
   toIndiaDate,
   toIndiaTimeOfDay,
 } from '../time';
+import { isCommuteDuration } from './commute-pattern';
+import { getArrivalTime } from './time-ranges';
 
-const MAX_COMMUTE_MIN = 120;
 const WORKING_DAY_MS = 9 * HOUR_MS;
 const ROUNDING_STEP_MS = 30 * MINUTE_MS;
 const NOON = '12:00';
@@ -33,7 +34,7 @@ export function suggestReturnTrip({
   const daysLater =
     (Date.parse(toIndiaDate(returnAt)) - Date.parse(toIndiaDate(departAt))) / DAY_MS;
   // Both directions of a commute run on the same working days.
-  const dayOffset = durationMin > MAX_COMMUTE_MIN ? daysLater : 0;
+  const dayOffset = isCommuteDuration(durationMin) ? 0 : daysLater;
   return {
     offer: {
       ...offer,
@@ -54,9 +55,9 @@ export function suggestReturnTrip({
 
 /** A morning commute returns after work, a later one next morning, and a long drive next day. */
 function suggestReturnTime(departAt: Date, durationMin: number): Date {
-  const arriveAt = addMilliseconds(departAt, durationMin * MINUTE_MS);
+  const arriveAt = getArrivalTime(departAt, durationMin);
   const departTime = toIndiaTimeOfDay(departAt);
-  if (durationMin > MAX_COMMUTE_MIN) return getTimeOnNextDay(arriveAt, departTime);
+  if (!isCommuteDuration(durationMin)) return getTimeOnNextDay(arriveAt, departTime);
   if (departTime >= NOON) return getTimeOnNextDay(departAt, MORNING_COMMUTE_TIME);
   const afterWorkMs = arriveAt.getTime() + WORKING_DAY_MS;
   return new Date(Math.ceil(afterWorkMs / ROUNDING_STEP_MS) * ROUNDING_STEP_MS);

@@ -2,8 +2,7 @@ import type { OfferInput } from '@ekraah/core/api/rides';
 import type { Preferences, RideOffer } from '@ekraah/core/entities';
 import { FIELD_ERROR_DESCRIPTIONS, type FieldErrors } from '@ekraah/core/errors';
 import type { NamedPoint, Point } from '@ekraah/core/geometry';
-import { findOfferErrors } from '@ekraah/core/rides';
-import { addMilliseconds, MINUTE_MS } from '@ekraah/core/time';
+import { findOfferErrors, getArrivalTime } from '@ekraah/core/rides';
 import type { Context, DataContext } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
@@ -80,7 +79,7 @@ export function buildRideFields({ offer, route }: RoutedOffer, departAt: Date): 
     routeSource: route.source,
     distanceKm: route.distanceKm,
     departAt,
-    arriveAt: addMilliseconds(departAt, Math.round(durationMin * MINUTE_MS)),
+    arriveAt: getArrivalTime(departAt, durationMin),
   };
 }
 

@@ -1,5 +1,6 @@
 import { commuteRequestSchema } from '@ekraah/core/api/commutes';
 import { DEFAULT_TOLERANCE_MIN } from '@ekraah/core/matching';
+import { WORKING_WEEKDAYS } from '@ekraah/core/rides';
 import { boolean, timeOfDaySchema, type InferType } from '@ekraah/core/schema';
 import { ref } from 'yup';
 import { useSchemaForm } from '../../../design-system';
@@ -17,7 +18,7 @@ export type CommuteFormValues = InferType<typeof commuteFormSchema>;
 export function useCommuteForm(initialValues: Partial<CommuteFormValues>) {
   return useSchemaForm(commuteFormSchema, {
     time: '09:00',
-    weekdays: [1, 2, 3, 4, 5],
+    weekdays: WORKING_WEEKDAYS,
     toleranceMin: DEFAULT_TOLERANCE_MIN,
     returnTime: null,
     savesPlaces: false,

@@ -1,6 +1,5 @@
 import type { Trip } from '@ekraah/core/api/trips';
-import { findOverlap } from '@ekraah/core/rides';
-import { addMilliseconds, MINUTE_MS } from '@ekraah/core/time';
+import { findOverlap, getArrivalTime } from '@ekraah/core/rides';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../design-system';
 import { formatDayTime, formatRoute } from '../../../i18n';
@@ -29,10 +28,7 @@ function findConflictingLeg({ target, departures, route }: OfferForm, trips: Tri
     .map((leg) => ({ ...leg, startAt: new Date(leg.startAt), endAt: new Date(leg.endAt) }));
   return departures
     .map((startAt) =>
-      findOverlap(
-        { startAt, endAt: addMilliseconds(startAt, route.durationMin * MINUTE_MS) },
-        otherLegs,
-      ),
+      findOverlap({ startAt, endAt: getArrivalTime(startAt, route.durationMin) }, otherLegs),
     )
     .find(Boolean);
 }

@@ -1,5 +1,11 @@
 import { MAX_DEPARTURE_LEAD_MS } from '@ekraah/core/rides';
-import { addMilliseconds, toIndiaDate, toIndiaTimeOfDay } from '@ekraah/core/time';
+import {
+  addMilliseconds,
+  parseIndiaDateTime,
+  toIndiaDate,
+  toIndiaTime,
+  toIndiaTimeOfDay,
+} from '@ekraah/core/time';
 import { useTranslation } from 'react-i18next';
 import { Columns, DateField, TimeField } from '../../../design-system';
 import type { OfferForm } from './use-offer-form';
@@ -14,6 +20,10 @@ export function DepartureFields({ form }: { form: OfferForm }) {
     setField('leavesNow', false);
     setField('departDate', departDate);
     setField('departTime', departTime);
+    // A weekly series that starts on its own weekday follows its start date to another weekday.
+    if (recurrence?.weekdays.length === 1 && recurrence.weekdays.includes(getWeekday(date))) {
+      setField('weekdays', [getWeekday(departDate)]);
+    }
   }
 
   return (
@@ -37,4 +47,8 @@ export function DepartureFields({ form }: { form: OfferForm }) {
       />
     </Columns>
   );
+}
+
+function getWeekday(date: string): number {
+  return toIndiaTime(parseIndiaDateTime(date)).weekday;
 }

@@ -1,13 +1,13 @@
+import { suggestWeekdays } from '@ekraah/core/rides';
 import { toIndiaDate } from '@ekraah/core/time';
 import { useTranslation } from 'react-i18next';
 import { Chip, DateField, Row, WeekdayPicker } from '../../../design-system';
 import type { OfferForm } from './use-offer-form';
 
-const WORKING_DAYS = [1, 2, 3, 4, 5];
-
 export function RecurrenceFields({ form }: { form: OfferForm }) {
   const { t } = useTranslation('offerRide', { keyPrefix: 'schedule' });
-  const { target, draft, recurrence, now, errors, setField } = form;
+  const { target, draft, route, departAt, recurrence, now, errors, setField } = form;
+  const suggestedWeekdays = suggestWeekdays(departAt, route?.durationMin ?? 0);
 
   function setFrequency(leavesNow: boolean, weekdays: number[] | null): void {
     setField('leavesNow', leavesNow);
@@ -27,7 +27,7 @@ export function RecurrenceFields({ form }: { form: OfferForm }) {
             icon="repeat"
             label={t('repeat')}
             isSelected={recurrence !== undefined}
-            onPress={() => setFrequency(false, recurrence?.weekdays ?? WORKING_DAYS)}
+            onPress={() => setFrequency(false, recurrence?.weekdays ?? suggestedWeekdays)}
           />
           <Chip
             icon="flash"

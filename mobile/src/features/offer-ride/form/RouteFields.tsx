@@ -1,6 +1,6 @@
 import { MAX_VIA_POINTS } from '@ekraah/core/api/routing';
 import type { NamedPoint } from '@ekraah/core/geometry';
-import { addMilliseconds, MINUTE_MS } from '@ekraah/core/time';
+import { getArrivalTime } from '@ekraah/core/rides';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -36,10 +36,7 @@ export function RouteFields({ form }: { form: OfferForm }) {
     return {
       title: point?.label ?? prompt,
       caption: point && isMovedPoint(point) ? t('movedToPublicPoint') : undefined,
-      at:
-        elapsedMin === undefined
-          ? undefined
-          : addMilliseconds(departAt, Math.round(elapsedMin) * MINUTE_MS),
+      at: elapsedMin === undefined ? undefined : getArrivalTime(departAt, elapsedMin),
       isMuted: point === null,
       accessibilityLabel: point ? `${prompt}: ${point.label}` : prompt,
       onPress: () => setOpenSlot(slot),

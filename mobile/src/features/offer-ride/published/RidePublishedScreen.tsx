@@ -1,4 +1,4 @@
-import { addMilliseconds, MINUTE_MS } from '@ekraah/core/time';
+import { getArrivalTime } from '@ekraah/core/rides';
 import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
@@ -77,7 +77,7 @@ export function RidePublishedScreen({ route, navigation }: ScreenProps<'RidePubl
             {
               kind: 'drop',
               title: offer.destination.label,
-              at: addMilliseconds(new Date(departAt), durationMin * MINUTE_MS),
+              at: getArrivalTime(new Date(departAt), durationMin),
             },
           ]}
         />
