@@ -8,7 +8,7 @@ import {
   setClockBeforeDeparture,
   setSearchTime,
 } from '@ekraah/test/browser/rider';
-import { listTrips, PLACES } from '@ekraah/test/rides';
+import { listTrips, PLACES, publishRide } from '@ekraah/test/rides';
 
 /** Passes Wakad within the tolerance of a search at the default time. */
 const PUNE_RIDE = {
@@ -143,4 +143,40 @@ test('a search with no match can become a ride alert', async ({ backend, openPho
   expect((await rider.get('/me/ride-alerts')).body.items).toMatchObject([
     { from: { label: 'Wakad' }, to: { label: 'Shivajinagar' } },
   ]);
+});
+
+test.describe('a rider who set same-gender-only and has no approved ID', () => {
+  async function searchRideOfDriver({ backend, openPhone }, driverGender) {
+    await publishRide(await backend.createDriver({ gender: driverGender }), PUNE_RIDE);
+    const phone = await openPhone(
+      await backend.createUser({ gender: 'female', preferences: { sameGenderOnly: true } }),
+    );
+    await searchTypedPlaces(phone, 'Wakad', 'Shivajinagar');
+    return phone;
+  }
+
+  async function disablePreference(phone) {
+    await phone.getByRole('button', { name: 'Change preferences' }).click();
+    await phone.getByRole('switch', { name: 'Same gender only' }).click();
+    await phone.getByRole('button', { name: 'Save' }).click();
+  }
+
+  test('can disable it from a search that it empties', async ({ backend, openPhone }) => {
+    const phone = await searchRideOfDriver({ backend, openPhone }, 'male');
+    await expect(phone.getByText('No rides match yet')).toBeVisible();
+
+    await disablePreference(phone);
+
+    await expect(getResultCards(phone)).toContainText('Join at Wakad');
+  });
+
+  test('can disable it from a ride, to book', async ({ backend, openPhone }) => {
+    const phone = await searchRideOfDriver({ backend, openPhone }, 'female');
+    await getResultCards(phone).click();
+    await expect(phone.getByRole('button', { name: 'Verify your ID' })).toBeVisible();
+
+    await disablePreference(phone);
+
+    await expect(phone.getByRole('button', { name: 'Book', exact: true })).toBeEnabled();
+  });
 });

@@ -11,6 +11,9 @@ import { MINUTE_MS } from '../time';
 /** An approval ride takes requests only until this long before its departure. */
 export const APPROVAL_CUTOFF_MS = 30 * MINUTE_MS;
 
+/** Same-gender travel is for one seat, because a companion's ID cannot be checked. */
+export const SAME_GENDER_SEAT_LIMIT = 1;
+
 // GPS error can place a car that is waiting at the pickup slightly beyond it.
 const CAR_POSITION_ACCURACY_KM = 0.05;
 
@@ -69,9 +72,13 @@ export function isSameGenderRide({ preferences, claims }: OccupiedRide): boolean
   return preferences.sameGenderOnly || claims.some(({ rider }) => rider.preferences.sameGenderOnly);
 }
 
-/** Same-gender travel is for one seat, because a companion's ID cannot be checked. */
 export function getSeatLimit(ride: OccupiedRide, rider: Traveller): number {
-  return isSameGenderTravel(ride, rider) ? 1 : MAX_SEATS_OFFERED;
+  return isSameGenderTravel(ride, rider) ? SAME_GENDER_SEAT_LIMIT : MAX_SEATS_OFFERED;
+}
+
+/** A rider who set `sameGenderOnly` can search without an approved ID, but cannot book. */
+export function needsIdToBook(rider: Pick<JoiningRider, 'preferences' | 'verification'>): boolean {
+  return rider.preferences.sameGenderOnly && rider.verification !== 'approved';
 }
 
 /** Why `rider` may not see `ride`, or null if they may. */
@@ -105,8 +112,10 @@ export function findBookingRefusal(
   request: JoinRequest,
   now: Date,
 ): JoinRefusal | null {
-  const needsId = rider.preferences.sameGenderOnly && rider.verification !== 'approved';
-  return findMatchRefusal(ride, rider, request, now) ?? (needsId ? 'same_gender_needs_id' : null);
+  return (
+    findMatchRefusal(ride, rider, request, now) ??
+    (needsIdToBook(rider) ? 'same_gender_needs_id' : null)
+  );
 }
 
 function findRideStateRefusal(

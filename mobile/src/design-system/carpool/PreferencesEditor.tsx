@@ -1,5 +1,6 @@
 import { CHAT_LEVELS, LUGGAGE_SIZES, type Preferences } from '@ekraah/core/entities';
 import { SPACE } from '@ekraah/core/tokens';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentUser } from '../../services';
@@ -21,9 +22,11 @@ const SWITCHES = [
 interface PreferencesEditorProps {
   value: Preferences;
   onChange: (preferences: Preferences) => void;
+  /** Rendered directly below the same-gender switch. */
+  sameGenderNotice?: ReactNode;
 }
 
-export function PreferencesEditor({ value, onChange }: PreferencesEditorProps) {
+export function PreferencesEditor({ value, onChange, sameGenderNotice }: PreferencesEditorProps) {
   const { t } = useTranslation('common', { keyPrefix: 'preferences' });
   const hasGender = useCurrentUser().gender !== null;
 
@@ -48,6 +51,7 @@ export function PreferencesEditor({ value, onChange }: PreferencesEditorProps) {
           onChange={(sameGenderOnly) => onChange({ ...value, sameGenderOnly })}
         />
       </ListGroup>
+      {sameGenderNotice}
       <ListGroup>
         <SegmentedRow
           icon="chatbubbles-outline"

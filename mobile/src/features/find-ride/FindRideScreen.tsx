@@ -9,6 +9,7 @@ import { PlacePicker, toNamedPoint, useKnownPosition, useNearestPlace } from '..
 import { FilterChips } from './form/FilterChips';
 import { PlacesCard, type TripEnd } from './form/PlacesCard';
 import { RecentSearches } from './form/RecentSearches';
+import { SameGenderBanner } from './form/SameGenderBanner';
 import { useRecentSearches } from './queries';
 import { ResultsScreen } from './results/ResultsScreen';
 import { getSoonestSearchTime, type SearchCriteria } from './search-criteria';
@@ -47,6 +48,7 @@ export function FindRideScreen({ route: { params }, navigation }: ScreenProps<'F
         onSwap={() => changeCriteria({ from: to, to: from })}
       />
       <FilterChips criteria={criteria} onChange={changeCriteria} />
+      <SameGenderBanner seatCount={criteria.seats} />
     </>
   );
 

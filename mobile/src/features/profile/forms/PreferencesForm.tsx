@@ -1,11 +1,11 @@
 import { preferencesSchema, type Preferences } from '@ekraah/core/entities';
+import { needsIdToBook } from '@ekraah/core/matching';
 import { object } from '@ekraah/core/schema';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
   FormField,
   PreferencesEditor,
-  Stack,
   useDiscardGuard,
   useSchemaForm,
 } from '../../../design-system';
@@ -34,12 +34,15 @@ export function PreferencesForm({ onSaved, ...screen }: ProfileFormProps) {
         control={form.control}
         name="preferences"
         render={({ value, onChange }) => (
-          <Stack>
-            <PreferencesEditor value={value} onChange={onChange} />
-            {value.sameGenderOnly && user.verification !== 'approved' && (
-              <Banner icon="shield-checkmark" message={t('sameGenderNeedsId')} />
-            )}
-          </Stack>
+          <PreferencesEditor
+            value={value}
+            onChange={onChange}
+            sameGenderNotice={
+              needsIdToBook({ ...user, preferences: value }) && (
+                <Banner icon="shield-checkmark" message={t('sameGenderNeedsId')} />
+              )
+            }
+          />
         )}
       />
     </FormScreen>

@@ -2,7 +2,7 @@ import type { BookingRefusal, RideDetail } from '@ekraah/core/api/ride-detail';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Banner, Button, Stack } from '../../../design-system';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
-import { useNow } from '../../../services';
+import { useCurrentUser, useNow } from '../../../services';
 import { listStopChoices } from '../route/stop-choices';
 import { useFindAnotherRide } from '../use-find-another-ride';
 
@@ -26,6 +26,7 @@ export function RefusalBar({
   const navigation = useAppNavigation();
   const findAnotherRide = useFindAnotherRide();
   const now = useNow();
+  const { preferences } = useCurrentUser();
   const { ride, quote } = detail;
   const { bookingId } = detail.viewer;
 
@@ -63,11 +64,22 @@ export function RefusalBar({
     refusal === 'ride_full' || refusal === 'off_route'
       ? t(`refusals.${refusal}`)
       : t(`errors:${refusal}`);
+  const isCausedByOwnPreference =
+    preferences.sameGenderOnly &&
+    (refusal === 'same_gender_needs_id' || refusal === 'same_gender_only');
+  const preferencesAction = {
+    label: t('actions.changePreferences'),
+    onPress: () => navigation.navigate('EditPreferences'),
+  };
 
   return (
     <>
       <Stack paddingX="lg" paddingY="sm">
-        <Banner tone={isOwnTrip ? 'accent' : 'warning'} message={message} />
+        <Banner
+          tone={isOwnTrip ? 'accent' : 'warning'}
+          message={message}
+          action={isCausedByOwnPreference ? preferencesAction : undefined}
+        />
       </Stack>
       <ActionBar>
         <Button flex {...getAction()} />
