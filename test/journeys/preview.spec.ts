@@ -51,3 +51,24 @@ test('a phone that restarted offline reaches the backend again', async ({ openPh
 
   await expect(phone.getByRole('heading', { name: 'Kabir' })).toBeVisible();
 });
+
+test('a phone-sized window shows a new SMS without the drawer', async ({ backend, workbench }) => {
+  const newUser = await backend.signIn({ sub: 'new-user' });
+  await workbench.setViewportSize({ width: 390, height: 844 });
+  await workbench.waitForResponse('**/dev/sms');
+
+  await newUser.post('/auth/otp', { phone: '98765 43210' });
+
+  await expect(workbench.getByRole('status', { name: 'New SMS' })).toContainText(
+    'is your Ekraah code',
+  );
+});
+
+test('the phones take no input while sample data is added', async ({ workbench }) => {
+  // The request is never answered, which keeps the mutation pending.
+  await workbench.route('**/dev/sample-data', () => undefined);
+
+  await workbench.getByRole('button', { name: 'Add sample data' }).click();
+
+  await expect(workbench.locator('main')).toHaveJSProperty('inert', true);
+});

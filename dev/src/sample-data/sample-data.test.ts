@@ -1,6 +1,7 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@ekraah/core/time';
 import { requireSuccess } from '@ekraah/test/api-client';
 import { startTestBackend } from '@ekraah/test/backend';
+import { toTripEndsQuery } from '@ekraah/test/search';
 import { TEST_START_TIME } from '@ekraah/test/start-time';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { TEST_LOGINS } from '../test-logins/accounts';
@@ -44,6 +45,14 @@ describe.each(
   it('matches at any hour of the week', async () => {
     expect(await findUnmatchedOffsets(97 * MINUTE_MS, 6.9 * DAY_MS)).toEqual([]);
   });
+});
+
+it.each(Object.entries(SAMPLE_ROUTES))('offers return rides on %s', async (_name, { segment }) => {
+  const rider = await backend.createUser();
+  const at = addMilliseconds(new Date(TEST_START_TIME), DAY_MS).toISOString();
+  const query = { ...toTripEndsQuery(segment.to, segment.from), at, toleranceMin: 60 };
+
+  expect(await listItems(rider, '/rides/search', query)).not.toEqual([]);
 });
 
 describe('the test logins', () => {

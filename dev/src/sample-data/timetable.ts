@@ -1,15 +1,17 @@
 import type { Ride } from '@ekraah/core/entities';
 import { DAY_MS, MINUTE_MS } from '@ekraah/core/time';
-import type { SampleRoute } from './routes';
+import { reverseRoute, SAMPLE_ROUTES, type SampleRoute } from './routes';
 
 const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
 const CYCLE_MIN = 72;
+
+type Cycle = { minute: number; mode: Ride['mode']; dayCount: number }[];
 
 /**
  * The departures of each route, repeated round the clock. A search for later sees 30 min of rides,
  * so one every 24 min is enough. A search for now sees only 15 min, so the first day has more.
  */
-const CYCLE: { minute: number; mode: Ride['mode']; dayCount: number }[] = [
+const OUTBOUND_CYCLE: Cycle = [
   { minute: 0, mode: 'instant', dayCount: 7 },
   { minute: 12, mode: 'instant', dayCount: 1 },
   { minute: 24, mode: 'instant', dayCount: 7 },
@@ -19,6 +21,9 @@ const CYCLE: { minute: number; mode: Ride['mode']; dayCount: number }[] = [
   { minute: 60, mode: 'instant', dayCount: 1 },
 ];
 
+/** Sparse, to keep seeding short. A search that misses these rides offers them as other times. */
+const RETURN_CYCLE: Cycle = [{ minute: 0, mode: 'instant', dayCount: 7 }];
+
 export interface DriverSchedule {
   route: SampleRoute;
   mode: Ride['mode'];
@@ -27,9 +32,23 @@ export interface DriverSchedule {
 }
 
 /** The times of day do not depend on `earliestDeparture`, so each driver keeps the same ones. */
-export function listDriverSchedules(route: SampleRoute, earliestDeparture: Date): DriverSchedule[] {
+export function listDriverSchedules(earliestDeparture: Date): DriverSchedule[] {
+  const routes = Object.values(SAMPLE_ROUTES);
+  return [
+    ...routes.flatMap((route) => listRouteSchedules(route, OUTBOUND_CYCLE, earliestDeparture)),
+    ...routes
+      .map(reverseRoute)
+      .flatMap((route) => listRouteSchedules(route, RETURN_CYCLE, earliestDeparture)),
+  ];
+}
+
+function listRouteSchedules(
+  route: SampleRoute,
+  cycle: Cycle,
+  earliestDeparture: Date,
+): DriverSchedule[] {
   return listRange(0, route.turnaroundMin, CYCLE_MIN).flatMap((cycleStart) =>
-    CYCLE.map(({ minute, mode, dayCount }) => ({
+    cycle.map(({ minute, mode, dayCount }) => ({
       route,
       mode,
       dailyDepartures: listRange(cycleStart + minute, MINUTES_PER_DAY, route.turnaroundMin).map(

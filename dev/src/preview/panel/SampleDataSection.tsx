@@ -23,7 +23,7 @@ export function SampleDataSection() {
       <p role="status">
         {isSuccess
           ? 'Added. These searches match at any hour for a week:'
-          : 'Takes under a minute. Adds trips for the test logins, and rides for these searches:'}
+          : 'Takes about a minute. Adds trips for the test logins, and rides for these searches:'}
       </p>
       <ul>
         {Object.entries(SAMPLE_ROUTES).map(([name, { segment }]) => (

@@ -1,5 +1,5 @@
 import type { BodyOf, Endpoint } from '@ekraah/core/api/endpoint';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { callEndpoint } from '../../api/client';
 
@@ -20,7 +20,12 @@ export function useDevMutation<E extends Endpoint>(endpoint: E) {
   const apiUrl = use(ApiUrlContext);
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: [endpoint.path],
     mutationFn: (body: BodyOf<E>) => callEndpoint(apiUrl, endpoint, { body }),
     onSuccess: () => queryClient.invalidateQueries(),
   });
+}
+
+export function useIsDevMutationPending(endpoint: Endpoint): boolean {
+  return useIsMutating({ mutationKey: [endpoint.path] }) > 0;
 }

@@ -7,6 +7,8 @@ import { DevPanel } from '../panel/DevPanel';
 import { ApiUrlContext } from '../panel/queries';
 import { PanelDrawer } from './PanelDrawer';
 import { FRAME_SIZE, PhoneFrame } from './PhoneFrame';
+import { SmsNotification } from './SmsNotification';
+import { Stage } from './Stage';
 import './workbench.css';
 
 const MIN_FRAMED_WINDOW_WIDTH = 760;
@@ -39,11 +41,12 @@ export function Workbench({ apiUrl }: { apiUrl: string }) {
     <ApiUrlContext value={apiUrl}>
       <QueryClientProvider client={queryClient}>
         <div className="workbench" style={toCssVariables(PALETTES.dark)}>
-          <main className="stage" style={{ gap: STAGE_GAP }}>
+          <Stage gap={STAGE_GAP}>
             {phoneIds.map((phoneId) => (
               <PhoneFrame key={phoneId} phoneId={phoneId} isFramed={isFramed} scale={scale} />
             ))}
-          </main>
+            {!isFramed && <SmsNotification />}
+          </Stage>
           {isFramed ? (
             <aside className="sidebar" aria-label="Dev panel" style={{ width: PANEL_WIDTH }}>
               {panel}

@@ -23,6 +23,45 @@
   min-width: 0;
 }
 
+.stage-overlay {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  gap: 12px;
+  place-content: center;
+  justify-items: center;
+  padding: 16px;
+  background: var(--color-scrim);
+  backdrop-filter: blur(16px);
+  text-align: center;
+  accent-color: var(--color-primary);
+}
+
+.stage-overlay strong {
+  font-size: 20px;
+}
+
+.sms-notification {
+  position: absolute;
+  inset: 8px 8px auto;
+  display: grid;
+  gap: 2px;
+  padding: 12px 16px;
+  border-radius: 16px;
+  background: var(--color-raised);
+  box-shadow: 0 8px 24px var(--color-scrim);
+  overflow-wrap: anywhere;
+  pointer-events: none;
+  animation: hide-notification 300ms 12s forwards;
+}
+
+@keyframes hide-notification {
+  to {
+    visibility: hidden;
+    opacity: 0;
+  }
+}
+
 .phone {
   position: absolute;
   inset: 0;

@@ -1,7 +1,6 @@
 import { rideEndpoints } from '@ekraah/core/api/rides';
 import { addMilliseconds, HOUR_MS, MINUTE_MS, toIndiaDate } from '@ekraah/core/time';
 import { buildDriverAccount, pickCyclically } from '../people';
-import { SAMPLE_ROUTES } from '../routes';
 import type { Seeder } from '../seeder';
 import { listDriverSchedules, type DriverSchedule } from '../timetable';
 import { buildOffer, ignoreRefusal } from '../trip-actions';
@@ -16,9 +15,7 @@ const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export async function addSearchableRides(seeder: Seeder): Promise<void> {
   const earliestDeparture = addMilliseconds(seeder.startTime, -LOOKBACK_MS);
   await seeder.setTime(addMilliseconds(earliestDeparture, -HOUR_MS));
-  const schedules = Object.values(SAMPLE_ROUTES)
-    .flatMap((route) => listDriverSchedules(route, earliestDeparture))
-    .entries();
+  const schedules = listDriverSchedules(earliestDeparture).entries();
 
   // The workers share one iterator, so each schedule is taken once.
   const runWorker = async () => {
