@@ -1,9 +1,14 @@
 import type { RouteSource } from '@ekraah/core/entities';
-import { getDistanceKm, type LatLng } from '@ekraah/core/geometry';
+import { createPath, getDistanceKm, getPointAlongPath, type LatLng } from '@ekraah/core/geometry';
 import { getCorridorNetwork } from './corridor-network';
 import { findMainRoadAccess, findStreetAccess } from './network/access-points';
 import { getArcRoad } from './network/arcs';
-import { findNetworkPath, getDrivenRange, type NetworkPath } from './network/network-path';
+import {
+  findNetworkPath,
+  getDrivenRange,
+  getDrivenShape,
+  type NetworkPath,
+} from './network/network-path';
 import type { RoadNetwork } from './network/road-network';
 
 /** Road distance divided by straight distance, where no road is known. */
@@ -22,7 +27,14 @@ const ON_ROAD_GAP_KM = 0.1;
 const INTERCHANGE_ALLOWANCE_KM = 3;
 const CITY_TRIP_KM = 30;
 const MAX_CITY_EXCESS_RATIO = 1.05;
-const MAX_INTERCITY_EXCESS_RATIO = 1.09;
+const MAX_INTERCITY_EXCESS_RATIO = 1.06;
+
+const MAX_STREET_DETOUR_RATIO = 3;
+const STREET_DETOUR_ALLOWANCE_KM = 6;
+const MAX_SHORT_DETOUR_RATIO = 1.7;
+/** At this straight distance, the permitted detour ratio has risen by 1. */
+const LONG_DETOUR_KM = 200;
+const OUTLINE_SEGMENT_COUNT = 16;
 
 interface Trip {
   from: LatLng;
@@ -40,8 +52,6 @@ export interface Leg extends Trip {
 
 interface NetworkLeg extends Leg {
   path: NetworkPath;
-  /** Like `distanceKm`, but ignoring how much the known roads wind. */
-  shapeKm: number;
   /** The straight distances between both waypoints and the known roads, added up. */
   gapKm: number;
 }
@@ -82,7 +92,7 @@ function isCompleteStreetLeg({ path, gapKm, straightKm, distanceKm }: NetworkLeg
   return (
     Math.max(path.start.gapKm, path.end.gapKm) <= COVERED_GAP_KM &&
     gapKm <= straightKm + ON_ROAD_GAP_KM &&
-    distanceKm <= 3 * straightKm + 6
+    distanceKm <= MAX_STREET_DETOUR_RATIO * straightKm + STREET_DETOUR_ALLOWANCE_KM
   );
 }
 
@@ -102,9 +112,18 @@ function isNoWorseThan(leg: NetworkLeg, estimate: Leg): boolean {
  * On a short trip, a long way round means that a more direct road is missing from the data. On a
  * long one it is real: the way goes around a gulf, a mountain range or a border.
  */
-function isNeedlessDetour({ straightKm, shapeKm }: NetworkLeg): boolean {
-  const maxRatio = 1.7 + (straightKm / 200) ** 3;
-  return shapeKm > maxRatio * straightKm;
+function isNeedlessDetour({ path, straightKm, distanceKm, gapKm }: NetworkLeg): boolean {
+  const maxKm = (MAX_SHORT_DETOUR_RATIO + (straightKm / LONG_DETOUR_KM) ** 3) * straightKm;
+  return distanceKm > maxKm && getOutlineKm(path) + gapKm * UNMAPPED_WINDING_FACTOR > maxKm;
+}
+
+/** The length of `path` as a few straight segments, which leave out the bends of a hill road. */
+function getOutlineKm(path: NetworkPath): number {
+  const shape = createPath(path.arcs.flatMap((_arc, index) => getDrivenShape(path, index)));
+  const vertices = Array.from({ length: OUTLINE_SEGMENT_COUNT + 1 }, (_value, index) =>
+    getPointAlongPath(shape, (index / OUTLINE_SEGMENT_COUNT) * shape.lengthKm),
+  );
+  return createPath(vertices).lengthKm;
 }
 
 function findNetworkLeg(network: RoadNetwork, source: RouteSource, trip: Trip): NetworkLeg | null {
@@ -118,12 +137,10 @@ function findNetworkLeg(network: RoadNetwork, source: RouteSource, trip: Trip): 
   if (!path) return null;
 
   const gapKm = path.start.gapKm + path.end.gapKm;
-  let shapeKm = gapKm * UNMAPPED_WINDING_FACTOR;
-  let distanceKm = shapeKm;
+  let distanceKm = gapKm * UNMAPPED_WINDING_FACTOR;
   path.arcs.forEach((arc, index) => {
     const { startKm, endKm } = getDrivenRange(path, index);
-    shapeKm += endKm - startKm;
     distanceKm += (endKm - startKm) * getArcRoad(network.data.edges, arc).windingFactor;
   });
-  return { from, to, straightKm, source, path, distanceKm, shapeKm, gapKm };
+  return { from, to, straightKm, source, path, distanceKm, gapKm };
 }

@@ -1,9 +1,9 @@
 import { createPath, type LatLng, type Path } from '@ekraah/core/geometry';
 import { UNMAPPED_WINDING_FACTOR, type Leg } from './legs';
 import { KERBSIDE_GAP_KM } from './network/access-points';
-import { getArcRoad, sliceArc } from './network/arcs';
+import { getArcRoad } from './network/arcs';
 import { UNITS_PER_DEGREE, type Road } from './network/network-data';
-import { getDrivenRange } from './network/network-path';
+import { getDrivenShape } from './network/network-path';
 import type { RoadNetwork } from './network/road-network';
 
 /** A run of a route's vertices along one arc, or across ground where no road is known. */
@@ -72,8 +72,7 @@ function traceLeg({ from, to, source, path }: Leg, points: LatLng[]): Section[] 
   const { network, arcs, start, end } = path;
   const isOffRoad = (gapKm: number) => source !== 'streets' || gapKm > KERBSIDE_GAP_KM;
   arcs.forEach((arc, index) => {
-    const { startKm, endKm } = getDrivenRange(path, index);
-    const shape = sliceArc(network.data.edges, arc, startKm, endKm);
+    const shape = getDrivenShape(path, index);
     if (index === 0 && isOffRoad(start.gapKm)) addSection([roundPoint(from), shape[0]!], null);
     addSection(shape, getArcRoad(network.data.edges, arc), { network, arc });
   });

@@ -59,6 +59,30 @@ describe('an import of highways', () => {
     expect(getSpeedKmh(await planRoute('e', 'f'))).toBeGreaterThan(55);
   });
 
+  it('follows a hill road whose bends make it over twice the straight line', async () => {
+    const letters = Array.from({ length: 65 }, (_value, index) =>
+      String.fromCodePoint(256 + index),
+    );
+    await importMap({
+      nodes: Object.fromEntries(
+        letters.map((letter, index) => [letter, [2 * (index % 2), -index]]),
+      ),
+      ways: { [letters.join('')]: HIGHWAY },
+    });
+    expect((await planRoute([0, 0], [0, -64])).distanceKm).toBeCloseTo(143.5, 0);
+  });
+
+  it.each([
+    { ratio: 1.04, source: 'streets' },
+    { ratio: 1.08, source: 'corridors' },
+  ])('gives $source when its route is $ratio times the bundled one', async ({ ratio, source }) => {
+    const { distanceKm } = await planRoute(PUNE, getMapPoint([0, -200], PUNE));
+    const eastKm = Math.sqrt(((ratio * distanceKm) / 2) ** 2 - 100 ** 2);
+    const nodes = { a: [0, 0], b: [eastKm, -100], c: [0, -200] };
+    await importMap({ origin: PUNE, nodes, ways: { abc: HIGHWAY } });
+    expect((await planRoute('a', 'c')).source).toBe(source);
+  });
+
   it('joins the ends of a long trip to the highway', async () => {
     await importMap(HIGHWAY_MAP);
     const route = await planRoute([3, -5], [-2, -55]);

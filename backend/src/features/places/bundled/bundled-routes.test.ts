@@ -10,11 +10,15 @@ async function getFirstSuggestion(q) {
   return (await user.get('/places', { q })).body.items[0];
 }
 
-async function getRoutePath(names) {
+async function planRoute(names) {
   const suggestions = await Promise.all(names.map(getFirstSuggestion));
   const points = suggestions.map(({ lat, lng }) => ({ lat, lng }));
   const request = { origin: points[0], via: points.slice(1, -1), destination: points.at(-1) };
-  return decodePath((await user.post('/routes', request)).body.polyline);
+  return (await user.post('/routes', request)).body;
+}
+
+async function getRoutePath(names) {
+  return decodePath((await planRoute(names)).polyline);
 }
 
 test.each([
@@ -73,4 +77,13 @@ test.each([
   const { boardingPoints } = await getFirstSuggestion(townName);
   const { gapKm } = projectOntoPath(await getRoutePath(routeNames), boardingPoints[0]);
   expect(gapKm).toBeLessThan(0.5);
+});
+
+test.each([
+  [['Aizawl', 'Agartala'], 340],
+  [['Pune', 'Mahabaleshwar'], 120],
+  [['Vadodara', 'Bhavnagar'], 200],
+])('the route along %j is within a tenth of its real %i km', async (routeNames, expectedKm) => {
+  const { distanceKm } = await planRoute(routeNames);
+  expect(Math.abs(distanceKm / expectedKm - 1)).toBeLessThan(0.1);
 });

@@ -1,3 +1,4 @@
+import type { LatLng } from '@ekraah/core/geometry';
 import type { Terminal } from '../hierarchy/hierarchy-search';
 import {
   getArcLengthKm,
@@ -5,6 +6,7 @@ import {
   getDrivingCostMs,
   isArcDrivable,
   orientDistanceKm,
+  sliceArc,
 } from './arcs';
 import type { RoadNetwork, Snap } from './road-network';
 
@@ -61,6 +63,11 @@ export function getDrivenRange({ network, arcs, start, end }: NetworkPath, index
     endKm:
       index === arcs.length - 1 ? end.alongKm : getArcLengthKm(network.data.edges, arcs[index]!),
   };
+}
+
+export function getDrivenShape(path: NetworkPath, index: number): LatLng[] {
+  const { startKm, endKm } = getDrivenRange(path, index);
+  return sliceArc(path.network.data.edges, path.arcs[index]!, startKm, endKm);
 }
 
 /** The cheapest path of two arcs or more. The search starts after the first turn. */
