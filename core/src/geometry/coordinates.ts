@@ -93,6 +93,12 @@ export function getBounds(points: Iterable<LatLng>): Bounds {
   return bounds;
 }
 
+export function getBoundsAround({ lat, lng }: LatLng, radiusKm: number): Bounds {
+  const latSpan = radiusKm / KM_PER_DEGREE;
+  const lngSpan = radiusKm / getKmPerDegreeLng(lat);
+  return { south: lat - latSpan, west: lng - lngSpan, north: lat + latSpan, east: lng + lngSpan };
+}
+
 export function isInBounds({ lat, lng }: LatLng, bounds: Bounds): boolean {
   return lat >= bounds.south && lat <= bounds.north && lng >= bounds.west && lng <= bounds.east;
 }

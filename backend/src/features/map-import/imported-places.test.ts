@@ -72,13 +72,17 @@ describe('kinds', () => {
 describe('stopping', () => {
   const nodes = { p: [0.1, 0.005, BUS_STOP] };
 
-  it.each([{ bridge: 'yes' }, { tunnel: 'yes' }, { highway: 'motorway' }])(
-    'is not allowed on a road tagged %o',
-    async (tags) => {
-      const places = await importPlaces({ nodes, ways: { abc: { ...tags, name: 'Link Road' } } });
-      expect(places.map(({ canStop }) => canStop)).toEqual([false, false]);
-    },
-  );
+  it.each([
+    { bridge: 'yes' },
+    { tunnel: 'yes' },
+    { highway: 'motorway' },
+    { expressway: 'yes' },
+    { name: 'Fort Circle Flyover Ramp' },
+    { name: 'Station Road Underpass' },
+  ])('is not allowed on a road tagged %o', async (tags) => {
+    const places = await importPlaces({ nodes, ways: { abc: { name: 'Link Road', ...tags } } });
+    expect(places.map(({ canStop }) => canStop)).toEqual([false, false]);
+  });
 
   it('is allowed on the street under a flyover', async () => {
     const places = await importPlaces({

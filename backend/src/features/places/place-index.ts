@@ -1,26 +1,37 @@
 import { defineServerState, type Context } from '../../lib/context';
 import { loadBundledMap } from './bundled/bundled-map';
 import { createStreetPlaces } from './bundled/street-places';
-import { listImportIds, loadImportedPlaces, type ImportedPlace } from './imported/place-store';
+import { listImportIds, loadImportedPlaces } from './imported/place-store';
 import { PlaceTable } from './lookup/place-table';
+import type { Place } from './place';
 import { buildSearchIndex, type SearchIndex } from './search/search-index';
 
 interface PlaceIndex {
   /** The bundled places, then the imported ones. */
   table: PlaceTable;
   bundledTable: PlaceTable;
-  /** Built in the background, so that it does not delay a server's start. */
-  searchIndex: Promise<SearchIndex>;
 }
 
-const getState = defineServerState(() => ({
-  version: '',
-  index: createPlaceIndex([]),
-  lastRefresh: Promise.resolve(),
-}));
+interface IndexState extends PlaceIndex {
+  version: string;
+  searchIndex?: Promise<SearchIndex>;
+  lastRefresh: Promise<void>;
+}
+
+const getState = defineServerState((): IndexState => {
+  const bundledTable = PlaceTable.create(listBundledPlaces());
+  return { version: '', table: bundledTable, bundledTable, lastRefresh: Promise.resolve() };
+});
 
 export function getPlaceIndex(context: Context): PlaceIndex {
-  return getState(context).index;
+  return getState(context);
+}
+
+/** With nothing imported, the first search builds the index, so that a server starts sooner. */
+export function getSearchIndex(context: Context): Promise<SearchIndex> {
+  const state = getState(context);
+  state.searchIndex ??= buildSearchIndex(listBundledPlaces(), state.table, state.table.size);
+  return state.searchIndex;
 }
 
 /** Changes whenever the imported places do. */
@@ -47,16 +58,15 @@ async function rebuildIfOutdated(context: Context): Promise<void> {
   // An import that was replaced during the load has lost rows.
   if ((await listImportIds(context)).join() !== version) return rebuildIfOutdated(context);
 
-  const index = createPlaceIndex(importedPlaces);
-  await index.searchIndex;
-  Object.assign(state, { version, index });
+  const places = [...listBundledPlaces(), ...importedPlaces];
+  const table = await PlaceTable.createInBatches(places);
+  const searchIndex = await buildSearchIndex(places, table, state.bundledTable.size);
+  state.version = version;
+  state.table = table;
+  state.searchIndex = Promise.resolve(searchIndex);
 }
 
-function createPlaceIndex(importedPlaces: ImportedPlace[]): PlaceIndex {
-  const map = loadBundledMap();
-  const bundledPlaces = [...map.places, ...createStreetPlaces(map.corridors)];
-  const places = [...bundledPlaces, ...importedPlaces];
-  const bundledTable = new PlaceTable(bundledPlaces);
-  const table = importedPlaces.length === 0 ? bundledTable : new PlaceTable(places);
-  return { table, bundledTable, searchIndex: buildSearchIndex(places, table, bundledTable.size) };
+function listBundledPlaces(): Place[] {
+  const { places, corridors } = loadBundledMap();
+  return [...places, ...createStreetPlaces(corridors)];
 }

@@ -1,6 +1,6 @@
 import type { PlaceSummary } from '@ekraah/core/api/places';
 import type { Context } from '../../lib/context';
-import { findLowestCostNeighbor } from './lookup/nearby-places';
+import { findLowestCostNeighbor, getVillagePenaltyKm } from './lookup/nearby-places';
 import type { Neighbor, PlaceTable } from './lookup/place-table';
 import type { Place } from './place';
 import { getPlaceIndex } from './place-index';
@@ -13,14 +13,15 @@ export function toPlaceSummary(context: Context, place: Place): PlaceSummary {
 /** Describes where an imported place is by the nearest bundled town or locality. */
 function findArea(context: Context, place: Place): string {
   const { bundledTable } = getPlaceIndex(context);
-  const { placeId } = findLowestCostNeighbor(bundledTable, place, getSettlementDistanceKm);
+  const { placeId } = findLowestCostNeighbor(bundledTable, place, getAreaCostKm);
   const { label, area = '' } = bundledTable.getPlace(placeId);
   const parts = new Set([label, ...area.split(', ').slice(-1)]);
   if (parts.size > 1) parts.delete(place.label);
   return [...parts].join(', ');
 }
 
-function getSettlementDistanceKm(table: PlaceTable, { placeId, distanceKm }: Neighbor): number {
+function getAreaCostKm(table: PlaceTable, { placeId, distanceKm }: Neighbor): number {
   const kind = table.getKind(placeId);
-  return kind === 'town' || kind === 'locality' ? distanceKm : Infinity;
+  const isSettlement = kind === 'town' || kind === 'locality';
+  return isSettlement ? distanceKm + getVillagePenaltyKm(table, placeId) : Infinity;
 }

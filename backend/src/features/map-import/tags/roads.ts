@@ -28,6 +28,8 @@ const SPEED_LIMIT_SHARE = 0.8;
 const SPEED_LIMIT_PATTERN = /^([5-9]|[1-9]\d|1[0-2]\d)( ?km\/h| ?kmph)?$/;
 const UNPAVED_SURFACES = ['dirt', 'earth', 'grass', 'gravel', 'ground', 'mud', 'sand', 'unpaved'];
 const UNPAVED_SPEED_KMH = 20;
+/** The ramps of a flyover or underpass have its name, but no `bridge` or `tunnel` tag. */
+const GRADE_SEPARATED_NAME_PATTERN = /\b(fly ?over|under ?pass|over ?bridge|elevated|tunnel)\b/i;
 const ONE_WAY_KEYS = [...CAR_MODES.map((mode) => `oneway:${mode}`), 'oneway'];
 
 interface DrivableWay {
@@ -49,7 +51,6 @@ export function parseDrivableWay(tags: Tags): DrivableWay | null {
   );
   if (!isForwardOpen && !isBackwardOpen) return null;
 
-  const isGradeSeparated = [tags.bridge, tags.tunnel].some((value) => value && value !== 'no');
   return {
     isReversed: !isForwardOpen,
     road: {
@@ -62,9 +63,19 @@ export function parseDrivableWay(tags: Tags): DrivableWay | null {
       isRoundabout,
       isLink: highway.endsWith('_link'),
       isRestricted: parseAccess(tags) === 'restricted',
-      canStop: kind.roadClass !== 'expressway' && tags.motorroad !== 'yes' && !isGradeSeparated,
+      canStop:
+        kind.roadClass !== 'expressway' && !isAccessControlled(tags) && !isGradeSeparated(tags),
     },
   };
+}
+
+function isAccessControlled({ motorroad, expressway }: Tags): boolean {
+  return motorroad === 'yes' || expressway === 'yes';
+}
+
+function isGradeSeparated(tags: Tags): boolean {
+  const hasStructureTag = [tags.bridge, tags.tunnel].some((value) => value && value !== 'no');
+  return hasStructureTag || GRADE_SEPARATED_NAME_PATTERN.test(parseName(tags) ?? '');
 }
 
 function parseDirections(tags: Tags, isOneWayByDefault: boolean) {

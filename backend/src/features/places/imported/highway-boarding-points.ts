@@ -29,7 +29,7 @@ interface Approach extends LatLng {
 
 /** For each bundled town, the nearest point of each highway that bypasses it. */
 export function deriveBoardingPoints(highways: Iterable<Highway>): ImportedPlace[] {
-  const towns = new PlaceTable(loadBundledMap().places.filter(({ kind }) => kind === 'town'));
+  const towns = PlaceTable.create(loadBundledMap().places.filter(({ kind }) => kind === 'town'));
   return [...findApproachesByTown(towns, highways)]
     .filter(([townId]) => !isSuburb(towns, townId))
     .flatMap(([townId, approaches]) =>

@@ -46,6 +46,11 @@ describe('an imported place', () => {
     ]);
   });
 
+  test('takes its area from the city rather than from a slightly nearer village', async () => {
+    await importPlaces([buildPlace({ lat: 30.764, lng: 76.776 })]);
+    expect((await getSuggestions('amar paradigm'))[0].area).toBe('Chandigarh');
+  });
+
   test.each(['अमर पैराडाइम', 'ಅಮರ್ ಪ್ಯಾರಡೈಮ್'])('is found by its other name "%s"', async (name) => {
     await importPlaces([buildPlace({ hindiLabel: 'अमर पैराडाइम', aliases: ['ಅಮರ್ ಪ್ಯಾರಡೈಮ್'] })]);
     expect((await getSuggestions(name))[0].label).toBe('Amar Paradigm');

@@ -1,7 +1,7 @@
 import type { Context, DataContext } from '../../../lib/context';
 import type { Place } from '../place';
 
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 2000;
 
 export type ImportedPlace = Omit<Place, 'area'>;
 

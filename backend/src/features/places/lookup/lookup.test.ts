@@ -25,6 +25,18 @@ describe('naming a point', () => {
     expect(namePoint(backend.context, DESERT_POINT).label).toBe('Near Jaisalmer');
   });
 
+  test.each([
+    ['Near Satara Bypass', { lat: 17.677, lng: 74.023 }],
+    ['Near Tawade Hotel Junction', { lat: 16.6975, lng: 74.277 }],
+  ])('prefers "%s" to the village beside the highway', (label, point) => {
+    expect(namePoint(backend.context, point).label).toBe(label);
+  });
+
+  test('gives a pin in a village the name of that village', async () => {
+    const pin = { lat: 16.6975, lng: 74.2733 };
+    expect((await user.get('/places/reverse', pin)).body.label).toBe('Unchagao');
+  });
+
   test('gives the area and the Hindi name through the API', async () => {
     expect((await user.get('/places/reverse', DESERT_POINT)).body).toMatchObject({
       ...DESERT_POINT,

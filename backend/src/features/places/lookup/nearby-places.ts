@@ -31,6 +31,10 @@ const KIND_EXTENT_KM: Record<PlaceKind, number> = {
   street: 0.2,
 };
 
+/** GeoNames gives no population for most villages, which count as 0. */
+const MIN_TOWN_POPULATION = 5000;
+const VILLAGE_PENALTY_KM = 2;
+
 const INITIAL_RADIUS_KM = 0.4;
 const RADIUS_GROWTH_FACTOR = 3;
 const PICKUP_RADIUS_KM = 2;
@@ -41,6 +45,17 @@ export interface NearbyPlace extends Place {
 
 export function getMeetingCostKm(table: PlaceTable, { placeId, distanceKm }: Neighbor): number {
   return table.canStopAt(placeId) ? distanceKm + KIND_PENALTY_KM[table.getKind(placeId)] : Infinity;
+}
+
+/** People from elsewhere know a town or its bypass, but not the village beside it. */
+export function getVillagePenaltyKm(table: PlaceTable, placeId: number): number {
+  const isVillage =
+    table.getKind(placeId) === 'town' && table.populations[placeId]! < MIN_TOWN_POPULATION;
+  return isVillage ? VILLAGE_PENALTY_KM : 0;
+}
+
+export function getNamingCostKm(table: PlaceTable, neighbor: Neighbor): number {
+  return getMeetingCostKm(table, neighbor) + getVillagePenaltyKm(table, neighbor.placeId);
 }
 
 /** `getCostKm` must be at least a neighbor's distance, and finite for some place in `table`. */
@@ -78,10 +93,10 @@ export function findNearestPlace(context: Context, point: LatLng): NearbyPlace {
   return toNearbyPlace(table, findLowestCostNeighbor(table, point, getMeetingCostKm));
 }
 
-/** Labels `point` with the nearest place where a car can stop: "Wakad Bridge" or "Near Wakad". */
+/** Labels `point` with a nearby place where a car can stop: "Wakad Bridge" or "Near Wakad". */
 export function namePoint(context: Context, point: LatLng): NamedPoint {
   const { table } = getPlaceIndex(context);
-  const { placeId, distanceKm } = findLowestCostNeighbor(table, point, getMeetingCostKm);
+  const { placeId, distanceKm } = findLowestCostNeighbor(table, point, getNamingCostKm);
   const label = table.getLabel(placeId);
   const isAtPlace = isWithinExtent(table.getKind(placeId), distanceKm);
   return { lat: point.lat, lng: point.lng, label: isAtPlace ? label : `Near ${label}` };

@@ -1,6 +1,13 @@
 import { PLACE_KINDS, type PlaceKind } from '@ekraah/core/api/places';
-import { getKmPerDegreeLng, KM_PER_DEGREE, type Bounds, type LatLng } from '@ekraah/core/geometry';
+import {
+  getBoundsAround,
+  getKmPerDegreeLng,
+  KM_PER_DEGREE,
+  type Bounds,
+  type LatLng,
+} from '@ekraah/core/geometry';
 import KDBush from 'kdbush';
+import { forEachInBatches } from '../batches';
 import type { Place } from '../place';
 
 // PostgreSQL text cannot hold NUL, so no name contains it.
@@ -11,7 +18,7 @@ export interface Neighbor {
   distanceKm: number;
 }
 
-/** Places in columns, with a spatial index. A place's id is its index in the constructor's list. */
+/** Places in columns, with a spatial index. A place's id is its index in the source list. */
 export class PlaceTable {
   readonly lats: Float64Array;
   readonly lngs: Float64Array;
@@ -19,23 +26,33 @@ export class PlaceTable {
   private readonly kindCodes: Uint8Array;
   private readonly stopFlags: Uint8Array;
   /** Every text field of every place, so that a large import adds no objects to the heap. */
-  private readonly text: string;
+  private text = '';
   private readonly textOffsets: Uint32Array;
   private readonly spatialIndex: KDBush;
   private readonly boardingPointIds = new Map<string, number[]>();
 
-  constructor(places: readonly Place[]) {
-    this.lats = new Float64Array(places.length);
-    this.lngs = new Float64Array(places.length);
-    this.populations = new Uint32Array(places.length);
-    this.kindCodes = new Uint8Array(places.length);
-    this.stopFlags = new Uint8Array(places.length);
-    this.textOffsets = new Uint32Array(places.length + 1);
-    this.spatialIndex = new KDBush(places.length);
+  private constructor(size: number) {
+    this.lats = new Float64Array(size);
+    this.lngs = new Float64Array(size);
+    this.populations = new Uint32Array(size);
+    this.kindCodes = new Uint8Array(size);
+    this.stopFlags = new Uint8Array(size);
+    this.textOffsets = new Uint32Array(size + 1);
+    this.spatialIndex = new KDBush(size);
+  }
 
-    const records = places.map((place, placeId) => this.storePlace(place, placeId));
-    this.text = records.join('');
-    this.spatialIndex.finish();
+  static create(places: readonly Place[]): PlaceTable {
+    const table = new PlaceTable(places.length);
+    places.forEach((place, placeId) => table.storePlace(place, placeId));
+    table.spatialIndex.finish();
+    return table;
+  }
+
+  static async createInBatches(places: readonly Place[]): Promise<PlaceTable> {
+    const table = new PlaceTable(places.length);
+    await forEachInBatches(places, (place, placeId) => table.storePlace(place, placeId));
+    table.spatialIndex.finish();
+    return table;
   }
 
   get size(): number {
@@ -88,14 +105,7 @@ export class PlaceTable {
   /** Places within `radiusKm` of `point`, in no particular order. */
   findWithin({ lat, lng }: LatLng, radiusKm: number): Neighbor[] {
     const kmPerDegreeLng = getKmPerDegreeLng(lat);
-    const latSpan = radiusKm / KM_PER_DEGREE;
-    const lngSpan = radiusKm / kmPerDegreeLng;
-    const placeIds = this.findInBounds({
-      south: lat - latSpan,
-      west: lng - lngSpan,
-      north: lat + latSpan,
-      east: lng + lngSpan,
-    });
+    const placeIds = this.findInBounds(getBoundsAround({ lat, lng }, radiusKm));
     const neighbors = [];
     for (const placeId of placeIds) {
       const eastKm = (this.lngs[placeId]! - lng) * kmPerDegreeLng;
@@ -106,8 +116,7 @@ export class PlaceTable {
     return neighbors;
   }
 
-  /** Fills the place's row of each column, and returns its text record. */
-  private storePlace(place: Place, placeId: number): string {
+  private storePlace(place: Place, placeId: number): void {
     const { lat, lng, label, hindiLabel, area, aliases, boardingTown } = place;
     const record = [label, hindiLabel, area, ...aliases].join(FIELD_SEPARATOR);
     this.lats[placeId] = lat;
@@ -115,11 +124,11 @@ export class PlaceTable {
     this.populations[placeId] = place.population ?? 0;
     this.kindCodes[placeId] = PLACE_KINDS.indexOf(place.kind);
     this.stopFlags[placeId] = Number(place.canStop);
-    this.textOffsets[placeId + 1] = this.textOffsets[placeId]! + record.length;
+    this.text += record;
+    this.textOffsets[placeId + 1] = this.text.length;
     this.spatialIndex.add(lng, lat);
     if (boardingTown) {
       this.boardingPointIds.set(boardingTown, [...this.getBoardingPointIds(boardingTown), placeId]);
     }
-    return record;
   }
 }

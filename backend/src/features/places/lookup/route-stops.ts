@@ -7,7 +7,7 @@ import {
 } from '@ekraah/core/geometry';
 import type { Context } from '../../../lib/context';
 import { getPlaceIndex } from '../place-index';
-import { getMeetingCostKm, isWithinExtent } from './nearby-places';
+import { findLowestCostNeighbor, getNamingCostKm, isWithinExtent } from './nearby-places';
 import type { PlaceTable } from './place-table';
 
 const SECTION_KM = 2;
@@ -49,9 +49,18 @@ export function findStopsAlongRoute(
     const label = table.getLabel(placeId);
     if (stops.some((stop) => stop.label === label)) continue;
     const point = getPointAlongPath(path, alongKm);
+    if (isTownOutranked(table, placeId, point)) continue;
     if (canStopAt(point)) stops.push({ ...point, label, alongKm });
   }
   return stops.sort((first, second) => first.alongKm - second.alongKm);
+}
+
+/** A town gives no stop at a point that a quote would name after another place. */
+function isTownOutranked(table: PlaceTable, placeId: number, point: LatLng): boolean {
+  return (
+    table.getKind(placeId) === 'town' &&
+    findLowestCostNeighbor(table, point, getNamingCostKm).placeId !== placeId
+  );
 }
 
 function findCandidates(table: PlaceTable, path: Path): StopCandidate[] {
@@ -63,7 +72,7 @@ function findCandidates(table: PlaceTable, path: Path): StopCandidate[] {
       if (!table.canStopAt(placeId)) continue;
       const { alongKm, gapKm } = projectOntoPath(path, table.getPosition(placeId), fromKm, toKm);
       if (!isWithinExtent(table.getKind(placeId), gapKm)) continue;
-      const costKm = getMeetingCostKm(table, { placeId, distanceKm: gapKm });
+      const costKm = getNamingCostKm(table, { placeId, distanceKm: gapKm });
       candidates.push({ placeId, alongKm, costRank: Math.round(costKm / COST_PRECISION_KM) });
     }
   }

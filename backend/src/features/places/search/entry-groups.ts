@@ -1,12 +1,13 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { getBounds, type LatLng } from '@ekraah/core/geometry';
 import Flatbush from 'flatbush';
+import { forEachInBatches } from '../batches';
 import type { PlaceTable } from '../lookup/place-table';
 import { findPartitionPoint, type EntryRange } from './entry-ranges';
 import type { NameIndex } from './name-index';
 
 const PLACES_PER_TILE = 512;
 const MAX_TILE_COUNT = 24;
+const STRIPS_PER_BATCH = 1;
 /** About how many entries of imported places one range may contribute. */
 const ENTRY_LIMIT = 50;
 
@@ -33,7 +34,7 @@ export async function buildEntryGroups(
 
   const bundledEntries: number[] = [];
   const tileEntries = tiles.map((): number[] => []);
-  names.placeIds.forEach((placeId, entry) => {
+  await forEachInBatches(names.placeIds, (placeId, entry) => {
     if (placeId < bundledCount) bundledEntries.push(entry);
     else tileEntries[tileIdByPlace[placeId]!]!.push(entry);
   });
@@ -72,29 +73,42 @@ function sliceEntries(sortedEntries: Uint32Array, start: number, end: number): U
 }
 
 /** Sort-tile-recursive packing of the places from `firstPlaceId` on: strips, then tiles. */
-async function partitionIntoTiles(table: PlaceTable, firstPlaceId: number): Promise<Uint32Array[]> {
-  const placeIds = new Uint32Array(table.size - firstPlaceId)
-    .map((_zero, index) => firstPlaceId + index)
-    .sort((first, second) => table.lngs[first]! - table.lngs[second]!);
-  const stripSize = PLACES_PER_TILE * Math.ceil(Math.sqrt(placeIds.length / PLACES_PER_TILE));
-
-  const tiles = [];
-  for (let stripStart = 0; stripStart < placeIds.length; stripStart += stripSize) {
-    await yieldToEventLoop();
-    const strip = placeIds
-      .subarray(stripStart, stripStart + stripSize)
-      .sort((first, second) => table.lats[first]! - table.lats[second]!);
-    for (let tileStart = 0; tileStart < strip.length; tileStart += PLACES_PER_TILE) {
-      tiles.push(strip.subarray(tileStart, tileStart + PLACES_PER_TILE));
+async function partitionIntoTiles(table: PlaceTable, firstPlaceId: number): Promise<number[][]> {
+  const tiles: number[][] = [];
+  function splitStrip(strip: number[]): void {
+    strip.sort((first, second) => table.lats[first]! - table.lats[second]!);
+    for (let start = 0; start < strip.length; start += PLACES_PER_TILE) {
+      tiles.push(strip.slice(start, start + PLACES_PER_TILE));
     }
   }
+  await forEachInBatches(
+    await partitionIntoStrips(table, firstPlaceId),
+    splitStrip,
+    STRIPS_PER_BATCH,
+  );
   return tiles;
 }
 
-function buildTileIndex(table: PlaceTable, tiles: Uint32Array[]): Flatbush {
+/** North-south strips with about equal numbers of places. */
+async function partitionIntoStrips(table: PlaceTable, firstPlaceId: number): Promise<number[][]> {
+  const lngs = table.lngs.subarray(firstPlaceId);
+  const sortedLngs = lngs.toSorted();
+  const stripSize = PLACES_PER_TILE * Math.ceil(Math.sqrt(lngs.length / PLACES_PER_TILE));
+  const strips: { west: number; placeIds: number[] }[] = [];
+  for (let start = 0; start < sortedLngs.length; start += stripSize) {
+    strips.push({ west: sortedLngs[start]!, placeIds: [] });
+  }
+  await forEachInBatches(lngs, (lng, index) => {
+    const nextStrip = findPartitionPoint(0, strips.length, (strip) => strips[strip]!.west <= lng);
+    strips[nextStrip - 1]!.placeIds.push(firstPlaceId + index);
+  });
+  return strips.map(({ placeIds }) => placeIds);
+}
+
+function buildTileIndex(table: PlaceTable, tiles: number[][]): Flatbush {
   const tileIndex = new Flatbush(tiles.length);
   for (const placeIds of tiles) {
-    const bounds = getBounds(Array.from(placeIds, (placeId) => table.getPosition(placeId)));
+    const bounds = getBounds(placeIds.map((placeId) => table.getPosition(placeId)));
     tileIndex.add(bounds.west, bounds.south, bounds.east, bounds.north);
   }
   tileIndex.finish();

@@ -1,4 +1,4 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { forEachInBatches } from '../batches';
 import type { Place } from '../place';
 import { listWordForms, toSearchKey } from './normalization';
 
@@ -6,8 +6,9 @@ export const KEY_TERMINATOR_CODE = 0;
 export const NAME_START_FLAG = 1;
 export const ALIAS_FLAG = 2;
 
-const PLACES_PER_YIELD = 2000;
-const BUCKET_PREFIX_LENGTH = 2;
+const KEY_TERMINATOR = String.fromCharCode(KEY_TERMINATOR_CODE);
+const BUCKET_PREFIX_LENGTH = 3;
+const BUCKETS_PER_BATCH = 4;
 
 /**
  * A suffix array over words: one entry for each word of each name, holding the name's key from that
@@ -21,16 +22,21 @@ export interface NameIndex {
   flags: Uint8Array;
 }
 
-/** Yields to the event loop as it works, because a large import takes seconds. */
 export async function buildNameIndex(places: readonly Place[]): Promise<NameIndex> {
   const { keyText, keyOffsets, placeIds, flags } = await collectEntries(places);
   const order = await sortEntries(keyText, keyOffsets);
-  return {
+  const names = {
     keyText,
-    keyOffsets: order.map((entry) => keyOffsets[entry]!),
-    placeIds: order.map((entry) => placeIds[entry]!),
-    flags: new Uint8Array(order.map((entry) => flags[entry]!)),
+    keyOffsets: new Uint32Array(order.length),
+    placeIds: new Uint32Array(order.length),
+    flags: new Uint8Array(order.length),
   };
+  await forEachInBatches(order, (unsortedEntry, entry) => {
+    names.keyOffsets[entry] = keyOffsets[unsortedEntry]!;
+    names.placeIds[entry] = placeIds[unsortedEntry]!;
+    names.flags[entry] = flags[unsortedEntry]!;
+  });
+  return names;
 }
 
 async function collectEntries(places: readonly Place[]) {
@@ -51,15 +57,15 @@ async function collectEntries(places: readonly Place[]) {
     textLength += 1;
   }
 
-  for (const [placeId, { label, hindiLabel = '', aliases }] of places.entries()) {
-    if (placeId % PLACES_PER_YIELD === 0) await yieldToEventLoop();
+  await forEachInBatches(places, ({ label, hindiLabel = '', aliases }, placeId) => {
     for (const words of [label, hindiLabel].flatMap(listWordForms)) addName(words, placeId, 0);
     for (const words of aliases.flatMap(listWordForms)) addName(words, placeId, ALIAS_FLAG);
-  }
-  const keyText = [...keys, ''].join(String.fromCharCode(KEY_TERMINATOR_CODE));
+  });
+  const keyText = [...keys, ''].join(KEY_TERMINATOR);
   return { keyText, keyOffsets, placeIds, flags };
 }
 
+/** Sorts one bucket of keys at a time, because a single sort would block requests. */
 async function sortEntries(keyText: string, keyOffsets: number[]): Promise<Uint32Array> {
   function compareEntries(first: number, second: number): number {
     for (let depth = 0; ; depth++) {
@@ -70,8 +76,9 @@ async function sortEntries(keyText: string, keyOffsets: number[]): Promise<Uint3
   }
 
   const buckets = new Map<string, number[]>();
-  keyOffsets.forEach((offset, entry) => {
-    const prefix = keyText.slice(offset, offset + BUCKET_PREFIX_LENGTH);
+  await forEachInBatches(keyOffsets, (offset, entry) => {
+    const keyEnd = keyText.indexOf(KEY_TERMINATOR, offset);
+    const prefix = keyText.slice(offset, Math.min(keyEnd, offset + BUCKET_PREFIX_LENGTH));
     const bucket = buckets.get(prefix);
     if (bucket) bucket.push(entry);
     else buckets.set(prefix, [entry]);
@@ -79,11 +86,11 @@ async function sortEntries(keyText: string, keyOffsets: number[]): Promise<Uint3
 
   const order = new Uint32Array(keyOffsets.length);
   let sortedCount = 0;
-  for (const prefix of [...buckets.keys()].sort()) {
-    await yieldToEventLoop();
+  function appendBucket(prefix: string): void {
     const bucket = buckets.get(prefix)!.sort(compareEntries);
     order.set(bucket, sortedCount);
     sortedCount += bucket.length;
   }
+  await forEachInBatches([...buckets.keys()].sort(), appendBucket, BUCKETS_PER_BATCH);
   return order;
 }

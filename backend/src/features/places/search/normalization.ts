@@ -38,6 +38,7 @@ export function splitWords(text: string): string[] {
     .replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)))
     .toLowerCase()
     .replace(/(?<=\d)(st|nd|rd|th)\b/g, '')
+    .replace(/\bsec[ .-]*(?=\d)/g, 'sector ')
     .match(WORD_PATTERN);
   return words?.map((word) => WORD_SYNONYMS.get(word) ?? word) ?? [];
 }
@@ -62,5 +63,5 @@ function toPhoneticWord(word: string): string {
   return word
     .replace(SPELLING_VARIANT_PATTERN, (variant) => SPELLING_VARIANTS[variant]!)
     .replace(/([bdgkst])h/g, '$1')
-    .replace(/([a-z])\1+/g, '$1');
+    .replace(/([a-z])\1/g, '$1');
 }

@@ -34,6 +34,7 @@ describe.each([
       ['Indira Nagar', 'Indiranagar'],
       ['R R Nagar', 'Rajarajeshwari Nagar'],
       ['hinjewadi phase-2', 'Hinjewadi Phase 2'],
+      ['noida sec-62', 'Noida Sector 62'],
     ],
   },
   {
@@ -199,6 +200,10 @@ describe('properties', () => {
 describe('requests', () => {
   test('text without letters or digits gives an empty list', async () => {
     expect(await getSuggestions('?!')).toEqual([]);
+  });
+
+  test('one letter typed many times gives an empty list', async () => {
+    expect(await getSuggestions('zzzzzzzz')).toEqual([]);
   });
 
   test('blank text is a field error', async () => {

@@ -5,7 +5,7 @@ import type { Context } from '../../../lib/context';
 import { mapPage, toOffsetPage } from '../../../lib/pagination';
 import { findBoardingPoints } from '../lookup/boarding-points';
 import type { Place } from '../place';
-import { getPlaceIndex } from '../place-index';
+import { getSearchIndex } from '../place-index';
 import { toPlaceSummary } from '../serializers';
 import { searchPlaces } from './place-search';
 
@@ -15,7 +15,7 @@ export async function suggestPlaces(
 ): Promise<Page<PlaceSuggestion>> {
   const { q: text, lat, lng } = query;
   const focus = lat !== undefined && lng !== undefined ? { lat, lng } : undefined;
-  const places = searchPlaces(await getPlaceIndex(context).searchIndex, text, focus);
+  const places = searchPlaces(await getSearchIndex(context), text, focus);
   return mapPage(toOffsetPage(places, query), (place) => toSuggestion(context, place));
 }
 

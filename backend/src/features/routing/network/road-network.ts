@@ -1,4 +1,5 @@
 import {
+  getBoundsAround,
   getKmPerDegreeLng,
   KM_PER_DEGREE,
   type Bounds,
@@ -148,12 +149,6 @@ export class RoadNetwork {
 
 function compareGaps(first: Snap, second: Snap): number {
   return first.gapKm - second.gapKm;
-}
-
-function getBoundsAround({ lat, lng }: LatLng, radiusKm: number): Bounds {
-  const latSpan = radiusKm / KM_PER_DEGREE;
-  const lngSpan = radiusKm / getKmPerDegreeLng(lat);
-  return { south: lat - latSpan, west: lng - lngSpan, north: lat + latSpan, east: lng + lngSpan };
 }
 
 function toIndexBox({ west, south, east, north }: Bounds): [number, number, number, number] {
