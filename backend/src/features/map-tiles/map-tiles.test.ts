@@ -88,6 +88,12 @@ describe('an import', () => {
     expect(await getNames('roads', 14)).not.toContain('Outer Ring Road');
   });
 
+  it('keeps the corridors between two of its outermost roads', async () => {
+    const nodes = { a: [-0.9, -30], b: [-0.9, 30], c: [0.9, -30], d: [0.9, 30] };
+    await backend.importMap({ origin: MARATHAHALLI, nodes, ways: { ab: {}, cd: {} } });
+    expect(await getNames('roads', 14)).toContain('Outer Ring Road');
+  });
+
   it('changes the version', async () => {
     const { version } = await getMetadata();
     await backend.importMap(STREET_MAP);

@@ -1,5 +1,5 @@
 import { PLACE_KINDS, type PlaceKind } from '@ekraah/core/api/places';
-import { offsetPoint, type Bounds } from '@ekraah/core/geometry';
+import { getBoundsAround, offsetPoint, type Bounds } from '@ekraah/core/geometry';
 import type { Feature } from 'geojson';
 import type { Context } from '../../lib/context';
 import { findPlacesInBounds, type Place } from '../places';
@@ -29,6 +29,8 @@ const MIN_AREA_RADIUS_KM = 0.8;
 const MAX_AREA_RADIUS_KM = 20;
 const AREA_SEARCH_MARGIN_DEGREES = 0.3;
 const OUTLINE_VERTEX_COUNT = 48;
+/** The farthest that an outline reaches, as a multiple of its mean radius. */
+const MAX_OUTLINE_RATIO = 1.2;
 
 export function buildLabelFeatures(context: Context, bounds: Bounds, zoom: number): Feature[] {
   const kinds = PLACE_KINDS.filter((kind) => kind === 'town' || zoom >= KIND_STYLES[kind].minZoom);
@@ -60,6 +62,7 @@ export function buildBuiltUpFeatures(context: Context, bounds: Bounds, zoom: num
   const kinds: PlaceKind[] = zoom >= MIN_LOCALITY_AREA_ZOOM ? ['town', 'locality'] : ['town'];
   return findPlacesInBounds(context, searchBounds, kinds)
     .filter((place) => place.kind === 'locality' || zoom >= getLabelStyle(place).minZoom)
+    .filter((place) => isAreaInBounds(place, bounds))
     .map((place) => ({
       type: 'Feature',
       properties: {},
@@ -72,10 +75,19 @@ function getLabelStyle({ kind, population = 0 }: Place): { rank: number; minZoom
   return kind === 'town' && townStyle ? townStyle : KIND_STYLES[kind];
 }
 
+function getMeanRadiusKm({ population = 0 }: Place): number {
+  const radiusKm = MILLION_TOWN_RADIUS_KM * Math.sqrt(population / 1e6);
+  return Math.min(MAX_AREA_RADIUS_KM, Math.max(MIN_AREA_RADIUS_KM, radiusKm));
+}
+
+function isAreaInBounds(place: Place, { south, west, north, east }: Bounds): boolean {
+  const area = getBoundsAround(place, MAX_OUTLINE_RATIO * getMeanRadiusKm(place));
+  return area.south <= north && area.north >= south && area.west <= east && area.east >= west;
+}
+
 /** An irregular disc sized by population. It suggests a built-up area and is not a boundary. */
 function buildOutline(place: Place): number[][] {
-  const radiusKm = MILLION_TOWN_RADIUS_KM * Math.sqrt((place.population ?? 0) / 1e6);
-  const meanKm = Math.min(MAX_AREA_RADIUS_KM, Math.max(MIN_AREA_RADIUS_KM, radiusKm));
+  const meanKm = getMeanRadiusKm(place);
   // The coordinates seed the shape, so that it is the same in every tile.
   const phase = (place.lat + place.lng) * 1000;
   return Array.from({ length: OUTLINE_VERTEX_COUNT + 1 }, (_value, index) => {

@@ -33,6 +33,8 @@ const MIN_NAME_ZOOM = 10;
 const STREET_COVER_KM = 0.4;
 const RURAL_COVER_KM = 4;
 const HIGHWAY_COVER_KM = 8;
+/** Beyond `RURAL_COVER_KM`, so that the few roads that leave an import hide no corridor. */
+const QUADRANT_OFFSET_KM = 5;
 
 interface RoadLine {
   road: Road;
@@ -105,7 +107,7 @@ function isCovered(network: RoadNetwork, corridor: Road, point: LatLng): boolean
   // Open country is inside an import if it has imported roads on every side.
   return (
     network.hasEdgeNear(point, STREET_COVER_KM) ||
-    [-RURAL_COVER_KM, RURAL_COVER_KM].every(
+    [-QUADRANT_OFFSET_KM, QUADRANT_OFFSET_KM].every(
       (km) =>
         network.hasEdgeNear(offsetPoint(point, km, km), RURAL_COVER_KM) &&
         network.hasEdgeNear(offsetPoint(point, km, -km), RURAL_COVER_KM),

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MAX_TILE_ZOOM, TILE_LAYERS, type MapMetadata } from '@ekraah/core/api/map-tiles';
 import { geoJSONToTile } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
@@ -30,6 +31,8 @@ const getTileCache = defineServerState(
     }),
 );
 
+const getRenderQueue = defineServerState(() => ({ lastRender: Promise.resolve<unknown>(null) }));
+
 export function getMapMetadata(context: Context): MapMetadata {
   const hasImports = getImportedNetworks(context).length > 0;
   return {
@@ -39,10 +42,10 @@ export function getMapMetadata(context: Context): MapMetadata {
   };
 }
 
-export function getTile(context: Context, address: TileAddress): Buffer {
+export async function getTile(context: Context, address: TileAddress): Promise<Buffer> {
   const cache = getTileCache(context);
   const key = [getMapVersion(context), address.z, address.x, address.y].join('/');
-  const tile = cache.get(key) ?? renderTile(context, address);
+  const tile = cache.get(key) ?? (await enqueueRender(context, address));
   cache.set(key, tile);
   return tile;
 }
@@ -52,20 +55,36 @@ function getMapVersion(context: Context): string {
   return createHash('sha256').update(content).digest('hex').slice(0, 12);
 }
 
-function renderTile(context: Context, address: TileAddress): Buffer {
-  const { z, x, y } = address;
+/** Renders one tile at a time, so that a burst of tiles delays other requests by only one step. */
+function enqueueRender(context: Context, address: TileAddress): Promise<Buffer> {
+  const queue = getRenderQueue(context);
+  const render = () => renderTile(context, address);
+  const tile = queue.lastRender.then(render, render);
+  queue.lastRender = tile;
+  return tile;
+}
+
+async function renderTile(context: Context, address: TileAddress): Promise<Buffer> {
   const bounds = getTileBounds(address);
-  const buildLayer = (features: Feature[]) =>
-    geoJSONToTile({ type: 'FeatureCollection', features }, z, x, y, {
-      extent: TILE_EXTENT,
-      buffer: TILE_BUFFER,
-      maxZoom: MAX_TILE_ZOOM,
-      clip: true,
-    });
+  const networks = getImportedNetworks(context);
+  const { z } = address;
   const layers = {
-    [TILE_LAYERS.builtUp]: buildLayer(buildBuiltUpFeatures(context, bounds, z)),
-    [TILE_LAYERS.roads]: buildLayer(buildRoadFeatures(getImportedNetworks(context), bounds, z)),
-    [TILE_LAYERS.places]: buildLayer(buildLabelFeatures(context, bounds, z)),
+    [TILE_LAYERS.builtUp]: await buildLayer(buildBuiltUpFeatures(context, bounds, z), address),
+    [TILE_LAYERS.roads]: await buildLayer(buildRoadFeatures(networks, bounds, z), address),
+    [TILE_LAYERS.places]: await buildLayer(buildLabelFeatures(context, bounds, z), address),
   };
   return Buffer.from(fromGeojsonVt(layers, { version: VECTOR_TILE_VERSION, extent: TILE_EXTENT }));
+}
+
+/** Clips and simplifies `features`. Other requests run before and after. */
+async function buildLayer(features: Feature[], { z, x, y }: TileAddress) {
+  await yieldToEventLoop();
+  const layer = geoJSONToTile({ type: 'FeatureCollection', features }, z, x, y, {
+    extent: TILE_EXTENT,
+    buffer: TILE_BUFFER,
+    maxZoom: MAX_TILE_ZOOM,
+    clip: true,
+  });
+  await yieldToEventLoop();
+  return layer;
 }
