@@ -61,6 +61,19 @@ describe('sending', () => {
     expect((await sendPing(driverSocket, ride, 1)).error.code).toBe('ride_not_started');
   });
 
+  it('is refused after the end of a ride that is cached', async () => {
+    const { driver, ride, driverSocket } = await createTrackedRide();
+    await sendPing(driverSocket, ride, 1);
+    await driver.post(`/rides/${ride.id}/cancel`);
+    expect((await sendPing(driverSocket, ride, 2)).error.code).toBe('ride_not_started');
+  });
+
+  it('is refused for a rider of a ride that is cached', async () => {
+    const { ride, driverSocket, riderSocket } = await createTrackedRide();
+    await sendPing(driverSocket, ride, 1);
+    expect((await sendPing(riderSocket, ride, 2)).error.code).toBe('forbidden');
+  });
+
   it.each([{ lat: 91 }, { lng: null }, { rideId: '1' }, { measuredAt: 'now' }])(
     'is refused with %o',
     async (details) => {
@@ -96,6 +109,19 @@ describe('delivery', () => {
       at: ride.departAt,
       car: { progressKm: expect.closeTo(2) },
     });
+  });
+
+  it('delivers a burst in order to another server', async () => {
+    const { rider, ride, driverSocket } = await createTrackedRide();
+    const socket = await createApiClient(secondBackend.url, rider.token).connectSocket();
+    const kilometres = Array.from({ length: 30 }, (_value, index) => index / 10);
+    const latitudes = [];
+    socket.on('ping:update', ({ lat }) => latitudes.push(lat));
+
+    await Promise.all(kilometres.map((km) => sendPing(driverSocket, ride, km)));
+
+    while (latitudes.length < kilometres.length) await receiveEvent(socket, 'ping:update');
+    expect(latitudes).toEqual(kilometres.map((km) => getPointAtKm(ride, km).lat));
   });
 
   it('skips a stranger who asked to join', async () => {
