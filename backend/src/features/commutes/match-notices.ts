@@ -1,4 +1,5 @@
 import { decodePath } from '@ekraah/core/geometry';
+import { fitTripToRoute } from '@ekraah/core/matching';
 import { MINUTE_MS, toIndiaTimeOfDay } from '@ekraah/core/time';
 import { runTransaction, type Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
@@ -35,23 +36,26 @@ export async function notifyMatchingSearches(context: Context, rideId: string): 
     await createUnsentNotices(context, rideId, [...noticesByUserId.values()]);
 }
 
-/** Searches with both ends near the route, whose window overlaps the ride's time of day. */
+/** Searches that fit the route, and whose window overlaps the ride's time of day. */
 async function listCandidateSearches({ db }: Context, ride: Row.Ride) {
-  const cellIds = listCellIdsNearPath(decodePath(ride.polyline));
+  const route = { ...ride, path: decodePath(ride.polyline) };
+  const cellIds = listCellIdsNearPath(route.path);
   // One minute is added because the time of day drops the seconds.
   const durationMin =
     Math.ceil((ride.arriveAt.getTime() - ride.departAt.getTime()) / MINUTE_MS) + 1;
-  const rows = await db.$queryRaw<{ id: string }[]>`
-    SELECT id
+  const rows = await db.$queryRaw<Pick<Row.SavedSearch, 'id' | 'from' | 'to'>[]>`
+    SELECT id, "from", "to"
     FROM saved_searches, LATERAL (
       SELECT extract(epoch FROM depart_time::time - ${toIndiaTimeOfDay(ride.departAt)}::time) / 60
     ) AS lead(minutes_after_departure)
     WHERE from_cell = ANY(${cellIds}::integer[])
       AND to_cell = ANY(${cellIds}::integer[])
       AND mod(minutes_after_departure + tolerance_min + 1440, 1440) <= ${durationMin} + 2 * tolerance_min`;
+  // Most rows lie too far from the route or run against it, and are not worth loading whole.
+  const fittingRows = rows.filter(({ from, to }) => fitTripToRoute(route, from, to));
   return db.savedSearch.findMany({
     where: {
-      id: { in: rows.map((row) => row.id) },
+      id: { in: fittingRows.map((row) => row.id) },
       user: { suspendedAt: null, deletionRequestedAt: null },
     },
     include: { user: true },

@@ -1,8 +1,7 @@
 import type { NoticeDetails, NoticeKind } from '@ekraah/core/entities';
 import { addMilliseconds, MINUTE_MS } from '@ekraah/core/time';
 import type { Transaction } from '../../lib/context';
-import { enqueueJobs } from '../../lib/jobs';
-import { DELIVER_NOTICE_JOB } from './delivery';
+import { enqueueDelivery } from './delivery';
 
 // With no push vendor a closed app hears nothing, so these also go by SMS if they stay unread.
 const URGENT_KINDS: NoticeKind[] = [
@@ -40,9 +39,10 @@ export async function createNotices(transaction: Transaction, notices: NewNotice
     })),
     select: { id: true },
   });
-  await enqueueJobs(
+  // A notice to a purged user is not inserted.
+  if (rows.length === 0) return;
+  await enqueueDelivery(
     transaction,
-    DELIVER_NOTICE_JOB,
     rows.map((row) => row.id),
   );
 }

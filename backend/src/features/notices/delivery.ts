@@ -6,18 +6,29 @@ import { isPendingRequest } from '@ekraah/core/rides';
 import { toIndiaTime } from '@ekraah/core/time';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
+import { enqueueJobs } from '../../lib/jobs';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
 import { queueSms } from '../sms';
 import { loadNoticeSerializer } from './serializers';
 
 export const DELIVER_NOTICE_JOB = 'deliver-notice';
 
+const ID_SEPARATOR = ',';
+
+/** One job delivers all of `noticeIds`, since a single ride can match hundreds of commutes. */
+export function enqueueDelivery(transaction: Transaction, noticeIds: string[]): Promise<void> {
+  return enqueueJobs(transaction, DELIVER_NOTICE_JOB, [noticeIds.join(ID_SEPARATOR)]);
+}
+
 /** A lost delivery is not redone, because the app also polls for notices. */
-export async function deliverNotice(context: Context, noticeId: string): Promise<void> {
-  const row = await context.db.notice.findUnique({ where: { id: noticeId } });
-  if (!row) return;
-  const toNotice = await loadNoticeSerializer(context, [row]);
-  context.realtime.emitToUsers([row.userId], noticeEvents.noticeCreated, toNotice(row));
+export async function deliverNotices(context: Context, joinedIds: string): Promise<void> {
+  const rows = await context.db.notice.findMany({
+    where: { id: { in: joinedIds.split(ID_SEPARATOR) } },
+  });
+  const toNotice = await loadNoticeSerializer(context, rows);
+  for (const row of rows) {
+    context.realtime.emitInBatch([row.userId], noticeEvents.noticeCreated, toNotice(row));
+  }
 }
 
 export async function sendUnreadNoticesBySms(context: Context): Promise<number> {
