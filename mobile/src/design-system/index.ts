@@ -74,6 +74,6 @@ export { QueryFallback, QueryState } from './states/QueryState';
 export { Skeleton, SkeletonList } from './states/Skeleton';
 export { StatusHeader } from './states/StatusHeader';
 
-export { useIsSingleColumn } from './theme/font-scale';
+export { MAX_BAR_FONT_SCALE, useIsSingleColumn } from './theme/font-scale';
 export { FONT_SOURCES, getFontStyle } from './theme/fonts';
 export { ThemeProvider, useTheme } from './theme/ThemeProvider';

@@ -88,13 +88,16 @@ window.pageChecks = {
     );
   },
 
-  /** Null while the page is blank, loading or drawing a map. Otherwise, a digest of its layout. */
+  /** Null while the page is blank, loading, animating or drawing a map. Otherwise, a digest of its layout. */
   getSettledState(loadingLabel) {
     const isBusy =
       document.fonts.status === 'loading' ||
+      document.getAnimations().some(({ effect }) => effect.getTiming().iterations === 1) ||
       document.querySelector('.map-canvas:has(canvas):not([aria-busy=false])') !== null ||
       listShownElements('[role], h1, h2').length === 0 ||
-      listShownElements('[aria-label]').some(({ ariaLabel }) => ariaLabel === loadingLabel);
+      listShownElements('[aria-label]:not(button *)').some(
+        ({ ariaLabel }) => ariaLabel === loadingLabel,
+      );
     return isBusy ? null : `${document.querySelectorAll('*').length} ${this.getHiddenHeight()}`;
   },
 };

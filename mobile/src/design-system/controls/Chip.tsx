@@ -7,6 +7,7 @@ import { Touchable } from '../primitives/Touchable';
 import { useTheme } from '../theme/ThemeProvider';
 
 const CHIP_HEIGHT = 30;
+const TARGET_OVERFLOW = (MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2;
 
 interface ChipProps {
   label: string;
@@ -64,10 +65,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.chip,
   },
   target: {
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
-    marginVertical: (CHIP_HEIGHT - MIN_TOUCH_SIZE) / 2,
+    paddingVertical: TARGET_OVERFLOW,
+    marginVertical: -TARGET_OVERFLOW,
   },
 });

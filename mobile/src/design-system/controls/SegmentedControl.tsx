@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDevice } from '../../services';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { MAX_BAR_FONT_SCALE } from '../theme/font-scale';
+import { MAX_BAR_FONT_SCALE, useIsSingleColumn } from '../theme/font-scale';
 import { useTheme } from '../theme/ThemeProvider';
 import type { SingleChoiceProps } from './options';
 
@@ -23,6 +23,8 @@ export function SegmentedControl<Value extends string | number>({
   surface = 'page',
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
+  // Large labels share the track by their lengths.
+  const flexBasis = useIsSingleColumn() ? 'auto' : 0;
 
   return (
     <View
@@ -41,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
               getDevice().playHaptic('selection');
               onChange(option.value);
             }}
-            style={styles.target}
+            style={[styles.target, { flexBasis }]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.selected }]}>
               <Text
@@ -62,6 +64,6 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.control },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACE.xs },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACE.xs },
   segment: { flexGrow: 1, justifyContent: 'center', padding: SPACE.xxs, borderRadius: RADIUS.chip },
 });

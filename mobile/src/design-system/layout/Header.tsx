@@ -46,7 +46,7 @@ export function Header({ title, subtitle, onBack, right }: HeaderProps) {
           </Text>
         ) : null}
       </Stack>
-      <Row gap="none" justify="flex-end" style={styles.side}>
+      <Row gap="none" justify="flex-end" style={[styles.side, styles.right]}>
         {right}
       </Row>
     </Row>
@@ -78,6 +78,7 @@ export function LargeHeader({ title, overline, right }: LargeHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  side: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  side: { minWidth: MIN_TOUCH_SIZE + SPACE.xs, minHeight: MIN_TOUCH_SIZE },
+  right: { paddingRight: SPACE.xs },
   large: { paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 });

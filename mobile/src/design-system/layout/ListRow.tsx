@@ -6,6 +6,7 @@ import { IconBadge } from '../primitives/IconBadge';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useIsSingleColumn } from '../theme/font-scale';
 import { TrailingRow } from './TrailingRow';
 
 interface ListRowProps {
@@ -36,9 +37,11 @@ export function ListRow({
   trailing = onPress && !action && <Icon name="chevron-forward" size={17} color="muted" />,
   accessibilityLabel,
 }: ListRowProps) {
+  // The icon is decorative, and large text needs its space.
+  const isIconHidden = useIsSingleColumn() && icon !== undefined;
   const content = (
     <>
-      {leading}
+      {!isIconHidden && leading}
       <TrailingRow flex trailing={trailing}>
         <Text variant="strong" color={titleColor}>
           {title}

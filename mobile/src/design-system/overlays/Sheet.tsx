@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { MAX_BAR_FONT_SCALE } from '../theme/font-scale';
 import { useTheme } from '../theme/ThemeProvider';
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 
@@ -69,7 +70,7 @@ function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, 'isOp
           <View collapsable={false}>
             <View style={[styles.handle, { backgroundColor: colors.track }]} />
             <Row style={styles.header}>
-              <Text flex role="heading" variant="figure">
+              <Text flex role="heading" variant="figure" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {title}
               </Text>
               <IconButton

@@ -38,7 +38,7 @@ export function Text({
       }
       style={[
         getFontStyle(variant, content),
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         variant === 'label' && { textTransform: 'uppercase' },
         flex && { flex: 1 },
         style,

@@ -1,5 +1,6 @@
 import { Button, type ButtonProps } from '../controls/Button';
 import { Stack } from '../primitives/Stack';
+import { useIsSingleColumn } from '../theme/font-scale';
 import { StatusHeader, type StatusHeaderProps } from './StatusHeader';
 
 interface EmptyStateProps extends Omit<StatusHeaderProps, 'size'> {
@@ -8,8 +9,9 @@ interface EmptyStateProps extends Omit<StatusHeaderProps, 'size'> {
 }
 
 export function EmptyState({ action, ...header }: EmptyStateProps) {
+  const paddingX = useIsSingleColumn() ? 'none' : 'xl';
   return (
-    <Stack gap="xl" paddingX="xl" paddingY="huge" style={{ alignSelf: 'stretch' }}>
+    <Stack gap="xl" paddingX={paddingX} paddingY="huge" style={{ alignSelf: 'stretch' }}>
       <StatusHeader size="small" {...header} />
       {action && (
         <Stack style={{ alignSelf: 'center', minWidth: 176, maxWidth: '100%' }}>

@@ -40,7 +40,7 @@ export function ScoreSheet({ result, search, onClose }: ScoreSheetProps) {
           <Row key={part} gap="md" align="flex-start">
             <IconBadge icon={icon} size={32} shape="square" />
             <Stack flex gap="xs">
-              <Row justify="space-between">
+              <Row wrap justify="space-between" style={{ rowGap: 0 }}>
                 <Text variant="strong">{t(`parts.${part}`)}</Text>
                 <Text variant="captionStrong" color="muted">
                   {t('points', {

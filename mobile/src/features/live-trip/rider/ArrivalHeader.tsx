@@ -3,7 +3,7 @@ import type { TimedRoute } from '@ekraah/core/matching';
 import { MINUTE_MS } from '@ekraah/core/time';
 import { AT_STOP_KM, estimateArrival, type Stop } from '@ekraah/core/tracking';
 import { useTranslation } from 'react-i18next';
-import { Row, Stack, Text } from '../../../design-system';
+import { MAX_BAR_FONT_SCALE, Row, Stack, Text } from '../../../design-system';
 import { formatDistance, formatDuration, formatShortTime, formatTime } from '../../../i18n';
 import { useNow } from '../../../services';
 import type { TrackedTrip } from '../use-live-trip';
@@ -57,7 +57,7 @@ export function ArrivalHeader({ trip: { car }, booking, route, stop }: ArrivalHe
           </Stack>
         ) : null}
       </Row>
-      <Text color="muted" numberOfLines={2}>
+      <Text color="muted" numberOfLines={3} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {caption}
       </Text>
     </Stack>

@@ -79,7 +79,7 @@ export function RouteFields({ form }: { form: OfferForm }) {
         <Card gap="sm" paddingY="md" style={error !== undefined && { borderColor: colors.danger }}>
           <Timeline stops={stops} />
           {draft.origin && draft.destination && (
-            <Row justify="space-between" paddingY="xs">
+            <Row wrap justify="space-between" paddingY="xs">
               <TextButton
                 icon="add"
                 label={t('addStop')}

@@ -11,6 +11,7 @@ import {
   SkeletonList,
   Stack,
   Text,
+  useIsSingleColumn,
 } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation';
 import { useCurrentUser } from '../../../services';
@@ -63,6 +64,7 @@ export function EcoImpactScreen({ navigation }: ScreenProps<'EcoImpact'>) {
 
 function MonthRow({ month, tripCount, co2SavedKg, fuelSavedLitres }: EcoMonth) {
   const { t } = useTranslation('profile', { keyPrefix: 'eco' });
+  const isSingleColumn = useIsSingleColumn();
   if (tripCount === 0) {
     const trailing = (
       <Text variant="caption" color="muted">
@@ -76,7 +78,7 @@ function MonthRow({ month, tripCount, co2SavedKg, fuelSavedLitres }: EcoMonth) {
       title={formatMonth(month)}
       subtitle={t('tripCount', { count: tripCount })}
       trailing={
-        <Stack gap="none" align="flex-end">
+        <Stack gap="none" align={isSingleColumn ? 'flex-start' : 'flex-end'}>
           <Text variant="strong" color="success">
             {t('co2Amount', { amount: formatKilograms(co2SavedKg) })}
           </Text>

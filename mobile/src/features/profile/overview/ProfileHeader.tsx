@@ -15,7 +15,7 @@ export function ProfileHeader() {
     <Row gap="md" paddingY="xs">
       <Avatar person={user} size={AVATAR_SIZE} />
       <Stack flex gap="xxs">
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.15}>
           {getFirstName(user.name)}
         </Text>
         <Row wrap>

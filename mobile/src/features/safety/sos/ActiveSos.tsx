@@ -47,7 +47,8 @@ export function ActiveSos({ phase, event, vehicle, isMarkingSafe, onSafe }: Acti
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const showsIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const { height, fontScale } = useWindowDimensions();
+  const showsIcon = height >= MIN_HEIGHT_FOR_ICON * fontScale;
   const pageStyle = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,

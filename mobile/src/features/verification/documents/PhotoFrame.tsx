@@ -3,7 +3,16 @@ import { Image, type ImageSource } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, IconBadge, Row, Stack, Text, Touchable, useTheme } from '../../../design-system';
+import {
+  Icon,
+  IconBadge,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  useIsSingleColumn,
+  useTheme,
+} from '../../../design-system';
 import type { PhotoRequest } from '../../../device/types';
 
 interface PhotoFrameProps {
@@ -28,6 +37,7 @@ export function PhotoFrame({
 }: PhotoFrameProps) {
   const { t } = useTranslation('verification', { keyPrefix: 'slot' });
   const { colors } = useTheme();
+  const isSizedByText = useIsSingleColumn() && !source;
   const validColor = source ? colors.border : colors.muted;
   const actionLabel = t(source ? 'retake' : 'add');
 
@@ -38,7 +48,7 @@ export function PhotoFrame({
       onPress={onPress}
       style={[
         styles.frame,
-        styles[subject],
+        isSizedByText ? { paddingVertical: SPACE.lg } : styles[subject],
         !source && styles.empty,
         { backgroundColor: colors.card, borderColor: hasError ? colors.danger : validColor },
       ]}

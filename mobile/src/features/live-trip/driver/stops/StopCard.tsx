@@ -37,7 +37,7 @@ export function StopCard({ stop, arrivalAt }: { stop: RiderStop; arrivalAt: Date
               {formatSeatNos(booking.seatNos)}
             </Text>
           </Row>
-          <Text variant="caption" color="muted" numberOfLines={3}>
+          <Text variant="caption" color="muted">
             {t(`detail.${kind}`, { place, time })}
           </Text>
         </TrailingRow>
