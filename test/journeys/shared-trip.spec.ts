@@ -1,8 +1,8 @@
 import { requireSuccess } from '@ekraah/test/api-client';
 import { createStartedRide } from '@ekraah/test/booking-scenarios';
-import { pickUpRider } from '@ekraah/test/bookings';
+import { dropRider, pickUpRider } from '@ekraah/test/bookings';
 import { expect, test } from '@ekraah/test/browser/fixtures';
-import { getContactLinkToken } from '@ekraah/test/safety';
+import { getContactLinkToken, raiseSos } from '@ekraah/test/safety';
 
 async function openSharedTrip({ backend, openWebPage }, options = {}) {
   const { driver, rider, ride, booking } = await createStartedRide(backend);
@@ -10,7 +10,7 @@ async function openSharedTrip({ backend, openWebPage }, options = {}) {
   await requireSuccess(rider.post(`/rides/${ride.id}/share`));
   const path = `/trip/${await getContactLinkToken(backend, rider)}`;
   const page = await openWebPage(path, { viewport: { width: 390, height: 844 }, ...options });
-  return { rider, ride, page };
+  return { driver, rider, ride, booking, page };
 }
 
 test('a contact follows a trip until the rider stops sharing', async ({ backend, openWebPage }) => {
@@ -32,4 +32,17 @@ test("a Hindi browser sees a stale position's age in Hindi", async ({ backend, o
   await backend.advanceClock(180_000);
 
   await expect(page.getByText('आखिरी लोकेशन 3 मिनट पहले')).toBeVisible();
+});
+
+test('a contact still sees an SOS and its position after the drop', async ({
+  backend,
+  openWebPage,
+}) => {
+  const { driver, rider, ride, booking, page } = await openSharedTrip({ backend, openWebPage });
+
+  await raiseSos(rider, ride, { lat: 27.41, lng: 70.2 });
+  await dropRider(driver, booking);
+
+  await expect(page.getByText('SOS still active')).toBeVisible();
+  await expect(page.getByText('27.41000, 70.20000')).toBeVisible();
 });

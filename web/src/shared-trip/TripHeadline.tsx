@@ -24,6 +24,13 @@ function describeProgress(t: TFunction<'trip'>, trip: SharedTrip, nowMs: number)
       caption: t('startsFrom', { place: trip.from.label }),
     };
   }
+  // The driver can end a trip, so its end must not suggest that the sender is safe.
+  if (endedAt && trip.sos?.state === 'active') {
+    return {
+      figure: t('sos.stillActive'),
+      caption: t('sos.markedEnded', { time: formatDateTime(endedAt) }),
+    };
+  }
   if (etaAt === null) {
     return {
       figure: t(stage === 'arrived' ? 'ended' : 'cancelled'),
