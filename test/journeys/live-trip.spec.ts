@@ -140,12 +140,13 @@ test('a driver marks a no-show after the wait', async ({ backend, openPhone }) =
   expect(await getBooking(rider, booking)).toMatchObject({ status: 'no_show', refundedInr: 40 });
 });
 
-test('a driver ends a ride that nobody has booked', async ({ backend, openPhone }) => {
+test('a driver starts an unbooked ride from Home and ends it', async ({ backend, openPhone }) => {
   const { driver, ride } = await createOfferedRide(backend);
   await backend.setClock(ride.departAt);
-  await startRide(driver, ride);
-  const phone = await openLiveTrip(openPhone, driver, { location: ride.origin });
+  const phone = await openPhone(driver, { location: ride.origin });
 
+  await getButton(phone, 'Start ride').click();
+  await getButton(phone, 'Start now').click();
   await getButton(phone, 'End ride').click();
   await getButton(phone.getByRole('alertdialog'), /^End/).click();
 

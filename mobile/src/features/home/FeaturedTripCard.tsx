@@ -1,4 +1,5 @@
 import type { Trip } from '@ekraah/core/api/trips';
+import { getStartWindowState } from '@ekraah/core/lifecycle';
 import { toIndiaDate } from '@ekraah/core/time';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,7 +17,7 @@ import { formatDay, formatTime, formatTimeUntil } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useNow } from '../../services';
 import { formatCommuteTitle } from '../commutes';
-import { getTripLeg, TripStatusPill, useOpenTrip } from '../trips';
+import { getTripLeg, StartRideButton, TripStatusPill, useOpenTrip } from '../trips';
 import { isTripUnderWay } from './home-content';
 import { TripPeopleRow } from './TripPeopleRow';
 
@@ -28,6 +29,10 @@ export function FeaturedTripCard({ trip, isCommute }: { trip: Trip; isCommute: b
   const { from, to, startAt, endAt } = getTripLeg(trip);
   const isUnderWay = isTripUnderWay(trip);
   const isToday = toIndiaDate(startAt) === toIndiaDate(now);
+  const canStart =
+    trip.role === 'driver' &&
+    trip.ride.status === 'scheduled' &&
+    getStartWindowState(new Date(trip.ride.departAt), now) === 'open';
 
   function getTitle(): string {
     if (isUnderWay) return t('underWay');
@@ -58,6 +63,11 @@ export function FeaturedTripCard({ trip, isCommute }: { trip: Trip; isCommute: b
       </Touchable>
       <Divider />
       <TripPeopleRow trip={trip} />
+      {canStart && (
+        <Row>
+          <StartRideButton ride={trip.ride} />
+        </Row>
+      )}
       {isUnderWay && (
         <Button
           variant="inverse"
