@@ -1,5 +1,5 @@
 import { SPACE } from '@ekraah/core/tokens';
-import { createStartedRide } from '@ekraah/test/booking-scenarios';
+import { createBookedRide, createStartedRide } from '@ekraah/test/booking-scenarios';
 import { expect, test } from '@ekraah/test/browser/fixtures';
 import { holdSosButton } from '@ekraah/test/browser/sos';
 import { openContactLink, raiseSos } from '@ekraah/test/safety';
@@ -87,4 +87,20 @@ test('a rider shares a trip and stops sharing it', async ({ backend, openPhone }
 
   await expect(phone.getByRole('button', { name: 'Share trip' })).toBeVisible();
   expect((await openContactLink(backend, rider)).status).toBe(404);
+});
+
+test('a driver calls their emergency contact offline', async ({ backend, openPhone }) => {
+  const { driver } = await createBookedRide(backend);
+  const phone = await openPhone(driver);
+  await phone.getByRole('tab', { name: 'My trips' }).click();
+  const tripCard = phone.getByRole('button', { name: 'of 3 booked' });
+  await tripCard.waitFor();
+  await phone.setOffline(true);
+
+  await tripCard.click();
+  await phone.getByRole('button', { name: `Call ${driver.user.emergencyName}` }).click();
+
+  await expect(phone.getByRole('dialog', { name: 'Dialer' })).toContainText(
+    driver.user.emergencyPhone,
+  );
 });

@@ -2,6 +2,7 @@ import type { AppFeature } from '../../navigation';
 import { SosScreen } from './sos/SosScreen';
 import { SosSync } from './sos/SosSync';
 
+export { EmergencyContactRow } from './EmergencyContactRow';
 export { ShareTripButton, ShareTripRow } from './share/ShareTripControls';
 export { SosButton } from './sos/SosButton';
 export { SosCard } from './sos/SosCard';

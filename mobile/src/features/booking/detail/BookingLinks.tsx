@@ -1,14 +1,12 @@
 import { LIVE_BOOKING_STATUSES, type Booking } from '@ekraah/core/entities';
-import { formatPhone } from '@ekraah/core/phone';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '../../../design-system';
 import { useAppNavigation } from '../../../navigation';
-import { getDevice, showErrorToast, useCurrentUser } from '../../../services';
+import { EmergencyContactRow } from '../../safety';
 
 export function BookingLinks({ booking }: { booking: Booking }) {
   const { t } = useTranslation('booking', { keyPrefix: 'links' });
   const navigation = useAppNavigation();
-  const { emergencyName, emergencyPhone } = useCurrentUser();
   const { rideId, status, pickup, drop } = booking;
   if (!LIVE_BOOKING_STATUSES.includes(status)) return null;
 
@@ -21,15 +19,7 @@ export function BookingLinks({ booking }: { booking: Booking }) {
         subtitle={t('rideHint')}
         onPress={() => navigation.navigate('RideDetail', { rideId, pickup, drop })}
       />
-      {isTravelling && emergencyName !== null && emergencyPhone !== null && (
-        <ListRow
-          icon="call-outline"
-          tone="success"
-          title={t('callContact', { name: emergencyName })}
-          subtitle={t('emergencyContact', { phone: formatPhone(emergencyPhone) })}
-          onPress={() => getDevice().dialPhone(emergencyPhone).catch(showErrorToast)}
-        />
-      )}
+      {isTravelling && <EmergencyContactRow />}
     </ListGroup>
   );
 }

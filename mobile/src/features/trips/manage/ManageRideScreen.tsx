@@ -1,11 +1,11 @@
 import type { Roster } from '@ekraah/core/api/trips';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback, Screen, Skeleton, SkeletonList } from '../../../design-system';
+import { ListGroup, QueryFallback, Screen, Skeleton, SkeletonList } from '../../../design-system';
 import { formatDayTime } from '../../../i18n';
 import { useRefetchOnFocus, type ScreenProps } from '../../../navigation';
 import { ChatIconButton } from '../../chat';
 import { RateTripCard } from '../../ratings';
-import { SosCard } from '../../safety';
+import { EmergencyContactRow, SosCard } from '../../safety';
 import { useRoster, useTrips } from '../queries';
 import { RequestList } from '../requests/RequestList';
 import { DriveActionBar } from './DriveActionBar';
@@ -41,6 +41,11 @@ export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
         <RequestList requests={roster.entries.map((entry) => ({ ...entry, ride: roster.ride }))} />
       )}
       {ride && <RouteSection ride={ride} viaStops={roster?.viaStops} entries={roster?.entries} />}
+      {ride?.endedAt === null && (
+        <ListGroup>
+          <EmergencyContactRow />
+        </ListGroup>
+      )}
       {roster ? (
         <RosterSections roster={roster} />
       ) : (
