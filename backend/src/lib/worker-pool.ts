@@ -5,7 +5,7 @@ import {
   type WorkerEvents,
   type WorkerPoolOptions,
 } from 'graphile-worker';
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 
 export interface JobRunner {
   /** Takes no further job, and resolves once the outcomes of the active ones are recorded. */
@@ -29,12 +29,12 @@ export async function startWorkerPool(
     noHandleSignals: true,
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
-  let workerPool = runTaskList(workerOptions, taskList, pool);
+  const startWorkers = () => runTaskList(workerOptions, taskList, allowRepeatedRelease(pool));
+  let workerPool = startWorkers();
   let isStopping = false;
 
   events.on('pool:fatalError', (event) => {
-    if (event.workerPool !== workerPool || isStopping) return;
-    workerPool = runTaskList(workerOptions, taskList, pool);
+    if (event.workerPool === workerPool && !isStopping) workerPool = startWorkers();
   });
 
   // The first fetch also registers the tasks, and graphile-worker never repeats that if it fails.
@@ -54,4 +54,29 @@ export async function startWorkerPool(
       await Promise.race([Promise.resolve(workerPool.gracefulShutdown()), fatalError]);
     },
   };
+}
+
+type ConnectCallback = (
+  error: Error | undefined,
+  client: PoolClient | undefined,
+  release: () => void,
+) => void;
+
+/**
+ * graphile-worker releases its listener twice if it stops during a LISTEN that then fails, and pg
+ * throws on the second release. It calls only `connect`, with a callback for that listener.
+ */
+function allowRepeatedRelease(pool: Pool): Pool {
+  function connectClient(callback?: ConnectCallback) {
+    if (!callback) return pool.connect();
+    pool.connect((error, client) => {
+      let isReleased = false;
+      callback(error, client, () => {
+        if (!isReleased) client?.release();
+        isReleased = true;
+      });
+    });
+    return undefined;
+  }
+  return { connect: connectClient } as unknown as Pool;
 }
