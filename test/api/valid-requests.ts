@@ -35,6 +35,7 @@ function buildAccountRequests({ users, records }) {
   const driverRoles = { owner: users.driver };
   return {
     'GET /health': {},
+    'GET /support-contact': {},
     'POST /auth/google': { body: { idToken: records.idToken } },
     'POST /auth/sign-out': {},
     'POST /auth/otp': { body: { phone: UNUSED_PHONE } },

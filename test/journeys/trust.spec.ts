@@ -4,6 +4,7 @@ import { createBookedRide, createCompletedRide } from '@ekraah/test/booking-scen
 import { expect, test } from '@ekraah/test/browser/fixtures';
 import { purgeUser } from '@ekraah/test/privacy';
 import { rateUser } from '@ekraah/test/ratings';
+import { postSuspension } from '@ekraah/test/review';
 import { raiseSos } from '@ekraah/test/safety';
 
 const getButton = (scope, name) => scope.getByRole('button', { name });
@@ -66,6 +67,18 @@ test('a user downloads their data', async ({ backend, openPhone }) => {
   await getButton(phone, 'Download my data').click();
 
   await expect(getDialog(phone, 'Share sheet')).toContainText(user.user.phone);
+});
+
+test('a suspended user can reach support from Profile and Help', async ({ backend, openPhone }) => {
+  const user = await backend.createUser();
+  await requireSuccess(postSuspension(await backend.createReviewer(), user));
+  const phone = await openPhone(user);
+
+  await phone.getByRole('tab', { name: 'Profile' }).click();
+  await expect(getButton(phone, 'Email support')).toBeVisible();
+
+  await getButton(phone, 'Help').click();
+  await expect(getButton(phone, 'help@ekraah.example')).toBeVisible();
 });
 
 test('a rider who closes the rating sheet can rate from the booking', async ({

@@ -28,6 +28,7 @@ const SETTINGS = {
   GOOGLE_WEB_CLIENT_ID: 'web-client',
   REVIEWER_EMAILS: 'support@ekraah.example',
   ON_CALL_PHONE: '98765 43210',
+  SUPPORT_EMAIL: 'help@ekraah.example',
 };
 
 const releaseDirectory = await installRelease();

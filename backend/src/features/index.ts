@@ -27,6 +27,7 @@ import { seatLocksFeature } from './seat-locks';
 import { searchFeature } from './search';
 import { seriesFeature } from './series';
 import { smsFeature } from './sms';
+import { supportFeature } from './support';
 import { tripSharingFeature } from './trip-sharing';
 import { trackingFeature } from './tracking';
 import { tripsFeature } from './trips';
@@ -65,6 +66,7 @@ export const features: Feature[] = [
   searchFeature,
   seriesFeature,
   smsFeature,
+  supportFeature,
   tripSharingFeature,
   trackingFeature,
   tripsFeature,

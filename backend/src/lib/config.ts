@@ -19,5 +19,7 @@ export interface Config {
   reviewerEmails: string[];
   /** Receives an SMS when no reviewer takes an SOS incident. In E.164 form. */
   onCallPhone: string;
+  /** The address that the app shows to users who need support. */
+  supportEmail: string;
   logLevel: LevelWithSilent;
 }

@@ -64,6 +64,10 @@ const settingsSchema = object({
   ON_CALL_PHONE: phoneSchema
     .required()
     .label('the Indian mobile number that is told about an SOS which no reviewer takes'),
+  SUPPORT_EMAIL: string()
+    .email()
+    .required()
+    .label('the email address at which users reach support'),
   HOST: string().default('127.0.0.1').label('the address to listen on'),
   PORT: portSchema.default(4000),
   METRICS_HOST: string().default('127.0.0.1').label('the private address to serve metrics on'),
@@ -125,6 +129,7 @@ export function toConfig(settings: Settings): Config {
     googleWebClientId: settings.GOOGLE_WEB_CLIENT_ID,
     reviewerEmails: splitList(settings.REVIEWER_EMAILS.toLowerCase()),
     onCallPhone: settings.ON_CALL_PHONE,
+    supportEmail: settings.SUPPORT_EMAIL,
     logLevel: settings.LOG_LEVEL,
   };
 }

@@ -27,6 +27,7 @@ export async function startDevServer(
     googleWebClientId: DEV_CLIENT_ID,
     reviewerEmails: [DEV_REVIEWER_EMAIL],
     onCallPhone: '+919000000112',
+    supportEmail: 'help@ekraah.example',
     logLevel: 'warn',
     ...settings,
   };

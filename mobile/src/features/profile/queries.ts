@@ -1,8 +1,9 @@
 import { authEndpoints } from '@ekraah/core/api/auth';
 import { searchEndpoints } from '@ekraah/core/api/search';
+import { supportEndpoints } from '@ekraah/core/api/support';
 import { userEndpoints } from '@ekraah/core/api/users';
 import { verificationEndpoints } from '@ekraah/core/api/verification';
-import { setCurrentUser, useApiMutation, usePagedQuery } from '../../services';
+import { setCurrentUser, useApiMutation, useApiQuery, usePagedQuery } from '../../services';
 
 type ErrorHandler = (error: Error) => void;
 
@@ -43,6 +44,10 @@ export function useVerifyPhoneOtp({
     },
     onError,
   });
+}
+
+export function useSupportContactQuery() {
+  return useApiQuery(supportEndpoints.getSupportContact, {}, { isPersistent: true });
 }
 
 export function useEcoMonths() {

@@ -2,6 +2,7 @@ import { REFUND_SHARES } from '@ekraah/core/bookings';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Pill, Screen, SectionHeader } from '../../../design-system';
 import { RULE_VALUES } from '../rule-values';
+import { useSupportContact } from '../use-support-contact';
 import { FareExample } from './FareExample';
 import { HelpTopic } from './HelpTopic';
 
@@ -24,6 +25,7 @@ const TOPICS = [
 
 export function HelpScreen() {
   const { t } = useTranslation('profile', { keyPrefix: 'help' });
+  const supportContact = useSupportContact();
   return (
     <Screen title={t('title')}>
       <SectionHeader title={t('fare.title')} />
@@ -56,6 +58,20 @@ export function HelpScreen() {
           />
         ))}
       </ListGroup>
+
+      {supportContact && (
+        <>
+          <SectionHeader title={t('contact')} />
+          <ListGroup>
+            <ListRow
+              icon="mail-outline"
+              title={supportContact.action.label}
+              subtitle={supportContact.email}
+              onPress={supportContact.action.onPress}
+            />
+          </ListGroup>
+        </>
+      )}
     </Screen>
   );
 }
