@@ -2,7 +2,7 @@ enum ReviewCaseKind {
   dispute
   three_strikes
   overdue_ride
-  /// A user asked for deletion while an incident or a dispute was open.
+  /// A user asked for deletion with an open incident or dispute, or with earnings and no bank account.
   deletion_flag
 
   @@map("review_case_kind")

@@ -25,9 +25,14 @@ export function decodeCursor(cursor: string): SortKey {
   return { at: new Date(at), id };
 }
 
-/** Prisma arguments for one page ordered by `field` and id, plus one row to detect a next page. */
-export function getKeysetArgs(query: PageQuery, field: string, direction: 'asc' | 'desc') {
-  const orderBy = [{ [field]: direction }, { id: direction }];
+/** Prisma arguments for one page ordered by `field` and `idField`, plus one row to detect a next page. */
+export function getKeysetArgs(
+  query: PageQuery,
+  field: string,
+  direction: 'asc' | 'desc',
+  idField = 'id',
+) {
+  const orderBy = [{ [field]: direction }, { [idField]: direction }];
   const take = getPageSize(query) + 1;
   if (!query.cursor) return { afterCursor: {}, orderBy, take };
 
@@ -38,7 +43,7 @@ export function getKeysetArgs(query: PageQuery, field: string, direction: 'asc' 
     // The first condition is implied by the second, but only it can bound an index scan.
     AND: [
       { [field]: { [inclusive]: at } },
-      { OR: [{ [field]: { [exclusive]: at } }, { id: { [exclusive]: id } }] },
+      { OR: [{ [field]: { [exclusive]: at } }, { [idField]: { [exclusive]: id } }] },
     ],
   };
   return { afterCursor, orderBy, take };

@@ -99,6 +99,8 @@ const caseDetailSchema = caseSummarySchema.shape({
   openIncidents: array(
     object({ id: idSchema.required(), at: timestampSchema.required() }),
   ).required(),
+  /** For a deletion flag: what is owed to the user, if they have no bank account. */
+  unpayableEarningInr: number().integer().required(),
   /** The outcomes that can be chosen now. Empty once the case is closed. */
   options: array(caseOptionSchema).required(),
 });

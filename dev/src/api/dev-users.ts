@@ -20,7 +20,8 @@ export function createDevUser(context: Context, input: NewDevUser, authId = `dev
         name: input.name,
         gender: input.gender,
         phone: await generateUnusedPhone(transaction),
-        emergencyName: 'Sunita Kulkarni',
+        // A contact shared by every dev user would look like personal data that survived a purge.
+        emergencyName: `Sunita ${input.name.slice(input.name.lastIndexOf(' ') + 1)}`,
         emergencyPhone: `+9199${generateDigits(8)}`,
         preferences: { ...DEFAULT_PREFERENCES, ...input.preferences },
         verification: verified === 'none' ? 'none' : 'approved',

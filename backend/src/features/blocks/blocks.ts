@@ -1,20 +1,15 @@
 import type { PageQuery } from '@ekraah/core/schema';
 import type { DataContext } from '../../lib/context';
 import { ApiError, requireFound } from '../../lib/errors';
-import { decodeCursor, getPageSize, mapPage, toKeysetPage } from '../../lib/pagination';
+import { getKeysetArgs, mapPage, toKeysetPage } from '../../lib/pagination';
 import { PUBLIC_PROFILE_SELECT, toPublicProfile } from '../users';
 
 export async function listBlocks({ db }: DataContext, blockerId: string, query: PageQuery) {
-  const cursor = query.cursor ? decodeCursor(query.cursor) : undefined;
-  const afterCursor = cursor && {
-    createdAt: { lte: cursor.at },
-    OR: [{ createdAt: { lt: cursor.at } }, { blockedId: { lt: cursor.id } }],
-  };
+  const { afterCursor, ...paging } = getKeysetArgs(query, 'createdAt', 'desc', 'blockedId');
   const rows = await db.block.findMany({
     where: { blockerId, ...afterCursor },
     include: { blocked: { select: PUBLIC_PROFILE_SELECT } },
-    orderBy: [{ createdAt: 'desc' }, { blockedId: 'desc' }],
-    take: getPageSize(query) + 1,
+    ...paging,
   });
   const page = toKeysetPage(rows, query, (row) => ({ at: row.createdAt, id: row.blockedId }));
   return mapPage(page, ({ blocked, createdAt }) => ({

@@ -10,6 +10,7 @@ import {
 
 export { findBankAccount, saveBankAccount } from './bank-accounts';
 export { payOutUserNow } from './create-payouts';
+export { getUnpayableEarningInr, payOutAndDeleteBankAccount } from './final-payout';
 
 export const payoutsFeature: Feature = {
   routes: payoutRoutes,

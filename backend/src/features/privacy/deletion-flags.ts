@@ -1,4 +1,5 @@
 import type { DataContext, Transaction } from '../../lib/context';
+import { getUnpayableEarningInr } from '../payouts';
 import { buildUserRidesQuery } from './user-rides';
 
 /** Whether the user is a party to an open dispute, or was in the car of an open SOS incident. */
@@ -19,11 +20,21 @@ async function hasOpenCase({ db }: DataContext, userId: string): Promise<boolean
  * Tells support to settle what is open before the purge removes its evidence. The user is not told,
  * since that could reveal the SOS of someone else in the car.
  */
-export async function flagOpenCases(transaction: Transaction, userId: string): Promise<void> {
-  if (!(await hasOpenCase(transaction, userId))) return;
-  await transaction.db.reviewCase.create({
-    data: { kind: 'deletion_flag', userId, openedAt: transaction.clock.now() },
-  });
+export async function flagOpenItems(transaction: Transaction, userId: string): Promise<void> {
+  if (await hasOpenCase(transaction, userId)) await createDeletionFlag(transaction, userId);
+  else await flagUnpayableEarnings(transaction, userId);
+}
+
+export async function flagUnpayableEarnings(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const amountInr = await getUnpayableEarningInr(transaction, userId);
+  if (amountInr > 0) await createDeletionFlag(transaction, userId);
+}
+
+async function createDeletionFlag({ db, clock }: Transaction, userId: string): Promise<void> {
+  await db.reviewCase.create({ data: { kind: 'deletion_flag', userId, openedAt: clock.now() } });
 }
 
 export async function withdrawDeletionFlag({ db }: Transaction, userId: string): Promise<void> {

@@ -184,7 +184,7 @@ describe('the purge', () => {
     expect(await db.notice.count({ where: { userId: driver.id } })).toBe(0);
   });
 
-  it('lets the same Google account and phone start afresh', async () => {
+  it('frees the Google account and the phone for a new user', async () => {
     const user = await backend.createUser();
     const { phone } = user.user;
     await purgeUser(backend, user);

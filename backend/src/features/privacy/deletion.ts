@@ -12,7 +12,7 @@ import { cancelUserTrips, previewUserTripCancellation } from '../ride-lifecycle'
 import { endAllSeries } from '../series';
 import { lockUser } from '../users';
 import { getUnpaidTotals } from '../wallet';
-import { flagOpenCases, withdrawDeletionFlag } from './deletion-flags';
+import { flagOpenItems, withdrawDeletionFlag } from './deletion-flags';
 
 export async function getDeletionCost(context: DataContext, userId: string): Promise<DeletionCost> {
   const { db, clock } = context;
@@ -38,7 +38,7 @@ export async function requestDeletion(context: Context, userId: string, request:
     if (user.deletionRequestedAt) return user.deletionRequestedAt;
 
     await cancelFutureTrips(transaction, userId, request);
-    await flagOpenCases(transaction, userId);
+    await flagOpenItems(transaction, userId);
     const deletionRequestedAt = clock.now();
     await db.user.update({ where: { id: userId }, data: { deletionRequestedAt } });
     return deletionRequestedAt;

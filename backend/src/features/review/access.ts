@@ -4,17 +4,6 @@ import { Prisma, type Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
 import { assertReviewer } from '../users';
 
-export function assertCanReviewUser(
-  { config }: DataContext,
-  reviewer: Row.User,
-  userId: string,
-): void {
-  assertReviewer(config, reviewer);
-  if (userId === reviewer.id) {
-    throw new ApiError('self_review', 'A reviewer cannot review their own account');
-  }
-}
-
 /** Refuses a reviewer who has a live or disputed booking with the user, in either role. */
 export async function assertNoSharedBooking(
   { db }: DataContext,
@@ -34,7 +23,10 @@ export async function assertNoSharedBooking(
   }
 }
 
-/** Matches the cases that `reviewer` is not part of. Any other case is hidden from them. */
+/**
+ * Matches the cases that `reviewer` is not part of. Any other case is hidden from them. That
+ * includes a co-traveller's deletion flag, which could reveal an SOS in the reviewer's own car.
+ */
 export async function loadCaseScope(
   { db, config }: DataContext,
   reviewer: Row.User,
@@ -51,7 +43,9 @@ export async function loadCaseScope(
       AND user_id IN (SELECT driver_id FROM own_rides JOIN strikes USING (ride_id))
     UNION
     SELECT id FROM review_cases WHERE kind = 'deletion_flag'
-      AND user_id IN (SELECT user_id FROM own_rides JOIN sos_events USING (ride_id))`;
+      AND user_id IN (
+        SELECT unnest(ARRAY[rider_id, driver_id]) FROM own_rides JOIN bookings USING (ride_id)
+      )`;
   return { NOT: { id: { in: ownCases.map(({ id }) => id) } } };
 }
 

@@ -2,8 +2,8 @@ import type { DocumentDecision, VerificationCase } from '@ekraah/core/api/verifi
 import type { VerificationDocument } from '@ekraah/core/verification';
 import { runTransaction, type Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
+import { assertCanReviewUser } from '../users';
 import { decideDocument, loadVerificationCase, readImageForReview } from '../verification';
-import { assertCanReviewUser } from './access';
 import { recordAuditEntry } from './audit-log';
 
 export function getVerification(

@@ -4,8 +4,8 @@ import { ApiError } from '../../lib/errors';
 import { createNotices } from '../notices';
 import { cancelUserTrips } from '../ride-lifecycle';
 import { endAllSeries } from '../series';
-import { lockUser } from '../users';
-import { assertCanReviewUser, assertNoSharedBooking } from './access';
+import { assertCanReviewUser, lockUser } from '../users';
+import { assertNoSharedBooking } from './access';
 import { recordAuditEntry } from './audit-log';
 
 /** A ride under way is left to finish, so that nobody is stranded by the road. */

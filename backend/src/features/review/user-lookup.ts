@@ -7,8 +7,7 @@ import type { Prisma, Row } from '../../lib/database';
 import { requireFound } from '../../lib/errors';
 import { mapPage, toOffsetPage } from '../../lib/pagination';
 import { previewSupportCancellation } from '../ride-lifecycle';
-import { assertReviewer, loadOwnUser } from '../users';
-import { assertCanReviewUser } from './access';
+import { assertCanReviewUser, assertReviewer, loadOwnUser } from '../users';
 import { listUserCases } from './cases/case-queue';
 import { USER_CONTACT_SELECT } from './serializers';
 

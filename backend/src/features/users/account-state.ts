@@ -1,5 +1,5 @@
 import type { Config } from '../../lib/config';
-import type { Transaction } from '../../lib/context';
+import type { DataContext, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { ApiError, requireFound } from '../../lib/errors';
 
@@ -9,6 +9,17 @@ export function isReviewer(config: Config, user: Row.User): boolean {
 
 export function assertReviewer(config: Config, user: Row.User): void {
   if (!isReviewer(config, user)) throw new ApiError('forbidden', 'The caller is not a reviewer');
+}
+
+export function assertCanReviewUser(
+  { config }: DataContext,
+  reviewer: Row.User,
+  userId: string,
+): void {
+  assertReviewer(config, reviewer);
+  if (userId === reviewer.id) {
+    throw new ApiError('self_review', 'A reviewer cannot review their own account');
+  }
 }
 
 export function isProfileComplete(user: Row.User): boolean {

@@ -3,6 +3,7 @@ import { userRoutes } from './routes';
 
 export {
   assertAccountActive,
+  assertCanReviewUser,
   assertCanTravel,
   assertReviewer,
   isProfileComplete,

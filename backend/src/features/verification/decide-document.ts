@@ -4,7 +4,7 @@ import type { Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { ApiError, createFieldError, requireFound } from '../../lib/errors';
 import { createNotices } from '../notices';
-import { assertReviewer, lockUser } from '../users';
+import { assertCanReviewUser, assertReviewer, lockUser } from '../users';
 import { DOCUMENT_INCLUDE, toDocument } from './documents';
 import { refreshVerification } from './verification-state';
 
@@ -19,9 +19,7 @@ export async function decideDocument(
   const reason = getRejectionReason(decision);
 
   const { userId } = await getDocument(transaction, documentId);
-  if (userId === reviewer.id) {
-    throw new ApiError('self_review', 'A reviewer cannot decide their own document');
-  }
+  assertCanReviewUser(transaction, reviewer, userId);
   const previousUser = await lockUser(transaction, userId);
   assertDecidable(await getDocument(transaction, documentId), decision.revision);
 

@@ -1,8 +1,8 @@
 import type { CaseDetail } from '@ekraah/core/api/review-cases';
-import { close, warningOutline } from 'ionicons/icons';
+import { cashOutline, close, warningOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, Pill } from '../../components';
-import { formatDateTime, formatRoute } from '../../i18n/format';
+import { formatDateTime, formatRoute, formatRupees } from '../../i18n/format';
 import { Card, LinkRow, PersonRow } from '../components';
 import { toCaseRow } from './case-rows';
 
@@ -49,8 +49,10 @@ function StrikeList({ strikes }: Pick<CaseDetail, 'strikes'>) {
 function OpenItemList({
   openCases,
   openIncidents,
-}: Pick<CaseDetail, 'openCases' | 'openIncidents'>) {
+  unpayableEarningInr,
+}: Pick<CaseDetail, 'openCases' | 'openIncidents' | 'unpayableEarningInr'>) {
   const { t } = useTranslation('console');
+  const isEmpty = openCases.length + openIncidents.length === 0 && unpayableEarningInr === 0;
   return (
     <Card title={t('evidence.openItems')}>
       {openIncidents.map(({ id, at }) => (
@@ -65,7 +67,18 @@ function OpenItemList({
       {openCases.map((summary) => (
         <LinkRow key={summary.id} {...toCaseRow(t, summary)} />
       ))}
-      {openCases.length + openIncidents.length === 0 && <p>{t('evidence.noOpenItems')}</p>}
+      {unpayableEarningInr > 0 && (
+        <div className="row">
+          <IconBadge icon={cashOutline} tone="warning" />
+          <div className="row-text">
+            <strong>
+              {t('evidence.unpayableEarning', { amount: formatRupees(unpayableEarningInr) })}
+            </strong>
+            <span className="caption">{t('evidence.unpayableEarningHint')}</span>
+          </div>
+        </div>
+      )}
+      {isEmpty && <p>{t('evidence.noOpenItems')}</p>}
     </Card>
   );
 }

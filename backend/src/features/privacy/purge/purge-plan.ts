@@ -1,4 +1,5 @@
 import type { Prisma } from '../../../lib/database';
+import { payOutAndDeleteBankAccount } from '../../payouts';
 import { anonymizeAccount, anonymizeVehicles, banSuspendedPhone } from './account';
 import type { PurgeScope } from './purge-scope';
 import { anonymizeRatings, eraseCases, eraseIncidents, eraseNotices, eraseSms } from './texts';
@@ -21,7 +22,7 @@ export const PURGE_PLAN: Record<Prisma.ModelName, PurgeRule> = {
   DocumentImage: ({ db, userId }) => db.documentImage.deleteMany({ where: { userId } }),
   VerificationDocument: ({ db, userId }) =>
     db.verificationDocument.deleteMany({ where: { userId } }),
-  BankAccount: ({ db, userId }) => db.bankAccount.deleteMany({ where: { userId } }),
+  BankAccount: (scope) => payOutAndDeleteBankAccount(scope, scope.userId),
   EcoMonth: ({ db, userId }) => db.ecoMonth.deleteMany({ where: { userId } }),
   SavedPlace: ({ db, userId }) => db.savedPlace.deleteMany({ where: { userId } }),
   SavedSearch: ({ db, userId }) => db.savedSearch.deleteMany({ where: { userId } }),

@@ -6,7 +6,7 @@ import { startTestBackend, TEST_START_TIME } from '@ekraah/test/backend';
 import { listWalletAmounts } from '@ekraah/test/bookings';
 import { listMessageTexts } from '@ekraah/test/chat';
 import { recoverAndListViolations } from '@ekraah/test/invariants';
-import { requestDeletion, signInAgain } from '@ekraah/test/privacy';
+import { purgeUser, requestDeletion, signInAgain } from '@ekraah/test/privacy';
 import { getRatingTotals } from '@ekraah/test/ratings';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { PURGE_PLAN } from './purge-plan';
@@ -157,6 +157,16 @@ describe('after the purge of a user who has used every feature', () => {
   it('the invariants of seats and money hold', async () => {
     expect(await recoverAndListViolations(backend)).toEqual([]);
   });
+});
+
+it('no table holds a value of a purged dev user, while another dev user exists', async () => {
+  await backend.createDriver();
+  const driver = await backend.createDriver({ name: 'Yezdi Bandukwala' });
+  const { name, email, phone, emergencyName, emergencyPhone } = driver.user;
+
+  await purgeUser(backend, driver);
+
+  expect(await findTraces([name, email, phone, emergencyName, emergencyPhone])).toEqual({});
 });
 
 it('the purge plan classifies every table of the database', async () => {

@@ -2,9 +2,9 @@ import { getPurgeTime, PURGE_DELAY_MS } from '@ekraah/core/privacy';
 import { addMilliseconds } from '@ekraah/core/time';
 import { runTransaction, type Context } from '../../../lib/context';
 import { SWEEP_BATCH_SIZE } from '../../../lib/sweep';
-import { payOutUserNow } from '../../payouts';
 import { findPublicPoint } from '../../places';
 import { lockUser } from '../../users';
+import { flagUnpayableEarnings } from '../deletion-flags';
 import { PURGE_PLAN } from './purge-plan';
 import type { PurgeScope } from './purge-scope';
 
@@ -37,7 +37,6 @@ function purgeUser(context: Context, userId: string): Promise<void> {
     if (!user.deletionRequestedAt) return;
     if (transaction.clock.now() < getPurgeTime(user.deletionRequestedAt)) return;
 
-    await payOutUserNow(transaction, userId);
     const scope: PurgeScope = {
       ...transaction,
       user,
@@ -47,5 +46,6 @@ function purgeUser(context: Context, userId: string): Promise<void> {
     for (const step of Object.values(PURGE_PLAN)) {
       if (typeof step === 'function') await step(scope);
     }
+    await flagUnpayableEarnings(transaction, userId);
   });
 }

@@ -2,6 +2,7 @@ import type { CaseDetail } from '@ekraah/core/api/review-cases';
 import type { DataContext } from '../../../lib/context';
 import type { Row } from '../../../lib/database';
 import { requireFound } from '../../../lib/errors';
+import { getUnpayableEarningInr } from '../../payouts';
 import { listHiddenIncidentIds, loadCaseScope } from '../access';
 import { CASE_SUMMARY_INCLUDE, toCaseSummary, USER_REFERENCE_SELECT } from '../serializers';
 import { listCaseOptions } from './case-options';
@@ -10,9 +11,18 @@ import { loadCaseTrip } from './case-trip';
 
 const MAX_STRIKE_COUNT = 20;
 
-type Evidence = Pick<CaseDetail, 'trip' | 'strikes' | 'openCases' | 'openIncidents'>;
+type Evidence = Pick<
+  CaseDetail,
+  'trip' | 'strikes' | 'openCases' | 'openIncidents' | 'unpayableEarningInr'
+>;
 
-const NO_EVIDENCE: Evidence = { trip: null, strikes: [], openCases: [], openIncidents: [] };
+const NO_EVIDENCE: Evidence = {
+  trip: null,
+  strikes: [],
+  openCases: [],
+  openIncidents: [],
+  unpayableEarningInr: 0,
+};
 
 export async function getCase(
   context: DataContext,
@@ -103,5 +113,6 @@ async function loadOpenItems(
   return {
     openCases: cases.filter(({ id, closedAt }) => id !== flagId && closedAt === null),
     openIncidents: incidents.map(({ id, at }) => ({ id, at: at.toISOString() })),
+    unpayableEarningInr: await getUnpayableEarningInr(context, userId),
   };
 }

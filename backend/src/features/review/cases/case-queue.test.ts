@@ -95,6 +95,16 @@ describe('a reviewer who is part of a case', () => {
 
     await expectCaseHidden(reviewer, caseId);
   });
+
+  it("cannot reach their driver's deletion flag, which could reveal a co-rider's SOS", async () => {
+    const reviewer = await backend.createReviewer();
+    const driver = await backend.createDriver();
+    await bookSeats(reviewer, await publishRide(driver));
+
+    const caseId = await insertCase(backend, { kind: 'deletion_flag', userId: driver.id });
+
+    await expectCaseHidden(reviewer, caseId);
+  });
 });
 
 describe('three strikes', () => {

@@ -4,11 +4,13 @@ import type { Row } from '../../../lib/database';
 import { ApiError } from '../../../lib/errors';
 import { toDriverNotice, toRiderNotice } from '../../bookings';
 import { createNotices } from '../../notices';
+import { payOutAndDeleteBankAccount } from '../../payouts';
 import {
   cancelRideAsSupport,
   completeRideAsSupport,
   refundDisputedBooking,
 } from '../../ride-lifecycle';
+import { lockUser } from '../../users';
 import { recordAuditEntry } from '../audit-log';
 import { CASE_SUMMARY_INCLUDE, toCaseSummary } from '../serializers';
 import { suspendUser } from '../suspension';
@@ -33,18 +35,46 @@ export function decideCase(
       );
     }
 
-    await applyDecision(transaction, reviewer, reviewCase, decision);
-    if (reviewCase.kind === 'dispute') await notifyParties(transaction, reviewCase, decision);
-
-    // Users and rides are locked before the case. The loser of a race rolls all its changes back.
-    const [closedCase] = await transaction.db.reviewCase.updateManyAndReturn({
-      where: { id, closedAt: null },
-      data: { ...decision, reviewerId: reviewer.id, closedAt: transaction.clock.now() },
-      include: CASE_SUMMARY_INCLUDE,
-    });
-    if (!closedCase) throw createAlreadyDecidedError(id);
-    return toCaseSummary(closedCase);
+    return reviewCase.kind === 'dispute'
+      ? closeDispute(transaction, reviewer, reviewCase, decision)
+      : closeCase(transaction, reviewer, reviewCase, decision);
   });
+}
+
+async function closeDispute(
+  transaction: Transaction,
+  reviewer: Row.User,
+  dispute: Row.ReviewCase,
+  decision: CaseDecision,
+): Promise<CaseSummary> {
+  const booking = await transaction.db.booking.findUniqueOrThrow({
+    where: { id: requireBookingId(dispute) },
+  });
+  const driver = await lockUser(transaction, booking.driverId);
+  const summary = await closeCase(transaction, reviewer, dispute, decision);
+
+  const kind = decision.outcome === 'booking_refunded' ? 'dispute_refunded' : 'dispute_dismissed';
+  await createNotices(transaction, [toRiderNotice(booking, kind), toDriverNotice(booking, kind)]);
+  if (driver.purgedAt) await payOutAndDeleteBankAccount(transaction, driver.id);
+  return summary;
+}
+
+async function closeCase(
+  transaction: Transaction,
+  reviewer: Row.User,
+  reviewCase: Row.ReviewCase,
+  decision: CaseDecision,
+): Promise<CaseSummary> {
+  await applyDecision(transaction, reviewer, reviewCase, decision);
+
+  // Users and rides are locked before the case, so the later of two decisions rolls back here.
+  const [closedCase] = await transaction.db.reviewCase.updateManyAndReturn({
+    where: { id: reviewCase.id, closedAt: null },
+    data: { ...decision, reviewerId: reviewer.id, closedAt: transaction.clock.now() },
+    include: CASE_SUMMARY_INCLUDE,
+  });
+  if (!closedCase) throw createAlreadyDecidedError(reviewCase.id);
+  return toCaseSummary(closedCase);
 }
 
 function createAlreadyDecidedError(id: string): ApiError {
@@ -79,16 +109,4 @@ async function applyDecision(
     case 'driver_suspended':
       return suspendUser(transaction, reviewer, userId, { note, caseId });
   }
-}
-
-async function notifyParties(
-  transaction: Transaction,
-  dispute: Row.ReviewCase,
-  { outcome }: CaseDecision,
-): Promise<void> {
-  const booking = await transaction.db.booking.findUniqueOrThrow({
-    where: { id: requireBookingId(dispute) },
-  });
-  const kind = outcome === 'booking_refunded' ? 'dispute_refunded' : 'dispute_dismissed';
-  await createNotices(transaction, [toRiderNotice(booking, kind), toDriverNotice(booking, kind)]);
 }
