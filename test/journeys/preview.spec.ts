@@ -65,10 +65,13 @@ test('a phone-sized window shows a new SMS without the drawer', async ({ backend
 });
 
 test('the phones take no input while sample data is added', async ({ workbench }) => {
-  // The request is never answered, which keeps the mutation pending.
-  await workbench.route('**/dev/sample-data', () => undefined);
+  const heldRoutes = [];
+  await workbench.route('**/dev/sample-data', (route) => heldRoutes.push(route));
 
   await workbench.getByRole('button', { name: 'Add sample data' }).click();
 
   await expect(workbench.locator('main')).toHaveJSProperty('inert', true);
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await heldRoutes[0].fulfill({ status: 204 });
+  await expect(workbench.locator('main')).toHaveJSProperty('inert', false);
 });

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Config } from '@ekraah/backend/lib/config';
 import { createBackend } from '@ekraah/backend/server';
 import { createApiRouter } from '@ekraah/backend/transport/api-router';
+import { recoverInterruptedSeeding } from '../sample-data';
 import { LOOPBACK_HOST } from '../setup/ports';
 import { startStandIns } from '../stand-ins';
 import { DEV_CLIENT_ID } from '../stand-ins/dev-identity-issuer';
@@ -35,6 +36,7 @@ export async function startDevServer(
   const { clock, issuer, payments, sms } = standIns;
   const backend = await createBackend({ config, clock, identity: issuer.verifier, payments, sms });
   const { context, runSweep } = backend;
+  await recoverInterruptedSeeding(context, standIns);
 
   const webPages = createDevWebPages(context);
   const port = await backend.listen([

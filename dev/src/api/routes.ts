@@ -6,7 +6,7 @@ import { createDevUser } from './dev-users';
 import { devEndpoints } from './endpoints';
 
 export function createDevRoutes(
-  { clock, faults, issuer, payments, sms }: StandIns,
+  { clock, faults, issuer, payments, sms, snapshot }: StandIns,
   runSweep: () => Promise<void>,
 ): Route[] {
   const readClock = () => ({ now: clock.now().toISOString(), isStopped: clock.isStopped });
@@ -15,7 +15,7 @@ export function createDevRoutes(
     defineRoute(devEndpoints.createUser, (context, { body }) => createDevUser(context, body)),
     defineRoute(devEndpoints.createTestLogins, createTestLogins),
     defineRoute(devEndpoints.addSampleData, (context) =>
-      addSampleData(context, { clock, payments }, runSweep),
+      addSampleData(context, { clock, payments, snapshot }, runSweep),
     ),
     defineRoute(devEndpoints.issueIdToken, async (_context, { body }) => ({
       idToken: await issuer.issueIdToken(body),

@@ -15,6 +15,8 @@ import { addSosIncidents } from './topics/sos-incidents';
 import { addUpcomingTrips } from './topics/upcoming-trips';
 import { addVerificationQueue } from './topics/verification-queue';
 
+const LOCK_KEY = 'sample-data';
+
 /** Each topic starts with the clock at `startTime`, and adds only what is missing. */
 const TOPICS: ((seeder: Seeder) => Promise<void>)[] = [
   addAccounts,
@@ -35,13 +37,12 @@ const TOPICS: ((seeder: Seeder) => Promise<void>)[] = [
 /** Adds the sample data through the real API, then restores the clock and the payment outcome. */
 export function addSampleData(
   context: Context,
-  { clock, payments }: Pick<StandIns, 'clock' | 'payments'>,
+  { clock, payments, snapshot }: Pick<StandIns, 'clock' | 'payments' | 'snapshot'>,
   runSweep: () => Promise<void>,
 ): Promise<void> {
-  return context.locks.runExclusive('sample-data', async () => {
+  return context.locks.runExclusive(LOCK_KEY, async () => {
     const seeder = new Seeder(context, clock, runSweep);
-    const stoppedAt = clock.isStopped ? seeder.startTime.toISOString() : null;
-    const paymentBehaviour = await payments.getBehaviour();
+    await snapshot.saveSettings();
     try {
       await payments.setBehaviour({ outcome: 'pay', delayMs: 0 });
       for (const addTopic of TOPICS) {
@@ -49,8 +50,15 @@ export function addSampleData(
         await seeder.setTime(seeder.startTime);
       }
     } finally {
-      await payments.setBehaviour(paymentBehaviour);
-      await clock.setTime(stoppedAt);
+      await snapshot.restoreSettings();
     }
   });
+}
+
+/** Restores the clock and the payment outcome if a process was stopped while it was seeding. */
+export async function recoverInterruptedSeeding(
+  context: Context,
+  { snapshot }: Pick<StandIns, 'snapshot'>,
+): Promise<void> {
+  await context.locks.runIfUnlocked(LOCK_KEY, () => snapshot.restoreSettings());
 }
