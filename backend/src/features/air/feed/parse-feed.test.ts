@@ -64,8 +64,8 @@ describe('accepted files', () => {
     expect(parseAirFeed(replaceTimestamp(timestamp))).toEqual(EXPECTED_READINGS);
   });
 
-  it.each(['01-02-2027 14:00', '1/2/2027 14:00'])('reads %s as day first', (timestamp) => {
-    const [reading] = parseAirFeed(replaceTimestamp(timestamp));
+  it("reads the feed's own hyphenated date as day first", () => {
+    const [reading] = parseAirFeed(replaceTimestamp('01-02-2027 14:00'));
 
     expect(reading.measuredAt).toEqual(new Date('2027-02-01T14:00+05:30'));
   });
@@ -79,6 +79,11 @@ describe('accepted files', () => {
 
 describe('rejected files', () => {
   it.each([
+    [
+      'an ambiguous date',
+      replaceTimestamp('01/02/2027 14:00'),
+      'Line 2: the last update "01/02/2027 14:00" is ambiguous',
+    ],
     [
       'a date without a time',
       replaceTimestamp('21-03-2027'),

@@ -14,7 +14,7 @@ const MAX_SUB_INDEX = 999;
 
 /**
  * Reads the pollution board's feed, as XML or CSV. Its values are already sub-indices, so a
- * station's AQI is the largest of its averages. Without `dateOrder`, 01/02/2027 is 1 February.
+ * station's AQI is the largest of its averages. `dateOrder` settles dates such as 01/02/2027.
  */
 export function parseAirFeed(text: string, dateOrder?: DateOrder): StationReading[] {
   const allRows = text.trimStart().startsWith('<') ? readXmlRows(text) : readCsvRows(text);
@@ -32,20 +32,27 @@ export function parseAirFeed(text: string, dateOrder?: DateOrder): StationReadin
 }
 
 function createTimestampParser(rows: FeedRow[], dateOrder: DateOrder | undefined) {
-  // One date such as 08/15/2026 makes the whole file month first.
+  // One date such as 15/08/2026 settles the order of the whole file.
   const texts = [...new Set(rows.map((row) => row.lastUpdate))];
-  const isOrderValid = (order: DateOrder) => texts.every((text) => parseFeedTimestamp(text, order));
-  const fileOrder = dateOrder ?? DATE_ORDERS.find(isOrderValid) ?? 'day-first';
-  const timestamps = new Map(texts.map((text) => [text, parseFeedTimestamp(text, fileOrder)]));
+  const interpretations = (dateOrder ? [dateOrder] : DATE_ORDERS).map(
+    (order) => new Map(texts.map((text) => [text, parseFeedTimestamp(text, order)?.getTime()])),
+  );
+  const complete = interpretations.filter((times) => ![...times.values()].includes(undefined));
+  const candidates = complete.length > 0 ? complete : interpretations.slice(0, 1);
 
   return ({ location, lastUpdate }: FeedRow): Date => {
-    const timestamp = timestamps.get(lastUpdate);
-    if (!timestamp) {
+    const [time, otherTime] = new Set(candidates.map((times) => times.get(lastUpdate)));
+    if (time === undefined) {
       throw new CommandError(
         `${location}: the last update "${lastUpdate}" is not a date and time such as 15-08-2026 11:00.`,
       );
     }
-    return timestamp;
+    if (otherTime !== undefined) {
+      throw new CommandError(
+        `${location}: the last update "${lastUpdate}" is ambiguous. Add --date-order day-first or --date-order month-first.`,
+      );
+    }
+    return new Date(time);
   };
 }
 
