@@ -44,7 +44,6 @@ interface SummaryRow extends OutlineChanges {
 
 interface CandidateRequest {
   user: Row.User;
-  seatCount: number;
   now: Date;
   rideIds: string[];
   /** The snapshot from which to read changed outlines, or null to read none. */
@@ -62,7 +61,6 @@ const CANDIDATES_SQL = `
       verified_riders_only AS "verifiedRidersOnly", occupancy.*
     FROM rides, LATERAL (${OCCUPANCY_SQL}) occupancy
     WHERE id = ANY((SELECT $3::uuid[])::uuid[])
-      AND seats_offered >= (SELECT $5::int) AND coalesce(gender = (SELECT $6::gender), true)
   ) ride
   FULL JOIN (
     SELECT *, ${BLOCKED_USER_IDS_SQL} AS "blockedUserIds" FROM (${buildChangesSql('$4')}) changes
@@ -71,14 +69,12 @@ const CANDIDATES_SQL = `
 /** Reads everything that can change, from one snapshot and in one round trip. */
 export async function loadCandidateRides(
   { pool }: Context,
-  { user, seatCount, now, rideIds, changedSince }: CandidateRequest,
+  { user, now, rideIds, changedSince }: CandidateRequest,
 ): Promise<{ rides: CandidateRide[]; rider: JoiningRider; changes: OutlineChanges }> {
-  // The rules would exclude a car that is too small or has the wrong driver, so neither is sent.
-  const driverGender = user.preferences.sameGenderOnly ? user.gender : null;
   const { rows } = await pool.query<RideRow | SummaryRow>({
     name: 'load-candidate-rides',
     text: CANDIDATES_SQL,
-    values: [user.id, now, rideIds, changedSince, seatCount, driverGender],
+    values: [user.id, now, rideIds, changedSince],
   });
   const summary = rows.find((row) => row.id === null)!;
   return {

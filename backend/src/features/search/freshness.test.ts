@@ -53,6 +53,35 @@ it('finds an edited ride at its new time only', async () => {
   expect(await findSearchResult(rider, ride)).toBeUndefined();
 });
 
+it('finds a ride for two as soon as it offers a second seat', async () => {
+  await requireSuccess(driver.put(`/rides/${ride.id}/seats-offered`, { seatsOffered: 2 }));
+
+  expect(await findSearchResult(rider, ride, { seats: 2 })).toBeDefined();
+});
+
+it('finds a ride for a same-gender rider as soon as its driver states that gender', async () => {
+  const woman = await reader.createUser({
+    gender: 'female',
+    verified: 'identity',
+    preferences: { sameGenderOnly: true },
+  });
+
+  await writer.db.user.update({ where: { id: driver.id }, data: { gender: 'female' } });
+
+  expect(await findSearchResult(woman, ride)).toBeDefined();
+});
+
+it("encodes a ride again when its driver's rating changes", async () => {
+  await writer.runSweep();
+
+  const outline = await runTransaction(writer.context, async ({ db }) => {
+    await db.user.update({ where: { id: driver.id }, data: { ratingAvg: 5, ratingCount: 1 } });
+    return db.rideOutline.findUnique({ where: { rideId: ride.id } });
+  });
+
+  expect(outline.needsEncoding).toBe(true);
+});
+
 it('drops a ride as soon as its last seat is locked', async () => {
   await lockSeats(await writer.createUser(), ride);
 

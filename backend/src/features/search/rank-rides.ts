@@ -10,6 +10,7 @@ import type { Row } from '../../lib/database';
 import { CandidateQueue, type ScoreBounds } from './candidate-queue';
 import { loadCandidateRides, type CandidateRide } from './candidate-rides';
 import { createFootprintQuery } from './ride-index/footprints';
+import { mayAcceptRider } from './ride-index/outline-bounds';
 import { getRideIndex } from './ride-index/ride-index';
 
 // Bounds overestimate and some rides are full, so a batch takes extra rides to save a round trip.
@@ -48,7 +49,11 @@ export async function rankRides<Result extends RankedMatch>(
 
   const rideIndex = getRideIndex(context);
   const { buckets, snapshot } = await rideIndex.readWindow(window);
-  const queue = new CandidateQueue(createFootprintQuery(trip, radiusKm, window), ranking);
+  const queue = new CandidateQueue(createFootprintQuery(trip, radiusKm, window), {
+    getScoreBound: (outline) =>
+      mayAcceptRider(outline, user, trip) ? ranking.getScoreBound(outline) : null,
+    tightenScoreBound: ranking.tightenScoreBound,
+  });
   for (const bucket of buckets) queue.addOutlines(bucket);
 
   let results: Result[] = [];
@@ -56,13 +61,7 @@ export async function rankRides<Result extends RankedMatch>(
   // The first round trip also returns the rides that the index has yet to see.
   let changedSince: string | null = snapshot;
   do {
-    const batch = await loadCandidateRides(context, {
-      user,
-      seatCount: trip.seatCount,
-      now,
-      rideIds,
-      changedSince,
-    });
+    const batch = await loadCandidateRides(context, { user, now, rideIds, changedSince });
     if (changedSince !== null) {
       const changedOutlines = rideIndex.applyChanges(changedSince, batch.changes);
       if (!changedOutlines) return rankRides(context, user, ranking);

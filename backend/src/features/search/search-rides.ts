@@ -19,7 +19,11 @@ import { getPageSize } from '../../lib/pagination';
 import { findRoutePath } from '../routing';
 import type { CandidateRide } from './candidate-rides';
 import { rankRides } from './rank-rides';
-import { getMaxOverlapShare, getMinOffsetMs } from './ride-index/outline-bounds';
+import {
+  getMaxOverlapShare,
+  getMaxRatingPoints,
+  getMinOffsetMs,
+} from './ride-index/outline-bounds';
 import { getPreferencePointsByCode } from './ride-index/preference-codes';
 import { decodeSearchCursor, encodeSearchCursor } from './search-cursor';
 import { toSearchResult } from './serializers';
@@ -61,7 +65,7 @@ export function findBestMatches(
         MAX_POINTS.overlap +
         timePoints +
         preferencePoints[outline.preferenceCode]! +
-        MAX_POINTS.rating
+        getMaxRatingPoints(outline)
       );
     },
     tightenScoreBound: (outline, scoreBound) =>

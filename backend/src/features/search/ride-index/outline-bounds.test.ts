@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_PREFERENCES } from '@ekraah/core/entities';
 import { getPointAlongPath } from '@ekraah/core/geometry';
-import { fitTripToRoute, getOverlapShare, MAX_GAP_KM } from '@ekraah/core/matching';
+import {
+  fitTripToRoute,
+  getOverlapShare,
+  getRatingPoints,
+  MAX_GAP_KM,
+} from '@ekraah/core/matching';
 import {
   buildShapeRoute,
   getPointBeside,
@@ -13,7 +18,7 @@ import {
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createFootprintQuery } from './footprints';
-import { getMaxOverlapShare, getMinOffsetMs } from './outline-bounds';
+import { getMaxOverlapShare, getMaxRatingPoints, getMinOffsetMs } from './outline-bounds';
 import { encodeOutline } from './outline-encoding';
 import { OutlineList } from './outline-list';
 
@@ -25,7 +30,8 @@ const CROSS_COUNTRY_ROUTE = buildShapeRoute([[0, 0], [400, 700], [700, -300], [8
 
 function buildRide(route) {
   const offer = { departAt: DEPART_AT, pricePerSeatInr: 80, preferences: DEFAULT_PREFERENCES };
-  return { id: randomUUID(), ...offer, ...route };
+  const driver = { gender: 'male', ratingAvg: 0, ratingCount: 0 };
+  return { id: randomUUID(), ...offer, seatsOffered: 3, driver, ...route };
 }
 
 function findOutline(
@@ -42,6 +48,21 @@ it('keeps the id of the ride', () => {
   const ride = buildRide(buildShapeRoute(SHAPES.straight));
 
   expect(findOutline(ride).readRideId()).toBe(ride.id.replaceAll('-', ''));
+});
+
+it("never underestimates the points for the driver's rating", () => {
+  const ride = buildRide(buildShapeRoute(SHAPES.straight));
+  fc.assert(
+    fc.property(fc.array(fc.integer({ min: 1, max: 5 })), (stars) => {
+      const ratingAvg = stars.reduce((sum, star) => sum + star, 0) / Math.max(1, stars.length);
+      const driver = { gender: null, ratingAvg, ratingCount: stars.length };
+
+      expect(getMaxRatingPoints(findOutline({ ...ride, driver }))).toBeGreaterThanOrEqual(
+        getRatingPoints(driver),
+      );
+    }),
+    { seed: 1 },
+  );
 });
 
 it('never rules out the exact pickup time', () => {

@@ -1,8 +1,31 @@
 import { getDistanceKm, type LatLng, type Path } from '@ekraah/core/geometry';
-import { getOverlapShare, MAX_GAP_KM, OVERLAP_RADIUS_KM, type Trip } from '@ekraah/core/matching';
+import {
+  getOverlapShare,
+  getRatingPoints,
+  MAX_GAP_KM,
+  OVERLAP_RADIUS_KM,
+  type Traveller,
+  type Trip,
+} from '@ekraah/core/matching';
 import type { Interval, Outline } from './outline';
+import { encodeGender, TENTHS_PER_STAR } from './outline-format';
 
-// Each bound relies on one fact: at every moment, the car is within `errorKm` of its outline.
+/** False only if the ride certainly refuses `rider`, whoever else is in the car. */
+export function mayAcceptRider(outline: Outline, rider: Traveller, trip: Trip): boolean {
+  if (outline.seatsOffered < trip.seatCount) return false;
+  const needsSameGender = outline.isSameGender || rider.preferences.sameGenderOnly;
+  return !needsSameGender || outline.driverGenderCode === encodeGender(rider.gender);
+}
+
+/** At least the points for the driver's exact rating. */
+export function getMaxRatingPoints({ driverRatingTenths }: Outline): number {
+  return getRatingPoints({
+    ratingAvg: driverRatingTenths / TENTHS_PER_STAR,
+    ratingCount: driverRatingTenths === 0 ? 0 : 1,
+  });
+}
+
+// Each bound below relies on one fact: at every moment, the car is within `errorKm` of its outline.
 
 /**
  * At most the exact time between the pickup and `trip.at`. It exceeds the trip's tolerance only

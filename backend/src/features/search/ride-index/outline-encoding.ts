@@ -9,9 +9,11 @@ import { SECOND_MS } from '@ekraah/core/time';
 import type { Row } from '../../../lib/database';
 import {
   CELLS_PER_DEGREE,
+  encodeGender,
   getOutlineWordCount,
   HEADER,
   MAX_WORD,
+  TENTHS_PER_STAR,
   VERTEX,
   WORD_RANGE,
 } from './outline-format';
@@ -26,8 +28,8 @@ const ROUNDING_MARGIN_KM = 0.005;
 
 export type OutlineSource = Pick<
   Row.Ride,
-  'id' | 'polyline' | 'vertexSeconds' | 'distanceKm' | 'preferences'
-> & { departAt: Date | string };
+  'id' | 'polyline' | 'vertexSeconds' | 'distanceKm' | 'preferences' | 'seatsOffered'
+> & { departAt: Date | string; driver: Pick<Row.User, 'gender' | 'ratingAvg' | 'ratingCount'> };
 
 export function encodeOutline(ride: OutlineSource, path = decodePath(ride.polyline)): Buffer {
   const [south, north] = getCellRange(path.lats);
@@ -52,6 +54,11 @@ export function encodeOutline(ride: OutlineSource, path = decodePath(ride.polyli
   words[HEADER.secondsPerTick] = secondsPerTick;
   words[HEADER.durationTicks] = Math.ceil(durationSeconds / secondsPerTick);
   words.set([south, west, north, east], HEADER.south);
+  words[HEADER.seatsOffered] = ride.seatsOffered;
+  words[HEADER.isSameGender] = Number(ride.preferences.sameGenderOnly);
+  words[HEADER.driverGender] = encodeGender(ride.driver.gender);
+  words[HEADER.driverRatingTenths] =
+    ride.driver.ratingCount === 0 ? 0 : Math.ceil(ride.driver.ratingAvg * TENTHS_PER_STAR);
   keptIndexes.forEach((pathIndex, vertexIndex) => {
     const offset = getOutlineWordCount(vertexIndex);
     words[offset + VERTEX.x] = quantizeDegrees(path.lngs[pathIndex]!, west, east);

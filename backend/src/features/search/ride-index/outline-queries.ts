@@ -20,7 +20,9 @@ export interface OutlineChanges {
 export const OUTLINE_SOURCE_SQL = `(
   SELECT to_json(source) FROM (
     SELECT id, polyline, preferences, vertex_seconds AS "vertexSeconds",
-      distance_km AS "distanceKm", rides.depart_at AS "departAt"
+      distance_km AS "distanceKm", rides.depart_at AS "departAt", seats_offered AS "seatsOffered",
+      (SELECT json_build_object('gender', gender, 'ratingAvg', rating_avg, 'ratingCount', rating_count)
+        FROM users WHERE id = rides.driver_id) AS driver
     FROM rides WHERE id = outlines.ride_id
   ) source
 )`;

@@ -60,6 +60,22 @@ export class Outline {
     return this.readHeader(HEADER.minSegmentMetres) / METRES_PER_KM;
   }
 
+  get seatsOffered(): number {
+    return this.readHeader(HEADER.seatsOffered);
+  }
+
+  get isSameGender(): boolean {
+    return this.readHeader(HEADER.isSameGender) === 1;
+  }
+
+  get driverGenderCode(): number {
+    return this.readHeader(HEADER.driverGender);
+  }
+
+  get driverRatingTenths(): number {
+    return this.readHeader(HEADER.driverRatingTenths);
+  }
+
   /** Without hyphens, a form that PostgreSQL accepts. */
   readRideId(): string {
     const byteOffset = this.words.byteOffset + this.offset * this.words.BYTES_PER_ELEMENT;
