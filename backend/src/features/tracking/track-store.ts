@@ -1,9 +1,17 @@
 import type { LatLng } from '@ekraah/core/geometry';
 import { TRACKING_BOOKING_STATUSES } from '@ekraah/core/tracking';
-import type { Context } from '../../lib/context';
+import pLimit from 'p-limit';
+import { defineServerState, type Context } from '../../lib/context';
 import type { TrackedRide } from './tracked-rides';
 
-// Every started ride runs this statement every five seconds, so it is prepared.
+// Under overload pings wait here, which leaves connections free for chat, SOS and bookings.
+const MAX_POOL_SHARE = 2 / 3;
+const getWriteQueue = defineServerState(({ config }) =>
+  pLimit(Math.floor(config.databasePoolSize * MAX_POOL_SHARE)),
+);
+
+// Every started ride runs this statement every five seconds, so it is prepared. Its commit does not
+// wait for the disk, since the next ping replaces one that a crash of PostgreSQL loses.
 const WRITE_TRACK_STATEMENT = {
   name: 'write-track',
   text: `
@@ -21,7 +29,7 @@ const WRITE_TRACK_STATEMENT = {
         'id', rider_id,
         'unreachedPickup', CASE WHEN status = 'confirmed' AND car_arrived_at IS NULL THEN pickup END)
       FROM bookings WHERE ride_id = $1 AND status = ANY($11)
-    )) AS riders
+    )) AS riders, set_config('synchronous_commit', 'off', true)
     FROM car`,
 };
 
@@ -35,11 +43,11 @@ interface TrackingRider {
  * position. Otherwise it returns undefined.
  */
 export async function writeTrack(
-  { pool }: Context,
+  context: Context,
   { id, revision, at, track: { car, outlier } }: TrackedRide,
   { isAccepted }: { isAccepted: boolean },
 ): Promise<TrackingRider[] | undefined> {
-  const { rows } = await pool.query<{ riders: TrackingRider[] }>({
+  const statement = {
     ...WRITE_TRACK_STATEMENT,
     values: [
       id,
@@ -54,6 +62,9 @@ export async function writeTrack(
       isAccepted,
       TRACKING_BOOKING_STATUSES,
     ],
-  });
+  };
+  const { rows } = await getWriteQueue(context)(() =>
+    context.pool.query<{ riders: TrackingRider[] }>(statement),
+  );
   return rows[0]?.riders;
 }
