@@ -10,7 +10,7 @@ const KEY_FETCH_ERROR_CODES = [
   errors.JWKSInvalid.code,
 ];
 
-export interface Identity {
+interface Identity {
   authId: string;
   /** Null unless the issuer has verified the address. */
   email: string | null;

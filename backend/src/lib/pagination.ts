@@ -62,7 +62,7 @@ export function toKeysetPage<Item>(
   return { items, nextCursor: Buffer.from(`${at.toISOString()} ${id}`).toString('base64url') };
 }
 
-export function getPageOffset({ cursor }: PageQuery): number {
+function getPageOffset({ cursor }: PageQuery): number {
   if (!cursor) return 0;
   if (!/^\d{1,6}$/.test(cursor)) throw createInvalidCursorError();
   return Number(cursor);

@@ -17,7 +17,7 @@ export const MANEUVERS = [
 export type Maneuver = (typeof MANEUVERS)[number];
 
 /** Compass points, clockwise from north. */
-export const HEADINGS = [
+const HEADINGS = [
   'north',
   'northeast',
   'east',

@@ -50,7 +50,7 @@ export const NOTICE_KINDS = [
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 /** Values fixed when the notice is created. Names are joined on read, so that a purge removes them. */
-export const noticeDetailsSchema = object({
+const noticeDetailsSchema = object({
   amountInr: number().integer(),
   reason: string(),
   /** The recipient's own trip, for a notice about a matching ride. */

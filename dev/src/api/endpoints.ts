@@ -23,7 +23,7 @@ import { DAY_MS } from '@ekraah/core/time';
 
 export const DEV_REVIEWER_EMAIL = 'reviewer@example.com';
 
-export const DEV_ACCESS = { access: 'public', rateLimit: 'unlimited' } as const;
+const DEV_ACCESS = { access: 'public', rateLimit: 'unlimited' } as const;
 
 const newUserSchema = object({
   name: createTextSchema(MAX_NAME_LENGTH).required(),

@@ -67,7 +67,6 @@ export { Touchable } from './primitives/Touchable';
 export { Banner } from './states/Banner';
 export { EmptyState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';
-export { ErrorState } from './states/ErrorState';
 export { Note } from './states/Note';
 export { PagedList } from './states/PagedList';
 export { QueryFallback, QueryState } from './states/QueryState';

@@ -67,7 +67,7 @@ export interface PickedPhoto {
 export type PhotoResult =
   { status: 'picked'; photo: PickedPhoto } | { status: 'cancelled' } | { status: 'denied' };
 
-export interface TextFile {
+interface TextFile {
   name: string;
   mimeType: string;
   content: string;

@@ -9,7 +9,7 @@ export {
 export { callApi, getAuthHeaders, resolveApiUrl } from './api-client';
 export { ApiError, getErrorCode, isTransientError } from './api-error';
 export { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery } from './api-hooks';
-export { checkConnectivity, isOnline, useIsOnline } from './connectivity';
+export { checkConnectivity, useIsOnline } from './connectivity';
 export {
   translateError,
   translateFieldError,

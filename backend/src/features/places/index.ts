@@ -11,13 +11,7 @@ export {
   replaceImportedPlaces,
   type ImportedPlace,
 } from './imported/place-store';
-export { findBoardingPoints } from './lookup/boarding-points';
-export {
-  findNearestPlace,
-  findPlacesInBounds,
-  findPlacesNear,
-  namePoint,
-} from './lookup/nearby-places';
+export { findNearestPlace, findPlacesInBounds, namePoint } from './lookup/nearby-places';
 export { findPublicPoint } from './lookup/reverse-geocoding';
 export { findStopsAlongRoute, type RouteStop } from './lookup/route-stops';
 export type { Place } from './place';

@@ -6,7 +6,6 @@ export {
   assertCanReviewUser,
   assertCanTravel,
   assertReviewer,
-  isProfileComplete,
   isReviewer,
   lockUser,
 } from './account-state';

@@ -30,7 +30,7 @@ export const HEADER = {
   /** The driver's average in tenths of a star, rounded up. 0 if the driver has no ratings. */
   driverRatingTenths: 23,
 } as const;
-export const HEADER_WORD_COUNT = 24;
+const HEADER_WORD_COUNT = 24;
 
 /** The index of each vertex field. `x` and `y` span the bounding box from 0 to `MAX_WORD`. */
 export const VERTEX = { x: 0, y: 1, ticks: 2 } as const;

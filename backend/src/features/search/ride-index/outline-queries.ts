@@ -5,7 +5,7 @@ import { encodeOutline, type OutlineSource } from './outline-encoding';
 /** With more changes than this, reloading the buckets in use costs less than applying them. */
 export const MAX_CHANGE_COUNT = 1000;
 
-export interface OutlineChange {
+interface OutlineChange {
   durationClass: number;
   source: OutlineSource;
 }
