@@ -27,7 +27,7 @@ export function buildValidRequests(fixture) {
   };
 }
 
-function targetResource(id, request = {}) {
+function buildRequestForId(id, request = {}) {
   return { params: { id }, ...request };
 }
 
@@ -47,7 +47,7 @@ function buildAccountRequests({ users, records }) {
     'PATCH /me': { body: { language: 'hi' } },
     'PUT /me/photo': { file: records.jpeg },
     'DELETE /me/photo': {},
-    'GET /photos/:id': targetResource(records.photoId),
+    'GET /photos/:id': buildRequestForId(records.photoId),
     'GET /me/eco-impact': {},
     'GET /me/notices': {},
     'POST /me/notices/read': { body: { ids: [randomUUID()] } },
@@ -57,17 +57,17 @@ function buildAccountRequests({ users, records }) {
       isOwnerOnly: true,
     },
     'POST /document-images': { file: records.jpeg },
-    'GET /document-images/:id': targetResource(records.documentImage.id),
+    'GET /document-images/:id': buildRequestForId(records.documentImage.id),
     'GET /me/vehicles': { roles: driverRoles },
     'POST /vehicles': { body: { ...VEHICLE_INPUT, plate: 'KA 02 CD 5678' } },
-    'PATCH /vehicles/:id': targetResource(records.spareVehicle.id, {
+    'PATCH /vehicles/:id': buildRequestForId(records.spareVehicle.id, {
       body: { colour: 'Blue' },
       roles: driverRoles,
     }),
-    'DELETE /vehicles/:id': targetResource(records.spareVehicle.id, { roles: driverRoles }),
+    'DELETE /vehicles/:id': buildRequestForId(records.spareVehicle.id, { roles: driverRoles }),
     'GET /me/wallet': {},
     'GET /me/wallet/summary': {},
-    'GET /me/wallet/:id': targetResource(records.walletEntry.id),
+    'GET /me/wallet/:id': buildRequestForId(records.walletEntry.id),
     'GET /banks': { query: { ifsc: IFSC } },
     'POST /me/bank-account/otp': { roles: driverRoles },
     'PUT /me/bank-account': {
@@ -98,16 +98,16 @@ function buildPlaceRequests({ records: { savedPlace, commute, rideAlert } }) {
     'POST /routes': { body: ROUTE },
     'GET /me/places': {},
     'POST /me/places': { body: place },
-    'PATCH /me/places/:id': targetResource(savedPlace.id, { body: place }),
-    'DELETE /me/places/:id': targetResource(savedPlace.id),
+    'PATCH /me/places/:id': buildRequestForId(savedPlace.id, { body: place }),
+    'DELETE /me/places/:id': buildRequestForId(savedPlace.id),
     'GET /me/commutes': {},
     'GET /me/commutes/next': {},
     'POST /me/commutes': { body: { ...COMMUTE, time: '18:00' } },
-    'PUT /me/commutes/:id': targetResource(commute.id, { body: COMMUTE }),
-    'DELETE /me/commutes/:id': targetResource(commute.id),
+    'PUT /me/commutes/:id': buildRequestForId(commute.id, { body: COMMUTE }),
+    'DELETE /me/commutes/:id': buildRequestForId(commute.id),
     'GET /me/ride-alerts': {},
     'POST /me/ride-alerts': { body: { ...SAVED_TRIP, at: '2027-01-15T12:00+05:30' } },
-    'DELETE /me/ride-alerts/:id': targetResource(rideAlert.id),
+    'DELETE /me/ride-alerts/:id': buildRequestForId(rideAlert.id),
   };
 }
 
@@ -120,17 +120,17 @@ function buildOfferRequests({ users: { driver }, upcoming: { ride, emptyRide, se
       roles,
       isOwnerOnly: true,
     },
-    'PATCH /rides/:id': targetResource(emptyRide.id, { body: ROUTE }),
-    'PUT /rides/:id/seats-offered': targetResource(ride.id, { body: { seatsOffered: 4 } }),
-    'GET /rides/:id/roster': targetResource(ride.id),
-    'GET /rides/:id/cancellation': targetResource(ride.id),
-    'POST /rides/:id/cancel': targetResource(ride.id, { body: {} }),
+    'PATCH /rides/:id': buildRequestForId(emptyRide.id, { body: ROUTE }),
+    'PUT /rides/:id/seats-offered': buildRequestForId(ride.id, { body: { seatsOffered: 4 } }),
+    'GET /rides/:id/roster': buildRequestForId(ride.id),
+    'GET /rides/:id/cancellation': buildRequestForId(ride.id),
+    'POST /rides/:id/cancel': buildRequestForId(ride.id, { body: {} }),
     'GET /me/requests': { roles },
     'GET /me/series': { roles },
-    'GET /series/:id': targetResource(seriesId, { roles }),
-    'PATCH /series/:id': targetResource(seriesId, { body: ROUTE, roles }),
-    'POST /series/:id/skip': targetResource(seriesId, { body: { date: '2027-01-18' }, roles }),
-    'POST /series/:id/end': targetResource(seriesId, { roles }),
+    'GET /series/:id': buildRequestForId(seriesId, { roles }),
+    'PATCH /series/:id': buildRequestForId(seriesId, { body: ROUTE, roles }),
+    'POST /series/:id/skip': buildRequestForId(seriesId, { body: { date: '2027-01-18' }, roles }),
+    'POST /series/:id/end': buildRequestForId(seriesId, { roles }),
   };
 }
 
@@ -139,20 +139,20 @@ function buildBookingRequests({ completed, started, upcoming: { otherRide, lockI
   return {
     'GET /rides/search': { query },
     'GET /rides/search/alternatives': { query },
-    'GET /rides/:id': targetResource(started.ride.id, { query: TRIP_QUERY }),
+    'GET /rides/:id': buildRequestForId(started.ride.id, { query: TRIP_QUERY }),
     'GET /me/trips': {},
     'POST /seats/lock': { body: { rideId: otherRide.id, seatNos: [2], from, to } },
-    'DELETE /seats/lock/:id': targetResource(lockId),
+    'DELETE /seats/lock/:id': buildRequestForId(lockId),
     'POST /bookings': { body: { lockId } },
-    'GET /bookings/:id': targetResource(started.booking.id),
-    'POST /bookings/:id/accept': targetResource(request.id),
-    'POST /bookings/:id/decline': targetResource(request.id, { body: {} }),
-    'POST /bookings/:id/cancel': targetResource(started.booking.id, { body: {} }),
-    'POST /bookings/:id/pickup': targetResource(started.booking.id, { body: {} }),
-    'POST /bookings/:id/drop': targetResource(started.coRiderBooking.id),
-    'POST /bookings/:id/no-show': targetResource(started.booking.id),
-    'GET /bookings/:id/dispute': targetResource(completed.booking.id),
-    'POST /bookings/:id/dispute': targetResource(completed.booking.id, {
+    'GET /bookings/:id': buildRequestForId(started.booking.id),
+    'POST /bookings/:id/accept': buildRequestForId(request.id),
+    'POST /bookings/:id/decline': buildRequestForId(request.id, { body: {} }),
+    'POST /bookings/:id/cancel': buildRequestForId(started.booking.id, { body: {} }),
+    'POST /bookings/:id/pickup': buildRequestForId(started.booking.id, { body: {} }),
+    'POST /bookings/:id/drop': buildRequestForId(started.coRiderBooking.id),
+    'POST /bookings/:id/no-show': buildRequestForId(started.booking.id),
+    'GET /bookings/:id/dispute': buildRequestForId(completed.booking.id),
+    'POST /bookings/:id/dispute': buildRequestForId(completed.booking.id, {
       body: { reason: 'other', description: 'I was dropped early.' },
     }),
   };
@@ -161,38 +161,38 @@ function buildBookingRequests({ completed, started, upcoming: { otherRide, lockI
 function buildTripRequests({ users, completed, started, upcoming }) {
   const rideId = started.ride.id;
   return {
-    'POST /rides/:id/start': targetResource(upcoming.dueRide.id, {
+    'POST /rides/:id/start': buildRequestForId(upcoming.dueRide.id, {
       body: from,
       roles: { driver: users.waitingDriver },
     }),
-    'POST /rides/:id/end': targetResource(started.emptyRide.id, {
+    'POST /rides/:id/end': buildRequestForId(started.emptyRide.id, {
       roles: { driver: users.otherDriver },
     }),
-    'GET /rides/:id/live': targetResource(rideId),
-    'GET /rides/:id/directions': targetResource(rideId),
+    'GET /rides/:id/live': buildRequestForId(rideId),
+    'GET /rides/:id/directions': buildRequestForId(rideId),
     'ping:send': { body: { rideId, ...getPointAtKm(started.ride, 4) } },
     'ride:join': { body: { rideId } },
     'chat:send': { body: { rideId, clientId: randomUUID(), text: 'Two minutes.' } },
-    'GET /rides/:id/chat': targetResource(rideId),
-    'GET /rides/:id/messages': targetResource(rideId),
-    'POST /rides/:id/chat/read': targetResource(rideId, { body: { sequence: 1 } }),
+    'GET /rides/:id/chat': buildRequestForId(rideId),
+    'GET /rides/:id/messages': buildRequestForId(rideId),
+    'POST /rides/:id/chat/read': buildRequestForId(rideId, { body: { sequence: 1 } }),
     'GET /me/unread-messages': {},
     'POST /sos': { body: { rideId, clientId: randomUUID(), ...POSITION } },
     'GET /me/sos': {},
-    'POST /sos/:id/position': targetResource(started.sos.id, { body: POSITION }),
-    'POST /sos/:id/safe': targetResource(started.sos.id),
-    'GET /rides/:id/share': targetResource(rideId),
-    'POST /rides/:id/share': targetResource(rideId),
-    'DELETE /rides/:id/share': targetResource(rideId),
+    'POST /sos/:id/position': buildRequestForId(started.sos.id, { body: POSITION }),
+    'POST /sos/:id/safe': buildRequestForId(started.sos.id),
+    'GET /rides/:id/share': buildRequestForId(rideId),
+    'POST /rides/:id/share': buildRequestForId(rideId),
+    'DELETE /rides/:id/share': buildRequestForId(rideId),
     'GET /shared-trips/:token': { params: { token: started.shareToken } },
-    'GET /rides/:id/ratings': targetResource(completed.ride.id),
-    'POST /rides/:id/ratings': targetResource(completed.ride.id, {
+    'GET /rides/:id/ratings': buildRequestForId(completed.ride.id),
+    'POST /rides/:id/ratings': buildRequestForId(completed.ride.id, {
       body: { ratings: [{ toId: users.otherRider.id, stars: 4 }] },
     }),
     'GET /me/rating-prompt': {},
-    'DELETE /rides/:id/rating-prompt': targetResource(completed.ride.id),
+    'DELETE /rides/:id/rating-prompt': buildRequestForId(completed.ride.id),
     'GET /me/ratings': {},
-    'GET /users/:id/reputation': targetResource(users.rider.id),
+    'GET /users/:id/reputation': buildRequestForId(users.rider.id),
   };
 }
 
@@ -202,23 +202,23 @@ function buildReviewRequests({ users, completed: { caseId }, started: { sos }, r
     'GET /review/sign-in-settings': {},
     'GET /review/verifications': {},
     'GET /review/verifications/:userId': { params: { userId: users.rider.id } },
-    'GET /review/document-images/:id': targetResource(documentImage.id),
-    'POST /review/documents/:id/decision': targetResource(document.id, {
+    'GET /review/document-images/:id': buildRequestForId(documentImage.id),
+    'POST /review/documents/:id/decision': buildRequestForId(document.id, {
       body: { revision: document.revision, status: 'rejected', reason: 'The photo is blurred.' },
     }),
     'GET /review/incidents': {},
-    'GET /review/incidents/:id': targetResource(sos.id),
-    'POST /review/incidents/:id/take': targetResource(sos.id),
-    'POST /review/incidents/:id/close': targetResource(sos.id, { body: NOTE }),
+    'GET /review/incidents/:id': buildRequestForId(sos.id),
+    'POST /review/incidents/:id/take': buildRequestForId(sos.id),
+    'POST /review/incidents/:id/close': buildRequestForId(sos.id, { body: NOTE }),
     'GET /review/cases': {},
-    'GET /review/cases/:id': targetResource(caseId),
-    'POST /review/cases/:id/decision': targetResource(caseId, {
+    'GET /review/cases/:id': buildRequestForId(caseId),
+    'POST /review/cases/:id/decision': buildRequestForId(caseId, {
       body: { outcome: 'booking_refunded', ...NOTE },
     }),
     'GET /review/users': { query: { q: 'Meera' } },
-    'GET /review/users/:id': targetResource(users.driver.id),
-    'POST /review/users/:id/suspend': targetResource(users.driver.id, { body: NOTE }),
-    'POST /review/users/:id/reinstate': targetResource(users.suspendedUser.id),
+    'GET /review/users/:id': buildRequestForId(users.driver.id),
+    'POST /review/users/:id/suspend': buildRequestForId(users.driver.id, { body: NOTE }),
+    'POST /review/users/:id/reinstate': buildRequestForId(users.suspendedUser.id),
     'GET /review/audit-log': {},
   };
 }

@@ -7,7 +7,7 @@ import { requestSeatLock } from '../support/bookings';
 import { openChat } from '../support/chat';
 import { readMetric } from '../support/metrics';
 import { raiseSos } from '../support/safety';
-import { startBookingStorm } from './booking-storm';
+import { startBookingWorkload } from './booking-workload';
 import { startCluster } from './cluster';
 import { expectRecovery, RECOVERY_POLLING } from './recovery';
 
@@ -32,32 +32,32 @@ describe('a database fault', () => {
     ['the network', proxy.cutConnections],
     ['PostgreSQL', cluster.terminateSessions],
   ])('recovers when %s repeatedly ends every connection', async (_description, endConnections) => {
-    const storm = await startBookingStorm(cluster);
+    const workload = await startBookingWorkload(cluster);
 
     for (let cutCount = 0; cutCount < 4; cutCount++) {
       await endConnections();
-      await storm.waitForBookings(2);
+      await workload.waitForBookings(2);
     }
 
-    await expectRecovery(cluster, storm);
+    await expectRecovery(cluster, workload);
   });
 
   it.each([
     ['a commit', 'COMMIT'],
     ['the completion of a job', 'complete_job'],
   ])('recovers from losing the reply to %s', async (_description, statementText) => {
-    const storm = await startBookingStorm(cluster);
+    const workload = await startBookingWorkload(cluster);
 
     for (let cutCount = 0; cutCount < 8; cutCount++) await proxy.cutAfterStatement(statementText);
 
-    await expectRecovery(cluster, storm);
+    await expectRecovery(cluster, workload);
   });
 
   it('answers "unavailable" during an outage, and recovers after it', async () => {
     const [backend] = listBackends();
     const { driver, ride } = await createOfferedRide(backend);
     const chat = await openChat(driver, ride);
-    const storm = await startBookingStorm(cluster);
+    const workload = await startBookingWorkload(cluster);
 
     proxy.startOutage();
     const error = { code: 'unavailable' };
@@ -71,29 +71,29 @@ describe('a database fault', () => {
     );
     proxy.endOutage();
 
-    await expectRecovery(cluster, storm);
+    await expectRecovery(cluster, workload);
   });
 });
 
 describe('a vendor fault', () => {
   it.each(['timeout', 'fail', 'lose_response'])('recovers from gateway: %s', async (gateway) => {
     const [backend] = listBackends();
-    const storm = await startBookingStorm(cluster);
+    const workload = await startBookingWorkload(cluster);
 
     // While every call fails, no payment reaches its capture or its refund, so some fail first.
     for (const probability of [0.3, 1]) {
       await backend.setFaults({ gateway, probability });
-      await storm.waitForBookings(10);
+      await workload.waitForBookings(10);
     }
     await backend.setFaults({});
 
-    await expectRecovery(cluster, storm);
+    await expectRecovery(cluster, workload);
   });
 
   it('sends an SMS once the failing vendor works again', async () => {
     const [backend] = listBackends();
     const phone = '+919700000001';
-    const storm = await startBookingStorm(cluster);
+    const workload = await startBookingWorkload(cluster);
 
     await backend.setFaults({ sms: 'fail' });
     await requireSuccess((await backend.createUser()).post('/auth/otp', { phone }));
@@ -103,7 +103,7 @@ describe('a vendor fault', () => {
     await backend.setFaults({});
 
     await expect.poll(() => backend.listSmsTexts(phone), RECOVERY_POLLING).toHaveLength(1);
-    await expectRecovery(cluster, storm);
+    await expectRecovery(cluster, workload);
   });
 
   it('escalates an SOS while the gateway hangs', async () => {
@@ -111,31 +111,31 @@ describe('a vendor fault', () => {
     const { rider, ride } = await createStartedRide(backend, {
       departAt: '2027-01-10T13:00+05:30',
     });
-    const storm = await startBookingStorm(cluster);
+    const workload = await startBookingWorkload(cluster);
     await backend.setFaults({ gateway: 'timeout' });
-    await storm.waitForBookings(15);
+    await workload.waitForBookings(15);
 
     const { at } = await raiseSos(rider, ride);
     await backend.setClock(addMilliseconds(new Date(at), 2 * MINUTE_MS));
 
     await expect.poll(() => backend.listSmsTexts(ON_CALL_PHONE), RECOVERY_POLLING).toHaveLength(1);
     await backend.setFaults({});
-    await expectRecovery(cluster, storm);
+    await expectRecovery(cluster, workload);
   });
 });
 
 describe('SIGKILL', () => {
   it('leaves the other backend to finish the jobs of the killed one', async () => {
     const [backend, otherBackend] = listBackends();
-    const storm = await startBookingStorm(cluster);
+    const workload = await startBookingWorkload(cluster);
     await backend.setFaults({ gateway: 'timeout', probability: 0.3 });
-    await storm.waitForBookings();
+    await workload.waitForBookings();
     await waitForMetric(backend, 'ekraah_jobs_active');
 
     await backend.stop('SIGKILL');
     await otherBackend.setFaults({});
 
-    await expectRecovery(cluster, storm);
+    await expectRecovery(cluster, workload);
   });
 });
 
@@ -162,12 +162,12 @@ describe('SIGTERM', () => {
   });
 
   it("exits with 0 after the socket adapter's listener was cut while it reconnected", async () => {
-    const storm = await startBookingStorm(cluster);
+    const workload = await startBookingWorkload(cluster);
     proxy.cutConnections();
     for (let cutCount = 0; cutCount < 2; cutCount++) {
       await proxy.cutAfterStatement(SOCKET_LISTEN_STATEMENT);
     }
-    await expectRecovery(cluster, storm);
+    await expectRecovery(cluster, workload);
 
     expect(await Promise.all(listBackends().map(({ stop }) => stop('SIGTERM')))).toEqual([0, 0]);
   });
@@ -175,9 +175,9 @@ describe('SIGTERM', () => {
   it('finishes its active jobs under load, and exits with 0', async () => {
     const backends = listBackends();
     const [{ now: startedAt }] = await db.$queryRaw`SELECT now()`;
-    const storm = await startBookingStorm(cluster);
+    const workload = await startBookingWorkload(cluster);
     await backends[0].setFaults({ gateway: 'timeout' });
-    await storm.waitForBookings();
+    await workload.waitForBookings();
     for (const backend of backends) await waitForMetric(backend, 'ekraah_jobs_active');
 
     expect(await Promise.all(backends.map(({ stop }) => stop('SIGTERM')))).toEqual([0, 0]);
@@ -187,7 +187,7 @@ describe('SIGTERM', () => {
   });
 
   it('exits with 0 during a database outage', async () => {
-    await startBookingStorm(cluster);
+    await startBookingWorkload(cluster);
 
     proxy.startOutage();
 

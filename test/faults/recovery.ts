@@ -13,9 +13,9 @@ import { publishRide } from '../support/rides';
 export const RECOVERY_POLLING = { timeout: 90_000, interval: 100 };
 
 /** Call it once the fault has ended. It only observes: it neither runs the sweep nor restarts anything. */
-export async function expectRecovery(cluster, storm) {
-  await storm.waitForBookings();
-  const { acknowledgements, unexpectedResponses } = await storm.stop();
+export async function expectRecovery(cluster, workload) {
+  await workload.waitForBookings();
+  const { acknowledgements, unexpectedResponses } = await workload.stop();
   expect(unexpectedResponses).toEqual([]);
 
   for (const backend of cluster.listBackends()) await expectHealthy(backend);

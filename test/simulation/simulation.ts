@@ -6,7 +6,7 @@ import { DRIVER_ACTIONS } from './driver-actions';
 import { injectRandomFaults, moveClock } from './environment';
 import { RIDER_ACTIONS } from './rider-actions';
 import { SUPPORT_ACTIONS } from './support-actions';
-import { createWorld, loadSnapshot } from './world';
+import { createSimulationState, loadSnapshot } from './state';
 
 // In each round, an action is performed on each of its targets with its `probability`.
 const ACTIONS = [...RIDER_ACTIONS, ...DRIVER_ACTIONS, ...SUPPORT_ACTIONS];
@@ -21,7 +21,7 @@ const MAX_CHECK_COUNT = 100;
  */
 export async function runSimulation(backend, { seed, actionCount, onProgress = () => {} }) {
   await backend.standIns.clock.setTime(TEST_START_TIME);
-  const world = await createWorld(backend, new Random(seed));
+  const state = await createSimulationState(backend, new Random(seed));
   const outcomes = Object.fromEntries(
     ACTIONS.map(({ name }) => [name, { succeeded: 0, refused: 0 }]),
   );
@@ -31,7 +31,7 @@ export async function runSimulation(backend, { seed, actionCount, onProgress = (
 
   while (performedCount < actionCount && violations.length === 0) {
     const nextCheckCount = Math.min(actionCount, performedCount + checkInterval);
-    while (performedCount < nextCheckCount) performedCount += await runRound(world, outcomes);
+    while (performedCount < nextCheckCount) performedCount += await runRound(state, outcomes);
     violations = [
       ...(await recoverAndListViolations(backend)),
       ...(await findPayoutViolations(backend)),
@@ -44,12 +44,12 @@ export async function runSimulation(backend, { seed, actionCount, onProgress = (
 }
 
 /** Returns the number of actions performed. An error other than a refusal ends the simulation. */
-async function runRound(world, outcomes) {
-  await injectRandomFaults(world);
-  const steps = planRound(world.random, await loadSnapshot(world.backend.context));
+async function runRound(state, outcomes) {
+  await injectRandomFaults(state);
+  const steps = planRound(state.random, await loadSnapshot(state.backend.context));
   const results = await Promise.allSettled([
-    moveClock(world),
-    ...steps.map((step) => performStep(world, step, outcomes[step.action.name])),
+    moveClock(state),
+    ...steps.map((step) => performStep(state, step, outcomes[step.action.name])),
   ]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;
@@ -67,9 +67,9 @@ function planRound(random, snapshot) {
     .sort((a, b) => a.sortKey - b.sortKey);
 }
 
-async function performStep(world, { action, target }, outcome) {
+async function performStep(state, { action, target }, outcome) {
   try {
-    await action.performAction(world, target);
+    await action.performAction(state, target);
     outcome.succeeded++;
   } catch (error) {
     if (!(error instanceof ApiError)) {

@@ -24,14 +24,14 @@ export async function createBooking(
       where: { id: lockId },
       include: { booking: true },
     });
-    return seatLock.booking ?? spendSeatLock(transaction, { rider, ride, seatLock });
+    return seatLock.booking ?? consumeSeatLock(transaction, { rider, ride, seatLock });
   });
 
   await reconcileBeforeResponse(context, booking.id);
   return getBooking(context, riderId, booking.id);
 }
 
-async function spendSeatLock(
+async function consumeSeatLock(
   transaction: Transaction,
   { rider, ride, seatLock }: { rider: Row.User; ride: Row.Ride; seatLock: Row.SeatLock },
 ): Promise<Row.Booking> {

@@ -12,8 +12,8 @@ import { findNextTrip, listSavedSearches } from './saved-searches';
 const MATCH_COUNT = 3;
 
 // A rider may book a ride outside the tolerance or move a stop, and it is still that commute.
-const BOOKING_TIME_SLACK_MS = 2 * HOUR_MS;
-const BOOKING_DISTANCE_SLACK_KM = 5;
+const BOOKING_TIME_MARGIN_MS = 2 * HOUR_MS;
+const BOOKING_DISTANCE_MARGIN_KM = 5;
 
 export async function findNextCommute(
   context: Context,
@@ -36,19 +36,22 @@ export async function findNextCommute(
 }
 
 async function findBookingId({ db }: Context, riderId: string, trip: Trip): Promise<string | null> {
-  const slackMs = trip.toleranceMs + BOOKING_TIME_SLACK_MS;
+  const maxOffsetMs = trip.toleranceMs + BOOKING_TIME_MARGIN_MS;
   const bookings = await db.booking.findMany({
     where: {
       riderId,
       status: { in: LIVE_BOOKING_STATUSES },
-      pickupAt: { gte: addMilliseconds(trip.at, -slackMs), lte: addMilliseconds(trip.at, slackMs) },
+      pickupAt: {
+        gte: addMilliseconds(trip.at, -maxOffsetMs),
+        lte: addMilliseconds(trip.at, maxOffsetMs),
+      },
     },
     orderBy: { pickupAt: 'asc' },
   });
   const booking = bookings.find(
     ({ pickup, drop }) =>
-      getDistanceKm(pickup, trip.from) <= BOOKING_DISTANCE_SLACK_KM &&
-      getDistanceKm(drop, trip.to) <= BOOKING_DISTANCE_SLACK_KM,
+      getDistanceKm(pickup, trip.from) <= BOOKING_DISTANCE_MARGIN_KM &&
+      getDistanceKm(drop, trip.to) <= BOOKING_DISTANCE_MARGIN_KM,
   );
   return booking?.id ?? null;
 }

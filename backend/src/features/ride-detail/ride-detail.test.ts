@@ -157,13 +157,13 @@ describe('viewer', () => {
 });
 
 describe('privacy', () => {
-  async function seesWholePlate(viewer, ride) {
+  async function canSeeFullPlate(viewer, ride) {
     const { plate } = await backend.db.vehicle.findUnique({ where: { id: ride.vehicleId } });
     return (await getRideDetail(viewer, ride)).vehicle.plate === plate;
   }
 
   it('masks the plate from a stranger', async () => {
-    expect(await seesWholePlate(rider, await publishRide(driver))).toBe(false);
+    expect(await canSeeFullPlate(rider, await publishRide(driver))).toBe(false);
   });
 
   it.each([
@@ -173,14 +173,14 @@ describe('privacy', () => {
     const ride = await publishRide(driver, { mode });
     await bookSeats(rider, ride);
 
-    expect(await seesWholePlate(rider, ride)).toBe(expected);
+    expect(await canSeeFullPlate(rider, ride)).toBe(expected);
   });
 
   it('masks the plate again after a cancellation', async () => {
     const ride = await publishRide(driver);
     await requireSuccess(postBookingAction(rider, await bookSeats(rider, ride), 'cancel'));
 
-    expect(await seesWholePlate(rider, ride)).toBe(false);
+    expect(await canSeeFullPlate(rider, ride)).toBe(false);
   });
 
   it('reveals no surname, contact detail, gender or pickup of anyone', async () => {

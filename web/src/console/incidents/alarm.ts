@@ -1,8 +1,8 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
 const TONE_HZ = 840;
-const TONE_SWING_HZ = 130;
-const SWINGS_PER_SECOND = 1.5;
+const MODULATION_DEPTH_HZ = 130;
+const MODULATION_RATE_HZ = 1.5;
 const VOLUME = 0.15;
 
 const GESTURE_EVENTS = ['click', 'keydown'];
@@ -20,14 +20,17 @@ export function useAlarm(isActive: boolean): void {
     if (!isActive) return;
     const context = getAudioContext();
     const tone = new OscillatorNode(context, { type: 'triangle', frequency: TONE_HZ });
-    const swing = new OscillatorNode(context, { type: 'square', frequency: SWINGS_PER_SECOND });
-    swing.connect(new GainNode(context, { gain: TONE_SWING_HZ })).connect(tone.frequency);
+    const modulator = new OscillatorNode(context, {
+      type: 'square',
+      frequency: MODULATION_RATE_HZ,
+    });
+    modulator.connect(new GainNode(context, { gain: MODULATION_DEPTH_HZ })).connect(tone.frequency);
     tone.connect(new GainNode(context, { gain: VOLUME })).connect(context.destination);
     tone.start();
-    swing.start();
+    modulator.start();
     return () => {
       tone.stop();
-      swing.stop();
+      modulator.stop();
     };
   }, [isActive]);
 }

@@ -12,7 +12,7 @@ const routesByEndpoint = new Map(
 );
 
 /** Creates the users, and returns what every action needs apart from the current snapshot. */
-export async function createWorld(backend, random) {
+export async function createSimulationState(backend, random) {
   const accounts = await Promise.all(
     Array.from({ length: USER_COUNT }, (_value, index) =>
       createDevUser(backend.context, {

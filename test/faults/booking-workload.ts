@@ -16,7 +16,7 @@ const REQUEST_INTERVAL_MS = 50;
 const UNAVAILABLE_STATUS = 503;
 
 /** Riders who book and cancel through every backend, and repeat a request that gets no answer. */
-export async function startBookingStorm(cluster) {
+export async function startBookingWorkload(cluster) {
   const backends = cluster.listBackends();
   const acknowledgements = [];
   const unexpectedResponses = [];
