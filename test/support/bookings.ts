@@ -89,11 +89,6 @@ export async function listWalletAmounts(user) {
   return items.map((entry) => [entry.kind, entry.amountInr]).reverse();
 }
 
-export async function listNoticeKinds(user) {
-  const { items } = await requireSuccess(user.get('/me/notices', { limit: 100 }));
-  return items.map((notice) => notice.kind);
-}
-
 /** The gateway's `{heldInr, capturedInr, refundedInr}` for a booking. */
 export async function getGatewayAmounts(backend, booking) {
   const orders = await backend.listGatewayOrders();

@@ -17,6 +17,9 @@ import { carPositionSchema } from './tracking';
 
 export const DISPUTE_REASONS = ['car_never_came', 'not_picked_up', 'other'] as const;
 
+export const CASE_STATUSES = ['open', 'closed'] as const;
+export type CaseStatus = (typeof CASE_STATUSES)[number];
+
 const CASE_KINDS = ['dispute', 'three_strikes', 'overdue_ride', 'deletion_flag'] as const;
 export type CaseKind = (typeof CASE_KINDS)[number];
 
@@ -108,7 +111,7 @@ export type CaseDetail = InferType<typeof caseDetailSchema>;
 
 const caseQuerySchema = pageQuerySchema.shape({
   /** Defaults to `open`. */
-  status: createEnumSchema(['open', 'closed']),
+  status: createEnumSchema(CASE_STATUSES),
 });
 export type CaseQuery = InferType<typeof caseQuerySchema>;
 

@@ -1,3 +1,4 @@
+import { SOS_STATUSES } from '../safety';
 import {
   createEnumSchema,
   createPageSchema,
@@ -114,7 +115,7 @@ export const reviewEndpoints = {
     path: '/review/incidents',
     summary: 'List open SOS incidents oldest first, or handled ones newest first.',
     access: 'reviewer',
-    query: pageQuerySchema.shape({ status: createEnumSchema(['open', 'handled']) }),
+    query: pageQuerySchema.shape({ status: createEnumSchema(SOS_STATUSES) }),
     response: createPageSchema(sosIncidentSchema),
   }),
   getIncident: defineEndpoint({

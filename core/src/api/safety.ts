@@ -1,4 +1,5 @@
 import { BOOKING_STATUSES, rideSchema, vehicleSchema } from '../entities';
+import { SOS_STATUSES } from '../safety';
 import {
   array,
   createEnumSchema,
@@ -25,7 +26,7 @@ const sosEventSchema = object({
   lng: number().nullable().defined(),
   position: sosPositionSchema.nullable().defined(),
   at: timestampSchema.required(),
-  status: createEnumSchema(['open', 'handled']).required(),
+  status: createEnumSchema(SOS_STATUSES).required(),
   contactSms: contactSmsSchema.nullable().defined(),
   takenAt: timestampSchema.nullable().defined(),
   safeAt: timestampSchema.nullable().defined(),

@@ -23,14 +23,14 @@ export function canRiderRaiseSos({
   return paidInr > 0 && (endReason === 'ride_cancelled' || endReason === 'support_cancelled');
 }
 
+export const SOS_STATUSES = ['open', 'handled'] as const;
+type SosStatus = (typeof SOS_STATUSES)[number];
+
 /** A `safe` incident is still open: support confirms it, since the sender may have been coerced. */
 export const SOS_STATES = ['active', 'safe', 'closed'] as const;
 export type SosState = (typeof SOS_STATES)[number];
 
-export function getSosState(event: {
-  status: 'open' | 'handled';
-  safeAt: Date | string | null;
-}): SosState {
+export function getSosState(event: { status: SosStatus; safeAt: Date | string | null }): SosState {
   if (event.status === 'handled') return 'closed';
   return event.safeAt === null ? 'active' : 'safe';
 }

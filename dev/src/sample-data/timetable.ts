@@ -1,8 +1,7 @@
 import type { Ride } from '@ekraah/core/entities';
-import { DAY_MS, MINUTE_MS } from '@ekraah/core/time';
+import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY } from '@ekraah/core/time';
 import { reverseRoute, SAMPLE_ROUTES, type SampleRoute } from './routes';
 
-const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
 const CYCLE_MIN = 72;
 
 type Cycle = { minute: number; mode: Ride['mode']; dayCount: number }[];

@@ -4,12 +4,12 @@ import { createBookedRide, createOfferedRide } from '@ekraah/test/booking-scenar
 import {
   getBooking,
   getGatewayAmounts,
-  listNoticeKinds,
   listWalletAmounts,
   postBookingAction,
   requestSeatLock,
   waitForBookingStatus,
 } from '@ekraah/test/bookings';
+import { listNoticeKinds } from '@ekraah/test/notices';
 import { expect, it } from 'vitest';
 
 const NOTHING_TAKEN = { heldInr: 0, capturedInr: 0, refundedInr: 0 };

@@ -6,10 +6,10 @@ import {
   createBooking,
   getBooking,
   getGatewayAmounts,
-  listNoticeKinds,
   listWalletAmounts,
   lockSeats,
 } from '@ekraah/test/bookings';
+import { listNoticeKinds } from '@ekraah/test/notices';
 import { publishRide } from '@ekraah/test/rides';
 import { afterEach, expect, it, vi } from 'vitest';
 

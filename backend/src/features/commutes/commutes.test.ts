@@ -1,5 +1,6 @@
 import { startTestBackend } from '@ekraah/test/backend';
 import { bookSeats } from '@ekraah/test/bookings';
+import { listNotices } from '@ekraah/test/notices';
 import { publishRide, publishSeries, ROUTE_20_KM } from '@ekraah/test/rides';
 import { describe, expect, it } from 'vitest';
 import { notifyMatchingSearches } from './match-notices';
@@ -13,10 +14,6 @@ async function createCommuter(overrides = {}) {
   const rider = await backend.createUser();
   const { body: commute } = await rider.post('/me/commutes', { ...COMMUTE, ...overrides });
   return { rider, commute };
-}
-
-async function listNotices(user) {
-  return (await user.get('/me/notices')).body.items;
 }
 
 /** Runs the job directly as well, so that the absence of a notice can be asserted. */

@@ -6,7 +6,8 @@ import {
   createCompletedRide,
   createStartedRide,
 } from '@ekraah/test/booking-scenarios';
-import { listNoticeKinds, listWalletAmounts, postBookingAction } from '@ekraah/test/bookings';
+import { listWalletAmounts, postBookingAction } from '@ekraah/test/bookings';
+import { listNoticeKinds } from '@ekraah/test/notices';
 import { expect, it } from 'vitest';
 
 const backend = await startTestBackend();

@@ -1,6 +1,7 @@
 import { startTestBackend } from '@ekraah/test/backend';
 import { createCompletedRide } from '@ekraah/test/booking-scenarios';
-import { bookSeats, completeRide, listNoticeKinds } from '@ekraah/test/bookings';
+import { bookSeats, completeRide } from '@ekraah/test/bookings';
+import { listNoticeKinds } from '@ekraah/test/notices';
 import { publishRide } from '@ekraah/test/rides';
 import { expect, it } from 'vitest';
 import { runTransaction } from '../../lib/context';

@@ -9,10 +9,10 @@ import {
   bookSeats,
   dropRider,
   getBooking,
-  listNoticeKinds,
   pickUpRider,
   requestSeatLock,
 } from '@ekraah/test/bookings';
+import { listNoticeKinds } from '@ekraah/test/notices';
 import { postSuspension } from '@ekraah/test/review';
 import { listTrips, publishSeries } from '@ekraah/test/rides';
 import { beforeEach, expect, it } from 'vitest';

@@ -5,12 +5,12 @@ import {
   completeRide,
   getBooking,
   getGatewayAmounts,
-  listNoticeKinds,
   listWalletAmounts,
   lockSeats,
   pickUpRider,
   postBookingAction,
 } from '@ekraah/test/bookings';
+import { listNoticeKinds } from '@ekraah/test/notices';
 import { publishRide } from '@ekraah/test/rides';
 import { describe, expect, it } from 'vitest';
 

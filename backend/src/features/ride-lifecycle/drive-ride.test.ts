@@ -9,12 +9,12 @@ import {
   bookSeats,
   completeRide,
   dropRider,
-  listNoticeKinds,
   listWalletAmounts,
   pickUpRider,
   postBookingAction,
   requestSeatLock,
 } from '@ekraah/test/bookings';
+import { listNoticeKinds } from '@ekraah/test/notices';
 import { describe, expect, it } from 'vitest';
 import { recordPickupArrivals } from './pickup-arrivals';
 

@@ -6,7 +6,8 @@ import {
   createCompletedRide,
   createStartedRide,
 } from '@ekraah/test/booking-scenarios';
-import { bookSeats, dropRider, listNoticeKinds, pickUpRider } from '@ekraah/test/bookings';
+import { bookSeats, dropRider, pickUpRider } from '@ekraah/test/bookings';
+import { listNoticeKinds } from '@ekraah/test/notices';
 import { getPointAtKm } from '@ekraah/test/rides';
 import { listContactSmsTexts, openContactLink, raiseSos, requestSos } from '@ekraah/test/safety';
 import { sendPing } from '@ekraah/test/tracking';

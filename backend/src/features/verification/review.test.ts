@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@ekraah/core/time';
 import { startTestBackend } from '@ekraah/test/backend';
+import { listNotices } from '@ekraah/test/notices';
 import { buildRideRequest } from '@ekraah/test/rides';
 import { submitDocument, submitDriverDocuments, submitIdentity } from '@ekraah/test/verification';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -29,10 +30,6 @@ const rejectDocument = (document, reason) =>
 
 async function approveDocuments(documents) {
   for (const document of Object.values(documents)) await approveDocument(document);
-}
-
-async function listNotices(user) {
-  return (await user.get('/me/notices')).body.items;
 }
 
 describe('decideDocument', () => {

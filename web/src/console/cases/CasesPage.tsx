@@ -1,3 +1,4 @@
+import { CASE_STATUSES, type CaseStatus } from '@ekraah/core/api/review-cases';
 import { checkmarkDoneOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Segments } from '../../components';
@@ -6,18 +7,16 @@ import { toCaseRow } from './case-rows';
 import { CasePanel } from './CasePanel';
 import { useCases } from './queries';
 
-const STATUSES = ['open', 'closed'] as const;
-
 export function CasesPage() {
   const { t } = useTranslation('console');
-  const [status, setStatus] = useQueueFilter<(typeof STATUSES)[number]>('/cases', 'open');
+  const [status, setStatus] = useQueueFilter<CaseStatus>('/cases', 'open');
   return (
     <QueuePage
       title={t('cases.title')}
       toolbar={
         <Segments
           label={t('queue.filter')}
-          values={STATUSES}
+          values={CASE_STATUSES}
           selectedValue={status}
           getLabel={(value) => t(`cases.statuses.${value}`)}
           onChange={setStatus}

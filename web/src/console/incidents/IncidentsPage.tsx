@@ -1,4 +1,5 @@
 import type { SosIncident } from '@ekraah/core/api/safety';
+import { SOS_STATUSES } from '@ekraah/core/safety';
 import { shieldCheckmarkOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Segments } from '../../components';
@@ -18,7 +19,7 @@ export function IncidentsPage() {
       toolbar={
         <Segments
           label={t('queue.filter')}
-          values={['open', 'handled']}
+          values={SOS_STATUSES}
           selectedValue={status}
           getLabel={(value) => t(`incidents.statuses.${value}`)}
           onChange={setStatus}

@@ -1,4 +1,4 @@
-import { INDIA_ZONE } from '@ekraah/core/time';
+import { INDIA_ZONE, MINUTES_PER_DAY } from '@ekraah/core/time';
 import { DateTime } from 'luxon';
 
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
@@ -23,7 +23,6 @@ const PARSE_OPTIONS = { zone: INDIA_ZONE, locale: 'en-US' };
 const ISO_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+(Z|[+-][\d:]+)?$/;
 const SPREADSHEET_SERIAL_PATTERN = /^\d{5}[.,]\d+$/;
 const SPREADSHEET_EPOCH = DateTime.fromISO('1899-12-30', PARSE_OPTIONS);
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Reads an Indian date and time as the feed or a spreadsheet spells it. Returns null otherwise. */
 export function parseFeedTimestamp(text: string, dateOrder: DateOrder): Date | null {

@@ -1,12 +1,8 @@
 import { requireSuccess } from '@ekraah/test/api-client';
 import { startTestBackend } from '@ekraah/test/backend';
 import { createCompletedRide, createStartedRide } from '@ekraah/test/booking-scenarios';
-import {
-  getGatewayAmounts,
-  listNoticeKinds,
-  listWalletAmounts,
-  postBookingAction,
-} from '@ekraah/test/bookings';
+import { getGatewayAmounts, listWalletAmounts, postBookingAction } from '@ekraah/test/bookings';
+import { listNoticeKinds } from '@ekraah/test/notices';
 import { getCase, insertDispute, listAuditEntries, postCaseDecision } from '@ekraah/test/review';
 import { sendPing } from '@ekraah/test/tracking';
 import { describe, expect, it } from 'vitest';

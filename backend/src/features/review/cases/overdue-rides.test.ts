@@ -1,8 +1,9 @@
 import { requireSuccess } from '@ekraah/test/api-client';
 import { startTestBackend } from '@ekraah/test/backend';
 import { createBookedRide } from '@ekraah/test/booking-scenarios';
-import { bookSeats, listNoticeKinds, pickUpRider, startRide } from '@ekraah/test/bookings';
+import { bookSeats, pickUpRider, startRide } from '@ekraah/test/bookings';
 import { recoverAndListViolations } from '@ekraah/test/invariants';
+import { listNoticeKinds } from '@ekraah/test/notices';
 import { getCase, makeRideOverdue, postCaseDecision } from '@ekraah/test/review';
 import { expect, it } from 'vitest';
 
