@@ -1,5 +1,4 @@
 const TAB_NAMES = ['Home', 'Trips', 'Wallet', 'Profile'];
-const NETWORK_STATES = ['loading', 'error', 'offline'] as const;
 
 /** Texts are i18next keys, so that a step works in each language. */
 type Step =
@@ -19,7 +18,7 @@ export interface Scene {
   /** The address of a web page, in place of `screen`. */
   path?: string;
   steps?: Step[];
-  network?: (typeof NETWORK_STATES)[number];
+  network?: 'loading' | 'error' | 'offline';
   /** Bodies that replace the backend's, keyed as in `POST /bookings`. */
   responses?: Record<string, object>;
   location?: { lat: number; lng: number } | 'denied';
@@ -38,9 +37,11 @@ export function listStates(base: Scene, states: Record<string, Partial<Scene>> =
 }
 
 /** The states of a screen whose data has not loaded. */
-export const FALLBACK_STATES = Object.fromEntries(
-  NETWORK_STATES.map((network) => [network, { network }]),
-);
+export const FALLBACK_STATES: Record<string, Partial<Scene>> = {
+  loading: { network: 'loading' },
+  error: { network: 'error', steps: [{ waitFor: 'common:states.errorTitle' }] },
+  offline: { network: 'offline', steps: [{ waitFor: 'common:states.offlineTitle' }] },
+};
 
 /** The state that pressing these buttons leads to. */
 export function pressButtons(...keys: string[]) {
