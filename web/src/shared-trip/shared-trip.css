@@ -84,7 +84,7 @@
 .trip-driver {
   flex-wrap: wrap;
   .row-text {
-    flex-basis: 7rem;
+    flex-basis: 9rem;
   }
 }
 

@@ -84,7 +84,7 @@ export function SeatMap({ seatCount, seats, selectedSeatNos, onToggleSeat }: Sea
         })}
       </View>
       <Row gap="lg" wrap justify="center">
-        {selectedSeatNos && <LegendItem state="selected" />}
+        {Boolean(selectedSeatNos?.length) && <LegendItem state="selected" />}
         <LegendItem state="free" />
         <LegendItem state="taken" />
       </Row>

@@ -1,7 +1,8 @@
-import { GUTTER, MIN_TOUCH_SIZE, RADIUS } from '@ekraah/core/tokens';
+import { GUTTER, MIN_TOUCH_SIZE, RADIUS, SPACE } from '@ekraah/core/tokens';
 import { useWindowDimensions } from 'react-native';
 import { formatWeekday } from '../../i18n';
 import { Row } from '../primitives/Stack';
+import { useTheme } from '../theme/ThemeProvider';
 import { ChoiceButton } from './ChoiceButton';
 import { Field, type FieldProps } from './Field';
 
@@ -14,9 +15,17 @@ interface WeekdayPickerProps extends FieldProps {
 }
 
 export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps) {
+  const { colors } = useTheme();
   // On a narrow phone the row extends into the gutters, so that each day is a full touch target.
   const spareWidth = useWindowDimensions().width - 2 * GUTTER - MIN_ROW_WIDTH;
   const marginHorizontal = Math.min(0, spareWidth / 2);
+  const dayStyle = {
+    flexBasis: 0,
+    maxWidth: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.round,
+    borderColor: colors.page,
+    borderWidth: spareWidth < 0 ? SPACE.xxs : 0,
+  };
 
   function toggleWeekday(weekday: number): void {
     const others = value.filter((other) => other !== weekday);
@@ -30,7 +39,7 @@ export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps)
       <Row
         role="group"
         aria-label={field.label}
-        gap="xxs"
+        gap="none"
         justify="space-between"
         style={{ marginHorizontal }}
       >
@@ -42,7 +51,7 @@ export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps)
             accessibilityLabel={formatWeekday(weekday, 'long')}
             isChecked={value.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
-            style={{ flexBasis: 0, maxWidth: MIN_TOUCH_SIZE, borderRadius: RADIUS.round }}
+            style={dayStyle}
           />
         ))}
       </Row>

@@ -3,8 +3,8 @@ import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { useIsSingleColumn } from '../theme/font-scale';
 
-/** Keeps a short label on one line beside a long value. */
-const MIN_LABEL_WIDTH = '30%';
+/** A shorter value, such as an amount, stays on one line while its label wraps. */
+const MAX_VALUE_WIDTH = '66%';
 
 interface DetailRowProps {
   label: string;
@@ -18,18 +18,14 @@ export function DetailRow({ label, value, valueColor, isTotal }: DetailRowProps)
   const isSingleColumn = useIsSingleColumn();
   return (
     <Row accessible wrap={isSingleColumn} gap="md" justify="space-between" style={{ rowGap: 0 }}>
-      <Text
-        variant={isTotal ? 'strong' : 'body'}
-        color={isTotal ? 'text' : 'muted'}
-        style={{ minWidth: MIN_LABEL_WIDTH }}
-      >
+      <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'muted'}>
         {label}
       </Text>
       <Text
         variant={isTotal ? 'section' : 'control'}
         color={valueColor}
         align="right"
-        style={{ flexGrow: 1 }}
+        style={{ flexGrow: 1, flexShrink: 0, maxWidth: isSingleColumn ? '100%' : MAX_VALUE_WIDTH }}
       >
         {value}
       </Text>

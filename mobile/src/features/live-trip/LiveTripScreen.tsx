@@ -32,7 +32,9 @@ function LiveTrip({ rideId }: { rideId: string }) {
     <Screen title={t('title')} isScrollable={false}>
       <Stack flex paddingX="lg" style={{ overflow: 'hidden' }}>
         {isFormerMember ? (
-          <TripOutcome outcome="notAboard" />
+          <Stack flex justify="center">
+            <TripOutcome outcome="notAboard" />
+          </Stack>
         ) : (
           <QueryFallback query={query} skeleton={skeleton} />
         )}

@@ -34,6 +34,7 @@ function RideChat({ rideId }: { rideId: string }) {
   const isMember = !['forbidden', 'not_found'].includes(getErrorCode(historyQuery.error));
   const chat = isMember ? chatQuery.data : undefined;
   const history = isMember ? historyQuery.data : undefined;
+  const isReadOnly = chat !== undefined && isChatReadOnly(chat.readOnlyAt, now);
   const rideOutbox = outbox.filter((message) => message.rideId === rideId);
   const rows = buildMessageRows(history?.items ?? [], rideOutbox, user.id);
   useReadMarker(rideId, getLatestSequence(history));
@@ -45,7 +46,7 @@ function RideChat({ rideId }: { rideId: string }) {
 
   function renderFooter() {
     if (!isMember) return rows.length > 0 && <LockedNotice message={t('noAccess.message')} />;
-    if (chat && isChatReadOnly(chat.readOnlyAt, now)) {
+    if (isReadOnly) {
       return <LockedNotice message={t('readOnly')} />;
     }
     return <Composer chat={chat} onSend={sendMessage} />;
@@ -75,7 +76,7 @@ function RideChat({ rideId }: { rideId: string }) {
                 <EmptyState
                   icon="chatbubbles-outline"
                   title={t('empty.title')}
-                  message={t('empty.message')}
+                  message={isReadOnly ? undefined : t('empty.message')}
                 />
               )}
             </QueryState>

@@ -36,7 +36,7 @@ export function PersonSheet({ person, onClose }: { person: PublicProfile; onClos
       <Row gap="lg">
         <Avatar person={person} size={72} />
         <Stack flex gap="xs">
-          <Text variant="title" numberOfLines={2}>
+          <Text variant="figure" numberOfLines={2}>
             {person.name}
           </Text>
           <Row wrap>
