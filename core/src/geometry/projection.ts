@@ -35,21 +35,56 @@ export function projectOntoPath(
   return nearest;
 }
 
-/** Distance from `point` to `path`, capped at `maxGapKm`. A lower cap skips more of the path. */
-export function getGapToPathKm(path: Path, { lat, lng }: LatLng, maxGapKm: number): number {
+export interface SegmentGap {
+  segmentIndex: number;
+  gapKm: number;
+}
+
+/**
+ * Follows `path` from `startIndex` for as long as it comes nearer to `point`. That is quick, but a
+ * later segment may be nearer still.
+ */
+export function findLocallyNearestSegment(
+  path: Path,
+  point: LatLng,
+  startIndex: number,
+): SegmentGap {
+  const kmPerDegreeLng = getKmPerDegreeLng(point.lat);
+  let gapKm = Infinity;
+  let index = startIndex;
+  for (; index < path.lats.length - 1; index++) {
+    const segmentGapKm = projectOntoSegment(path, index, point, kmPerDegreeLng).gapKm;
+    if (segmentGapKm > gapKm) break;
+    gapKm = segmentGapKm;
+  }
+  return { segmentIndex: index - 1, gapKm };
+}
+
+/** The gap is capped at `maxGapKm`. A lower cap skips more of the path. */
+export function findNearestSegment(path: Path, { lat, lng }: LatLng, maxGapKm: number): SegmentGap {
   const { lats, lngs } = path;
   const kmPerDegreeLng = getKmPerDegreeLng(lat);
   let gapKm = maxGapKm;
+  let segmentIndex = 0;
   for (let index = 0; index < lats.length - 1;) {
     const endX = (lngs[index + 1]! - lng) * kmPerDegreeLng;
     const endY = (lats[index + 1]! - lat) * KM_PER_DEGREE;
     const backX = (lngs[index]! - lngs[index + 1]!) * kmPerDegreeLng;
     const backY = (lats[index]! - lats[index + 1]!) * KM_PER_DEGREE;
     const fraction = getNearestFraction(endX, endY, backX, backY);
-    gapKm = Math.min(gapKm, getVectorLength(endX + fraction * backX, endY + fraction * backY));
+    const segmentGapKm = getVectorLength(endX + fraction * backX, endY + fraction * backY);
+    if (segmentGapKm < gapKm) {
+      gapKm = segmentGapKm;
+      segmentIndex = index;
+    }
     index = skipSegments(path, index + 1, getVectorLength(endX, endY) - gapKm);
   }
-  return gapKm;
+  return { segmentIndex, gapKm };
+}
+
+/** Distance from `point` to `path`, capped at `maxGapKm`. */
+export function getGapToPathKm(path: Path, point: LatLng, maxGapKm: number): number {
+  return findNearestSegment(path, point, maxGapKm).gapKm;
 }
 
 /** The nearest point of each unbroken stretch of `path` within `radiusKm` of `point`, in order. */

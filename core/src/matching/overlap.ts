@@ -1,4 +1,9 @@
-import { getGapToPathKm, getPointAlongPath, type Path } from '../geometry';
+import {
+  findLocallyNearestSegment,
+  findNearestSegment,
+  getPointAlongPath,
+  type Path,
+} from '../geometry';
 
 export const OVERLAP_RADIUS_KM = 1;
 
@@ -24,11 +29,17 @@ export function getOverlapShare(
   const sampleCount = getOverlapSampleCount(riderPath);
   const spacingKm = riderPath.lengthKm / sampleCount;
   let insideCount = 0;
+  let segmentIndex = 0;
   let maxGapKm = radiusKm + MAX_MEASURED_GAP_KM;
 
   for (let index = 0; index < sampleCount;) {
     const sample = getPointAlongPath(riderPath, (index + 0.5) * spacingKm);
-    const gapKm = getGapToPathKm(ridePath, sample, maxGapKm);
+    // Along a shared road, a segment just past the previous one proves that the sample is inside.
+    let nearest = findLocallyNearestSegment(ridePath, sample, segmentIndex);
+    if (nearest.gapKm > radiusKm) nearest = findNearestSegment(ridePath, sample, maxGapKm);
+    const { gapKm } = nearest;
+    segmentIndex = nearest.segmentIndex;
+
     // The gap changes by at most `spacingKm` per sample, so these samples are on the same side.
     const skippedCount = spacingKm > 0 ? Math.abs(gapKm - radiusKm) / spacingKm : sampleCount;
     const runLength = Math.min(1 + Math.floor(skippedCount), sampleCount - index);

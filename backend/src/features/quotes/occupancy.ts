@@ -21,8 +21,8 @@ export interface OccupancyRow extends Omit<Occupancy['driver'], 'id'> {
 }
 
 /**
- * An `OccupancyRow` for the current row of `rides`. LIMIT keeps it a lookup per ride, and ANY makes
- * the planner use the B-tree on seat_claims instead of the exclusion constraint's slower GiST index.
+ * An `OccupancyRow` for the current row of `rides`. LIMIT keeps it a lookup per ride, and ANY with
+ * ORDER BY selects the B-tree on seat_claims instead of the exclusion constraint's slower GiST index.
  */
 export const OCCUPANCY_SQL = `
   SELECT id AS "driverId", name, gender, verification, photo_id AS "photoId",
@@ -35,6 +35,7 @@ export const OCCUPANCY_SQL = `
           FROM users WHERE id = seat_claims.rider_id) AS rider
       FROM seat_claims
       WHERE ride_id = ANY(ARRAY[rides.id]) AND (expires_at IS NULL OR expires_at > $2::timestamptz)
+      ORDER BY ride_id
     ) claim) AS claims
   FROM users WHERE id = rides.driver_id LIMIT 1`;
 
