@@ -21,7 +21,7 @@ function createRider(profile = {}) {
   return backend.createUser({ gender: 'female', verified: 'identity', ...profile });
 }
 
-const refusedWith = (refusal) => ({ isListed: false, refusal });
+const buildRefusal = (refusal) => ({ isListed: false, refusal });
 
 /** Searches for `ride` and then tries to lock its last seats, since both must agree. */
 async function attemptJoin(user, ride, { seats = 1, ...segment } = {}) {
@@ -33,14 +33,14 @@ async function attemptJoin(user, ride, { seats = 1, ...segment } = {}) {
 
 describe('people', () => {
   it("excludes the rider's own ride", async () => {
-    expect(await attemptJoin(driver, await publishRide(driver))).toEqual(refusedWith('own_ride'));
+    expect(await attemptJoin(driver, await publishRide(driver))).toEqual(buildRefusal('own_ride'));
   });
 
   it('excludes a driver whom the rider blocked', async () => {
     const ride = await publishRide(driver);
     await insertBlock(backend, rider, driver);
 
-    expect(await attemptJoin(rider, ride)).toEqual(refusedWith('ride_unavailable'));
+    expect(await attemptJoin(rider, ride)).toEqual(buildRefusal('ride_unavailable'));
   });
 
   it('excludes a ride on which someone who blocked the rider holds a seat', async () => {
@@ -49,7 +49,7 @@ describe('people', () => {
     await lockSeats(coRider, ride);
     await insertBlock(backend, coRider, rider);
 
-    expect(await attemptJoin(rider, ride)).toEqual(refusedWith('ride_unavailable'));
+    expect(await attemptJoin(rider, ride)).toEqual(buildRefusal('ride_unavailable'));
   });
 
   it.each(['suspendedAt', 'deletionRequestedAt'])('excludes a driver with %s', async (column) => {
@@ -59,12 +59,12 @@ describe('people', () => {
       data: { [column]: await backend.getTime() },
     });
 
-    expect(await attemptJoin(rider, ride)).toEqual(refusedWith('driver_unavailable'));
+    expect(await attemptJoin(rider, ride)).toEqual(buildRefusal('driver_unavailable'));
   });
 
   it.each([
     ['identity', ALLOWED],
-    ['none', refusedWith('verified_riders_only')],
+    ['none', buildRefusal('verified_riders_only')],
   ])('checks verification %s on a ride for verified riders', async (verified, expected) => {
     const ride = await publishRide(driver, { verifiedRidersOnly: true });
 
@@ -85,9 +85,9 @@ describe.each([
 ])('a ride made same-gender by %s', (_cause, createRide) => {
   it.each([
     ['takes a verified rider of that gender', {}, ALLOWED],
-    ['excludes another gender', { gender: 'male' }, refusedWith('same_gender_only')],
-    ['excludes an unstated gender', { gender: null }, refusedWith('same_gender_only')],
-    ['excludes a rider with no ID', { verified: 'none' }, refusedWith('same_gender_needs_id')],
+    ['excludes another gender', { gender: 'male' }, buildRefusal('same_gender_only')],
+    ['excludes an unstated gender', { gender: null }, buildRefusal('same_gender_only')],
+    ['excludes a rider with no ID', { verified: 'none' }, buildRefusal('same_gender_needs_id')],
   ])('%s', async (_title, profile, expected) => {
     expect(await attemptJoin(await createRider(profile), await createRide())).toEqual(expected);
   });
@@ -95,7 +95,7 @@ describe.each([
   it('excludes a request for two seats', async () => {
     const outcome = await attemptJoin(rider, await createRide(), { seats: 2 });
 
-    expect(outcome).toEqual(refusedWith('same_gender_one_seat'));
+    expect(outcome).toEqual(buildRefusal('same_gender_one_seat'));
   });
 });
 
@@ -111,14 +111,14 @@ describe('a rider who set same-gender-only', () => {
   it.each(['male', null])('does not join a driver whose gender is %s', async (gender) => {
     const ride = await publishRide(await backend.createDriver({ gender }));
 
-    expect(await attemptJoin(rider, ride)).toEqual(refusedWith('same_gender_only'));
+    expect(await attemptJoin(rider, ride)).toEqual(buildRefusal('same_gender_only'));
   });
 
   it('does not join a rider of another gender', async () => {
     const ride = await publishRide(driver);
     await lockSeats(await createRider({ gender: 'male' }), ride);
 
-    expect(await attemptJoin(rider, ride)).toEqual(refusedWith('same_gender_only'));
+    expect(await attemptJoin(rider, ride)).toEqual(buildRefusal('same_gender_only'));
   });
 
   it('sees an ordinary ride without an approved ID, but cannot book it', async () => {
@@ -144,14 +144,14 @@ describe('state of the ride', () => {
     await findSearchResult(rider, ride);
     await requireSuccess(driver.post(`/rides/${ride.id}/cancel`));
 
-    expect(await attemptJoin(rider, ride)).toEqual(refusedWith('ride_closed'));
+    expect(await attemptJoin(rider, ride)).toEqual(buildRefusal('ride_closed'));
   });
 
   it.each([
     ['instant', '18:00:00', ALLOWED],
-    ['instant', '18:00:01', refusedWith('pickup_passed')],
+    ['instant', '18:00:01', buildRefusal('pickup_passed')],
     ['approval', '17:29:59', ALLOWED],
-    ['approval', '17:30:00', refusedWith('requests_closed')],
+    ['approval', '17:30:00', buildRefusal('requests_closed')],
   ])('checks an %s ride that leaves at 18:00 at %s', async (mode, time, expected) => {
     const ride = await publishRide(driver, { mode });
     await backend.setClock(`2027-01-10T${time}+05:30`);
@@ -160,7 +160,7 @@ describe('state of the ride', () => {
   });
 
   it.each([
-    [7, refusedWith('pickup_passed')],
+    [7, buildRefusal('pickup_passed')],
     [9, ALLOWED],
   ])('checks a pickup at km %s once an early car is at km 8', async (fromKm, expected) => {
     const ride = await publishRide(driver);
@@ -189,13 +189,13 @@ describe('seats', () => {
     const ride = await publishRide(driver);
     await lockSeats(await createRider(), ride);
 
-    expect(await attemptJoin(rider, ride, { seats: 3 })).toEqual(refusedWith('seat_taken'));
+    expect(await attemptJoin(rider, ride, { seats: 3 })).toEqual(buildRefusal('seat_taken'));
   });
 
   it.each([
     { reuseSeats: true, fromKm: 60, expected: ALLOWED },
-    { reuseSeats: true, fromKm: 59, expected: refusedWith('seat_taken') },
-    { reuseSeats: false, fromKm: 60, expected: refusedWith('seat_taken') },
+    { reuseSeats: true, fromKm: 59, expected: buildRefusal('seat_taken') },
+    { reuseSeats: false, fromKm: 60, expected: buildRefusal('seat_taken') },
   ])(
     'checks km $fromKm onwards on a seat held to km 60, with reuseSeats $reuseSeats',
     async ({ reuseSeats, fromKm, expected }) => {

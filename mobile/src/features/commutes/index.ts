@@ -6,7 +6,7 @@ import { CommutesScreen } from './list/CommutesScreen';
 export { CommuteInvitation } from './CommuteInvitation';
 export { formatCommuteTitle } from './next/commute-title';
 export { NextCommuteCard } from './next/NextCommuteCard';
-export { useNextCommute } from './queries';
+export { useAddRideAlert, useNextCommute, useRemoveRideAlert, useRideAlerts } from './queries';
 
 export const commutesFeature: AppFeature = {
   screens: {

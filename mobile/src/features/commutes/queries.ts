@@ -42,8 +42,15 @@ export function useRemoveCommute() {
   return useApiMutation(commuteEndpoints.removeCommute, { invalidates: COMMUTE_ENDPOINTS });
 }
 
+/** As `onSuccess`, this keeps a mutation pending until the list shows its change. */
+function refreshRideAlerts(): Promise<void> {
+  return invalidateEndpoints(commuteEndpoints.listRideAlerts);
+}
+
+export function useAddRideAlert() {
+  return useApiMutation(commuteEndpoints.addRideAlert, { onSuccess: refreshRideAlerts });
+}
+
 export function useRemoveRideAlert() {
-  return useApiMutation(commuteEndpoints.removeRideAlert, {
-    invalidates: [commuteEndpoints.listRideAlerts],
-  });
+  return useApiMutation(commuteEndpoints.removeRideAlert, { onSuccess: refreshRideAlerts });
 }

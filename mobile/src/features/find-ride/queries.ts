@@ -1,11 +1,9 @@
-import { commuteEndpoints } from '@ekraah/core/api/commutes';
 import { placeEndpoints, type PlaceSummary } from '@ekraah/core/api/places';
 import { searchEndpoints, type TripQuery } from '@ekraah/core/api/search';
 import type { NamedPoint } from '@ekraah/core/geometry';
 import { HOUR_MS } from '@ekraah/core/time';
 import {
   invalidateEndpoints,
-  useApiMutation,
   useApiQuery,
   usePagedQuery,
   usePersistentState,
@@ -56,23 +54,6 @@ export function useSuggestedPoints({ lat, lng, label }: NamedPoint) {
     error: nearbyQuery.error,
     refetch: nearbyQuery.refetch,
   };
-}
-
-export function useRideAlerts() {
-  return useApiQuery(commuteEndpoints.listRideAlerts, { query: {} });
-}
-
-/** As `onSuccess`, this keeps a mutation pending until the list shows its change. */
-function refreshRideAlerts(): Promise<void> {
-  return invalidateEndpoints(commuteEndpoints.listRideAlerts);
-}
-
-export function useAddRideAlert() {
-  return useApiMutation(commuteEndpoints.addRideAlert, { onSuccess: refreshRideAlerts });
-}
-
-export function useRemoveRideAlert() {
-  return useApiMutation(commuteEndpoints.removeRideAlert, { onSuccess: refreshRideAlerts });
 }
 
 export function useRecentSearches() {

@@ -85,18 +85,18 @@ function groupByName(places: Place[]): PlacesByName {
 /** Merges each town into a nearby compiled place that has its name, and returns the others. */
 function mergeTowns(towns: Place[], compiledPlaces: Place[]): Place[] {
   const compiledByName = groupByName(compiledPlaces);
-  const findNamesake = (name: string, town: Place) =>
+  const findPlaceWithSameName = (name: string, town: Place) =>
     compiledByName.get(name)?.find((place) => getDistanceKm(place, town) < SAME_TOWN_RADIUS_KM);
 
   const remainingTowns = [];
   for (const town of towns) {
-    const place = findNamesake(town.label, town);
+    const place = findPlaceWithSameName(town.label, town);
     if (!place) {
       remainingTowns.push(town);
       continue;
     }
     // GeoNames lists parts of a city, such as New Delhi, among the city's own names.
-    place.aliases.push(...town.aliases.filter((alias) => !findNamesake(alias, town)));
+    place.aliases.push(...town.aliases.filter((alias) => !findPlaceWithSameName(alias, town)));
     if (place.kind === 'town') place.population = town.population;
   }
   return remainingTowns;

@@ -88,13 +88,15 @@ function classifyJunction(
     return isBend ? null : classifyAngle(angle);
   }
 
-  const rival = branches.find(
+  const adjacentBranch = branches.find(
     (branch) =>
       Math.abs(branch.angle) < sharpness ||
       (Math.abs(branch.angle - angle) < FORK_ANGLE && !isLesserRoad(branch.road, exit.road)),
   );
-  const isMainRoadBend = rival && exit.road === entry.road && isLesserRoad(rival.road, exit.road);
-  if (rival && !isMainRoadBend) return angle < rival.angle ? 'slight_left' : 'slight_right';
+  const isMainRoadBend =
+    adjacentBranch && exit.road === entry.road && isLesserRoad(adjacentBranch.road, exit.road);
+  if (adjacentBranch && !isMainRoadBend)
+    return angle < adjacentBranch.angle ? 'slight_left' : 'slight_right';
   return isNewName ? classifyAngle(angle) : null;
 }
 

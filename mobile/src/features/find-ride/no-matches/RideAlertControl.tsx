@@ -2,7 +2,7 @@ import type { RideAlert } from '@ekraah/core/api/commutes';
 import { getDistanceKm } from '@ekraah/core/geometry';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '../../../design-system';
-import { useAddRideAlert, useRemoveRideAlert, useRideAlerts } from '../queries';
+import { useAddRideAlert, useRemoveRideAlert, useRideAlerts } from '../../commutes';
 import type { RideSearch } from '../search-criteria';
 
 export function RideAlertControl({ search }: { search: RideSearch }) {
