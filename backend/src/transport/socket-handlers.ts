@@ -68,9 +68,9 @@ export function attachSocketHandlers(
     context.metrics.sockets.inc();
     socket.once('disconnect', () => context.metrics.sockets.dec());
 
-    // A socket's events run one at a time, so that messages are stored in the order sent.
-    let previousEvent = Promise.resolve();
     for (const handler of handlers) {
+      // Events of one name run one at a time, so messages keep their order and never wait for a ping.
+      let previousEvent = Promise.resolve();
       socket.on(handler.event.name, (...args: unknown[]) => {
         const sendAck = args.find(
           (arg): arg is (ack: SocketAck) => void => typeof arg === 'function',
