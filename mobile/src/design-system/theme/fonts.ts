@@ -42,9 +42,11 @@ const DEVANAGARI_LINE_HEIGHT_RATIO = 1.45;
 export function getFontStyle(variant: TypeVariant, text: string) {
   const { fontWeight, ...metrics }: TypeStyle = TYPE[variant];
   if (!DEVANAGARI_PATTERN.test(text)) return { ...metrics, fontFamily: LATIN_FAMILIES[fontWeight] };
+  // Devanagari has no capitals, which are what make a small label legible.
+  const { fontSize } = variant === 'label' ? TYPE.caption : metrics;
   return {
     fontFamily: DEVANAGARI_FAMILIES[fontWeight],
-    fontSize: metrics.fontSize,
-    lineHeight: Math.ceil(metrics.fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
+    fontSize,
+    lineHeight: Math.ceil(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
   };
 }

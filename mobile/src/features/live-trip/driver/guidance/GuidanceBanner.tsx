@@ -69,7 +69,7 @@ function Instruction({ guidance }: { guidance: Guidance }) {
         <Text
           variant={hasDistance ? 'strong' : 'section'}
           color="onFill"
-          numberOfLines={3}
+          numberOfLines={4}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {describeStep(step, language)}
