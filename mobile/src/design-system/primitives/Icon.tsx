@@ -1,5 +1,6 @@
 import type { ColorRole } from '@ekraah/core/tokens';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useTheme } from '../theme/ThemeProvider';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -12,7 +13,8 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 20, color = 'text', label }: IconProps) {
+/** Memoised, because a recycled list row usually keeps its icons. */
+export const Icon = memo(function Icon({ name, size = 20, color = 'text', label }: IconProps) {
   const { colors } = useTheme();
   return (
     <Ionicons
@@ -22,4 +24,4 @@ export function Icon({ name, size = 20, color = 'text', label }: IconProps) {
       {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import { MAX_PLACE_QUERY_LENGTH, type PlaceSummary } from '@ekraah/core/api/places';
 import type { LatLng } from '@ekraah/core/geometry';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { IconButton, ModalScreen, Stack, TextField } from '../../design-system';
@@ -56,11 +56,14 @@ function PickerContent({ near, isDroppingPin, onDropPin, onSelect }: PickerConte
   const knownPosition = useKnownPosition();
   const referencePoint = near ?? knownPosition ?? recentPlaces[0];
 
-  function selectSearchResult(place: PlaceSummary): void {
-    addRecentPlace(place);
-    setText('');
-    onSelect({ point: toNamedPoint(place), source: 'search' });
-  }
+  const selectSearchResult = useCallback(
+    (place: PlaceSummary) => {
+      addRecentPlace(place);
+      setText('');
+      onSelect({ point: toNamedPoint(place), source: 'search' });
+    },
+    [addRecentPlace, onSelect],
+  );
 
   if (isDroppingPin) {
     return (

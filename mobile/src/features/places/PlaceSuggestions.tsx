@@ -1,19 +1,11 @@
 import type { PlaceSummary } from '@ekraah/core/api/places';
 import type { LatLng } from '@ekraah/core/geometry';
-import { SPACE } from '@ekraah/core/tokens';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import {
-  EmptyState,
-  ListGroup,
-  ListRow,
-  QueryState,
-  SkeletonList,
-  useTheme,
-} from '../../design-system';
+import { EmptyState, ListGroup, ListRow, QueryState, SkeletonList } from '../../design-system';
 import { useDebouncedValue } from '../../services';
-import { getPlaceKey, PlaceRow } from './PlaceRow';
 import { usePlaceSuggestions } from './queries';
+import { SuggestionList } from './SuggestionList';
 
 const TYPING_PAUSE_MS = 180;
 
@@ -24,13 +16,20 @@ interface PlaceSuggestionsProps {
   onDropPin: () => void;
 }
 
-export function PlaceSuggestions({ text, near, onSelect, onDropPin }: PlaceSuggestionsProps) {
+/** While its other props are stable, a change to `text` renders nothing until typing pauses. */
+export function PlaceSuggestions({ text, ...props }: PlaceSuggestionsProps) {
+  const debouncedText = useDebouncedValue(text, TYPING_PAUSE_MS);
+  return <SuggestionResults text={debouncedText} {...props} />;
+}
+
+const SuggestionResults = memo(function SuggestionResults({
+  text,
+  near,
+  onSelect,
+  onDropPin,
+}: PlaceSuggestionsProps) {
   const { t } = useTranslation('places');
-  const { colors } = useTheme();
-  const query = usePlaceSuggestions(useDebouncedValue(text, TYPING_PAUSE_MS), near);
-  // Listing every town's boarding points would push the other suggestions off the screen.
-  const firstTown = query.data?.items.find((place) => place.kind === 'town');
-  const boardingPointKeys = new Set(firstTown?.boardingPoints.map(getPlaceKey));
+  const query = usePlaceSuggestions(text, near);
 
   return (
     <>
@@ -39,27 +38,7 @@ export function PlaceSuggestions({ text, near, onSelect, onDropPin }: PlaceSugge
           items.length === 0 ? (
             <EmptyState icon="search" title={t('noMatchTitle')} message={t('noMatchMessage')} />
           ) : (
-            <ListGroup>
-              {items
-                .filter((place, index) => index === 0 || !boardingPointKeys.has(getPlaceKey(place)))
-                .map((place) => (
-                  <View key={getPlaceKey(place)}>
-                    <PlaceRow place={place} onSelect={onSelect} />
-                    {place === firstTown && place.boardingPoints.length > 0 && (
-                      <View style={[styles.boardingPoints, { borderColor: colors.selected }]}>
-                        {place.boardingPoints.map((point) => (
-                          <PlaceRow
-                            key={getPlaceKey(point)}
-                            place={point}
-                            subtitle={t('boardingPoint')}
-                            onSelect={onSelect}
-                          />
-                        ))}
-                      </View>
-                    )}
-                  </View>
-                ))}
-            </ListGroup>
+            <SuggestionList places={items} onSelect={onSelect} />
           )
         }
       </QueryState>
@@ -73,13 +52,4 @@ export function PlaceSuggestions({ text, near, onSelect, onDropPin }: PlaceSugge
       </ListGroup>
     </>
   );
-}
-
-const styles = StyleSheet.create({
-  boardingPoints: {
-    marginLeft: SPACE.lg - 1,
-    marginBottom: SPACE.sm,
-    paddingLeft: SPACE.lg,
-    borderLeftWidth: 2,
-  },
 });

@@ -3,6 +3,7 @@ import { savedPlaceEndpoints } from '@ekraah/core/api/saved-places';
 import type { LatLng } from '@ekraah/core/geometry';
 import { MINUTE_MS } from '@ekraah/core/time';
 import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import {
   getDevice,
   queryClient,
@@ -15,6 +16,7 @@ const SUGGESTION_COUNT = 8;
 const RECENT_PLACE_COUNT = 5;
 const PLACE_STALE_MS = 10 * MINUTE_MS;
 const POSITION_QUERY_KEY = ['device', 'position'];
+const NO_PLACES: PlaceSummary[] = [];
 const SAVED_PLACE_LISTS = [savedPlaceEndpoints.listSavedPlaces];
 
 export function usePlaceSuggestions(text: string, near: LatLng | undefined) {
@@ -50,14 +52,17 @@ export function setKnownPosition(position: LatLng): void {
 }
 
 export function useRecentPlaces() {
-  const [recentPlaces, updatePlaces] = usePersistentState<PlaceSummary[]>('recent-places', []);
+  const [recentPlaces, updatePlaces] = usePersistentState('recent-places', NO_PLACES);
 
-  function addRecentPlace(place: PlaceSummary): void {
-    updatePlaces((places) => {
-      const others = places.filter(({ lat, lng }) => lat !== place.lat || lng !== place.lng);
-      return [place, ...others].slice(0, RECENT_PLACE_COUNT);
-    });
-  }
+  const addRecentPlace = useCallback(
+    (place: PlaceSummary) => {
+      updatePlaces((places) => {
+        const others = places.filter(({ lat, lng }) => lat !== place.lat || lng !== place.lng);
+        return [place, ...others].slice(0, RECENT_PLACE_COUNT);
+      });
+    },
+    [updatePlaces],
+  );
 
   return { recentPlaces, addRecentPlace, clearRecentPlaces: () => updatePlaces(() => []) };
 }

@@ -1,5 +1,5 @@
 import type { SearchResult } from '@ekraah/core/api/search';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, PagedList, Screen, SectionHeader } from '../../../design-system';
 import { useRefetchOnFocus } from '../../../navigation';
@@ -27,13 +27,7 @@ export function ResultsScreen({ search, form, onChange }: ResultsScreenProps) {
   useRefetchOnFocus(refreshSearch);
 
   function renderResult(result: SearchResult) {
-    return (
-      <RideCard
-        quotedRide={result}
-        search={search}
-        match={{ score: result.score, onExplain: () => setExplainedResult(result) }}
-      />
-    );
+    return <ResultCard result={result} search={search} onExplain={setExplainedResult} />;
   }
 
   const viewToggle = hasResults && (
@@ -82,3 +76,20 @@ export function ResultsScreen({ search, form, onChange }: ResultsScreenProps) {
     </Screen>
   );
 }
+
+interface ResultCardProps {
+  result: SearchResult;
+  search: RideSearch;
+  onExplain: (result: SearchResult) => void;
+}
+
+/** Memoised, so that requesting or receiving a page does not re-render the mounted cards. */
+const ResultCard = memo(function ResultCard({ result, search, onExplain }: ResultCardProps) {
+  return (
+    <RideCard
+      quotedRide={result}
+      search={search}
+      match={{ score: result.score, onExplain: () => onExplain(result) }}
+    />
+  );
+});
