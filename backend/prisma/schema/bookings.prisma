@@ -115,7 +115,7 @@ model Booking {
   createdAt           DateTime          @map("created_at") @db.Timestamptz(3)
   acceptedAt          DateTime?         @map("accepted_at") @db.Timestamptz(3)
   confirmedAt         DateTime?         @map("confirmed_at") @db.Timestamptz(3)
-  /// The time of the car's first ping within 1 km of the pickup.
+  /// When a ping first put the car within `PICKUP_RADIUS_KM` of the pickup.
   carArrivedAt        DateTime?         @map("car_arrived_at") @db.Timestamptz(3)
   pickedUpAt          DateTime?         @map("picked_up_at") @db.Timestamptz(3)
   /// When the booking reached a final status.

@@ -46,7 +46,7 @@ export type CaseSummary = InferType<typeof caseSummarySchema>;
 
 const caseBookingSchema = bookingSchema.shape({
   rider: userContactSchema,
-  /** The time of the car's first ping within 1 km of the pickup. */
+  /** When a ping first put the car within `PICKUP_RADIUS_KM` of the pickup. */
   carArrivedAt: timestampSchema.nullable().defined(),
 });
 export type CaseBooking = InferType<typeof caseBookingSchema>;

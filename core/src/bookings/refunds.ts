@@ -27,7 +27,7 @@ export interface Settlement {
   earningInr: number;
 }
 
-/** The odd rupee of a half goes to the rider, and an earlier refund is never taken back. */
+/** A half refund is rounded up to a whole rupee, and an earlier refund is never taken back. */
 export function getSettlement(
   { paidInr, refundedInr, earnedInr }: BookingTotals,
   reason: SettlementReason,

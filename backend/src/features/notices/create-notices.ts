@@ -3,7 +3,7 @@ import { addMilliseconds, MINUTE_MS } from '@ekraah/core/time';
 import type { Transaction } from '../../lib/context';
 import { enqueueDelivery } from './delivery';
 
-// With no push vendor a closed app hears nothing, so these also go by SMS if they stay unread.
+// An unread notice of these kinds is repeated by SMS, the only channel that reaches a closed app.
 const URGENT_KINDS: NoticeKind[] = [
   'request_received',
   'request_withdrawn',
