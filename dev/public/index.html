@@ -12,6 +12,10 @@
         font-weight: 100 900;
         src: url('/inter.woff2');
       }
+      /* For the map's captions. The app loads the Devanagari face. */
+      :root {
+        --font-family: 'Inter Variable', 'NotoSansDevanagari_600SemiBold', sans-serif;
+      }
       html,
       body,
       #root {

@@ -4,7 +4,7 @@
   isolation: isolate;
   overflow: hidden;
   background: var(--map-ground);
-  font-family: 'Inter Variable', sans-serif;
+  font-family: var(--font-family);
 }
 
 .map-view .map-canvas {

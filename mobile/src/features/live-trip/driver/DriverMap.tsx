@@ -1,5 +1,5 @@
 import type { Ride } from '@ekraah/core/entities';
-import { slicePath } from '@ekraah/core/geometry';
+import { getDistanceKm, slicePath, type LatLng } from '@ekraah/core/geometry';
 import type { MapLine, MapMarker } from '@ekraah/core/map-view';
 import { getCarPose, toPathKm } from '@ekraah/core/tracking';
 import { useMemo } from 'react';
@@ -10,6 +10,7 @@ import type { RiderStop } from './stops/StopCard';
 
 const STREET_SPAN_KM = 1.5;
 const APPROXIMATE_SPAN_KM = 3;
+const SHARED_CAPTION_RADIUS_KM = 0.05;
 
 /** The lines are rebuilt at this spacing, rather than at every fix. */
 const LINE_STEP_KM = 0.1;
@@ -46,7 +47,7 @@ export function DriverMap({ ride, guidance, stops, ...framing }: DriverMapProps)
       id: `${booking.id}-${kind}`,
       kind,
       position: point,
-      caption: rider.name,
+      caption: formatRiderNames(stops, point),
       accessibilityLabel: t(`stop.label.${kind}`, { name: rider.name, place: point.label }),
     })),
   ];
@@ -61,4 +62,12 @@ export function DriverMap({ ride, guidance, stops, ...framing }: DriverMapProps)
       focus={car && { center: car, spanKm: isApproximate ? APPROXIMATE_SPAN_KM : STREET_SPAN_KM }}
     />
   );
+}
+
+/** Markers at one point cover each other, so each of them names every rider who stops at `point`. */
+function formatRiderNames(stops: RiderStop[], point: LatLng): string {
+  return stops
+    .filter((stop) => getDistanceKm(stop.point, point) <= SHARED_CAPTION_RADIUS_KM)
+    .map((stop) => stop.rider.name)
+    .join(', ');
 }

@@ -61,7 +61,6 @@ export function SosScreen({ navigation }: ScreenProps<'Sos'>) {
       <Button
         flex
         variant="danger"
-        icon="call"
         label={t('sos.call')}
         onPress={callEmergencyNumber}
       />
