@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Columns, Icon, Row, Stack, Text } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import { Card, Icon, Row, Stack, Text } from '../../../design-system';
 import { useCurrentUser } from '../../../services';
 import { formatKilograms, formatLitres } from './format-eco';
 
@@ -18,10 +19,10 @@ export function EcoCard({ onPress, children }: PropsWithChildren<{ onPress?: () 
         </Text>
         {onPress && <Icon name="chevron-forward" size={17} color="success" />}
       </Row>
-      <Columns align="flex-start">
+      <Row wrap align="flex-start" gap="md">
         <EcoFigure value={formatKilograms(co2SavedKg)} caption={t('co2Saved')} />
         <EcoFigure value={formatLitres(fuelSavedLitres)} caption={t('fuelSaved')} />
-      </Columns>
+      </Row>
       {children}
     </Card>
   );
@@ -29,7 +30,7 @@ export function EcoCard({ onPress, children }: PropsWithChildren<{ onPress?: () 
 
 function EcoFigure({ value, caption }: { value: string; caption: string }) {
   return (
-    <Stack flex gap="none">
+    <Stack gap="none" style={styles.figure}>
       <Text variant="title">{value}</Text>
       <Text variant="caption" color="muted">
         {caption}
@@ -37,3 +38,8 @@ function EcoFigure({ value, caption }: { value: string; caption: string }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // A figure that does not fit moves to the next line together with its unit.
+  figure: { flexGrow: 1, flexShrink: 1 },
+});

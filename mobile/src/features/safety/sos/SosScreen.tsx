@@ -58,12 +58,7 @@ export function SosScreen({ navigation }: ScreenProps<'Sos'>) {
   const outcome = state === 'safe' ? 'safe' : 'closed';
   const footer = (
     <ActionBar>
-      <Button
-        flex
-        variant="danger"
-        label={t('sos.call')}
-        onPress={callEmergencyNumber}
-      />
+      <Button flex variant="danger" label={t('sos.call')} onPress={callEmergencyNumber} />
       <Button flex label={t('common:actions.done')} onPress={() => navigation.goBack()} />
     </ActionBar>
   );
