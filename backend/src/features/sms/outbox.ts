@@ -60,6 +60,8 @@ export async function sendPendingSms(context: Context): Promise<number> {
   const messages = await context.db.smsMessage.findMany({
     where: getPendingFilter(context),
     select: { id: true },
+    // Newest first, so that messages which the vendor keeps refusing cannot hold back a new SOS.
+    orderBy: { createdAt: 'desc' },
     take: SWEEP_BATCH_SIZE,
   });
   const results = await Promise.allSettled(messages.map(({ id }) => sendQueuedSms(context, id)));

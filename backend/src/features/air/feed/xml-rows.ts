@@ -19,6 +19,7 @@ const REPEATED_ELEMENTS = ['State', 'City', 'Station', 'Pollutant_Index'];
 const parser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
+  // eslint-disable-next-line @typescript-eslint/no-deprecated -- Decodes &#39;. Its successor needs a second package.
   htmlEntities: true,
   isArray: (elementName) => REPEATED_ELEMENTS.includes(elementName),
 });
