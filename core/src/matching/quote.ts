@@ -19,6 +19,9 @@ export const METRES_PER_KM = 1000;
 // A route that uses one road twice gives detours that differ only by floating-point error.
 const DETOUR_EPSILON_KM = 1e-6;
 
+// An exact half second rounds up, whatever its floating-point error.
+const TIME_EPSILON_SECONDS = 1e-6;
+
 export interface TimedRoute {
   path: Path;
   /** Driving time from departure to each vertex of `path`. */
@@ -86,7 +89,9 @@ export function createQuote(fit: RouteFit, namePoint: (point: LatLng) => NamedPo
 
 /** The position `alongKm` along the route's path. */
 export function getRoutePosition(route: TimedRoute, alongKm: number): RoutePosition {
-  const seconds = Math.round(interpolateAlongPath(route.path, route.vertexSeconds, alongKm));
+  const seconds = Math.round(
+    interpolateAlongPath(route.path, route.vertexSeconds, alongKm) + TIME_EPSILON_SECONDS,
+  );
   return {
     point: getPointAlongPath(route.path, alongKm),
     km: toRouteKm(route, alongKm),
