@@ -1,29 +1,48 @@
 import { defineConfig } from 'vitest/config';
 
+const TIMEOUTS = { testTimeout: 120_000, hookTimeout: 120_000 };
+
+const DATABASE_OPTIONS = {
+  ...TIMEOUTS,
+  globalSetup: 'test/support/global-setup.ts',
+  expect: { poll: { timeout: 20_000 } },
+};
+
+const MULTI_PROCESS_TESTS = [
+  'test/faults/*.test.ts',
+  'backend/src/**/{multi-process,seat-race}.test.ts',
+];
+
+// A default PostgreSQL server accepts 100 connections. So at most three files run at once, and those
+// that start several backend processes run alone.
 export default defineConfig({
   test: {
-    // Each worker runs a backend, and a default PostgreSQL server accepts 100 connections.
     maxWorkers: 3,
     projects: [
-      { test: { name: 'unit', include: ['{core,web}/src/**/*.test.ts'], testTimeout: 60_000 } },
+      { test: { ...TIMEOUTS, name: 'unit', include: ['{core,web}/src/**/*.test.ts'] } },
       {
         test: {
+          ...DATABASE_OPTIONS,
           name: 'integration',
           include: ['{backend,dev,bench}/src/**/*.test.ts', 'test/**/*.test.ts'],
-          exclude: ['test/release/**', '**/node_modules/**'],
-          globalSetup: 'test/support/global-setup.ts',
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-          expect: { poll: { timeout: 20_000 } },
+          exclude: [...MULTI_PROCESS_TESTS, 'test/release/**', '**/node_modules/**'],
         },
       },
       {
         test: {
+          ...DATABASE_OPTIONS,
+          name: 'multi-process',
+          include: MULTI_PROCESS_TESTS,
+          fileParallelism: false,
+          sequence: { groupOrder: 1 },
+        },
+      },
+      {
+        test: {
+          ...TIMEOUTS,
           name: 'release',
           include: ['test/release/*.test.ts'],
           globalSetup: 'test/release/global-setup.ts',
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
         },
       },
     ],
