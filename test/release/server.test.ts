@@ -118,10 +118,16 @@ it('serves the web pages and no /dev route', async () => {
   const anonymous = createApiClient(await startServer(await createMigratedDatabase()));
 
   const responses = await Promise.all(
-    ['/admin', '/trip/token', '/dev/sms'].map((page) => anonymous.get(page)),
+    ['/admin', '/trip/unknown-token', '/dev/sms'].map((page) => anonymous.get(page)),
   );
 
-  expect(responses.map((response) => response.status)).toEqual([200, 200, 404]);
+  expect(
+    responses.map(({ status, headers }) => `${status} ${headers.get('Content-Type')}`),
+  ).toEqual([
+    '200 text/html; charset=utf-8',
+    '404 text/html; charset=utf-8',
+    '404 application/json; charset=utf-8',
+  ]);
 });
 
 it('refuses to start without settings, and lists every missing one', async () => {
