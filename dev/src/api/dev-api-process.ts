@@ -26,7 +26,6 @@ export async function spawnDevApi(databaseUrl: string, { port = 0 } = {}) {
 
   return {
     url,
-    pid: child.pid,
     /** Resolves to the exit code. */
     stop: (signal: NodeJS.Signals = 'SIGTERM') => {
       child.kill(signal);
