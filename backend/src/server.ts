@@ -55,6 +55,7 @@ export async function createBackend(dependencies: ServerDependencies): Promise<B
     db: createPrismaClient(pools.queries),
     locks: new AdvisoryLocks(pools.locks),
     realtime: new Realtime(io),
+    serverStates: new Map(),
   };
 
   await assertDatabaseReady(pools.queries);

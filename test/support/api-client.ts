@@ -37,10 +37,11 @@ export function createApiClient(baseUrl, token?) {
     },
 
     /** The socket closes with the server, and does not reconnect. */
-    connectSocket() {
+    connectSocket(extraHeaders = {}) {
       const socket = io(baseUrl, {
         transports: ['websocket'],
         auth: { token },
+        extraHeaders,
         forceNew: true,
         reconnection: false,
       });

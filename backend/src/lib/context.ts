@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import type { Logger } from 'pino';
+import type { Bindings, Logger } from 'pino';
 import type { Clock } from '../adapters/clock';
 import type { IdentityVerifier } from '../adapters/identity-verifier';
 import type { PaymentGateway } from '../adapters/payment-gateway';
@@ -31,7 +31,7 @@ export interface Transaction extends DataContext {
   isTransaction: true;
 }
 
-/** The first parameter of every service function. There is one for each running server. */
+/** The first parameter of every service function. A server's contexts differ only in `logger`. */
 export interface Context extends ServerDependencies {
   db: PrismaClient;
   /** The pool behind `db`, for prepared statements and bulk reads. */
@@ -40,6 +40,13 @@ export interface Context extends ServerDependencies {
   realtime: Realtime;
   logger: Logger;
   metrics: Metrics;
+  /** Read through `defineServerState`. */
+  serverStates: Map<symbol, object>;
+}
+
+/** The context of one request, socket event, job or sweep. Each line that it logs has `bindings`. */
+export function createChildContext(context: Context, bindings: Bindings): Context {
+  return { ...context, logger: context.logger.child(bindings) };
 }
 
 // Requests that race for one ride queue behind its row lock, so Prisma's 2 s and 5 s are too short.
@@ -61,13 +68,15 @@ export function backdateTransaction(transaction: Transaction, deadline: Date): T
 }
 
 /** Declares in-memory state, such as a cache, that is created once for each running server. */
-export function defineServerState<State extends object>(createState: (context: Context) => State) {
-  const states = new WeakMap<Context, State>();
+export function defineServerState<State extends object>(
+  createState: (context: Omit<Context, 'logger'>) => State,
+) {
+  const key = Symbol();
   return (context: Context): State => {
-    let state = states.get(context);
+    let state = context.serverStates.get(key) as State | undefined;
     if (!state) {
       state = createState(context);
-      states.set(context, state);
+      context.serverStates.set(key, state);
     }
     return state;
   };

@@ -1,6 +1,6 @@
 import { Logger, type Job, type JobHelpers, type TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
-import type { Context, DataContext } from './context';
+import { createChildContext, type Context, type DataContext } from './context';
 import { startWorkerPool, type JobRunner } from './worker-pool';
 
 export const JOB_POOL_SIZE = 3;
@@ -67,7 +67,8 @@ export function startJobRunner(
     activeJobs.add(job);
     metrics.activeJobs.inc();
     try {
-      await handleJob(context, (job.payload as { id: string }).id);
+      const jobContext = createChildContext(context, { job: serializeJob(job) });
+      await handleJob(jobContext, (job.payload as { id: string }).id);
       metrics.jobs.inc({ name: jobName, outcome: 'ok' });
     } catch (error) {
       metrics.jobs.inc({ name: jobName, outcome: 'failed' });
@@ -102,10 +103,15 @@ async function requeueJob({ job, addJob }: JobHelpers): Promise<void> {
   });
 }
 
+function serializeJob({ id, task_identifier, attempts }: Job) {
+  return { id, name: task_identifier, attempt: attempts };
+}
+
 function createWorkerLogger({ logger }: Context): Logger {
   return new Logger(() => (level: string, message: string, details) => {
     // The lines after the first repeat the error's stack.
     const [summary] = message.split('\n');
-    logger[level === 'error' ? 'error' : 'debug']({ err: details?.error }, summary);
+    const job = details?.job ? serializeJob(details.job as Job) : undefined;
+    logger[level === 'error' ? 'error' : 'debug']({ job, err: details?.error }, summary);
   });
 }

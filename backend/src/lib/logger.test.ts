@@ -2,13 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { createServer } from 'node:http';
 import { createApiClient } from '@ekraah/test/api-client';
 import { startTestBackend } from '@ekraah/test/backend';
-import { afterAll, beforeEach, expect, it } from 'vitest';
+import { Server } from 'socket.io';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { object } from 'yup';
 import { features } from '../features';
 import { createApiRouter } from '../transport/api-router';
 import { createHttpApp } from '../transport/http-app';
 import { startListening } from '../transport/http-server';
-import { defineRoute } from './feature';
+import { attachSocketHandlers } from '../transport/socket-handlers';
+import { defineRoute, defineSocketHandler } from './feature';
+import { enqueueJobs, startJobRunner } from './jobs';
 import { createLogger } from './logger';
+import { startSweeper } from './sweep';
 
 const backend = await startTestBackend();
 const { db, pool } = backend.context;
@@ -23,14 +28,23 @@ const lines = [];
 beforeEach(() => void lines.splice(0));
 const logger = createLogger('info', { write: (line) => lines.push(JSON.parse(line)) });
 
-const failingRoute = defineRoute({ method: 'GET', path: '/failing', access: 'public' }, () => {
-  throw new Error('The handler failed');
-});
+function warnAndFail(context) {
+  context.logger.warn({ err: new Error(`Rejected ${SECRET_TEXT}`) }, 'The vendor failed');
+  throw new Error('The handler failed', { cause: new Error(SECRET_TEXT) });
+}
+
+const failingRoute = defineRoute(
+  { method: 'GET', path: '/failing', access: 'public' },
+  warnAndFail,
+);
+const failingEvent = { name: 'failing', payload: object() };
 const context = { ...backend.context, logger };
 const routes = [...features.flatMap((feature) => feature.routes ?? []), failingRoute];
 const server = createServer(createHttpApp(context, [createApiRouter(context, routes)]));
+const io = new Server(server);
+attachSocketHandlers(context, io, [defineSocketHandler(failingEvent, warnAndFail)]);
 const port = await startListening(server, { host: '127.0.0.1', port: 0 }, 'PORT');
-afterAll(() => void server.close());
+afterAll(() => void io.close());
 const client = createApiClient(`http://127.0.0.1:${port}`, token);
 
 function listLoggedSecrets() {
@@ -53,11 +67,61 @@ it('logs a request with its route pattern and the id that the response carries',
 it('logs an unexpected error with the id of its request', async () => {
   const { headers } = await client.get('/failing');
 
-  expect(lines[0]).toMatchObject({
+  const line = lines.find(({ msg }) => msg === 'Unhandled error');
+  expect(line).toMatchObject({
     req: { id: headers.get('X-Request-Id') },
     err: { message: 'The handler failed' },
   });
-  expect(lines[0].err.stack[0]).toContain('logger.test.ts');
+  expect(line.err.stack[0]).toContain('logger.test.ts');
+});
+
+async function emitFailingEvent() {
+  const socket = await client.connectSocket();
+  await socket.emitWithAck(failingEvent.name, {});
+}
+
+async function runFailingJob() {
+  // A name of its own keeps the retry of an earlier job from running.
+  const jobName = randomUUID();
+  const expectedCount = lines.length + 2;
+  await enqueueJobs(context, jobName, [randomUUID()]);
+  const runner = await startJobRunner(context, pool, [{ jobName, handleJob: warnAndFail }]);
+  await expect.poll(() => lines).toHaveLength(expectedCount);
+  await runner.stop();
+}
+
+function runFailingSweep() {
+  const sweeper = startSweeper(context, [warnAndFail], []);
+  return sweeper.runSweep().finally(() => sweeper.stop());
+}
+
+describe.each([
+  ['an HTTP request', 'req', () => client.get('/failing', POSITION)],
+  ['a socket event', 'req', emitFailingEvent],
+  ['a job', 'job', runFailingJob],
+  ['a sweep', 'sweep', runFailingSweep],
+])('%s that logs a warning and then throws', (_description, field, runOperation) => {
+  const listLoggedIds = () => lines.filter((line) => line.err).map((line) => line[field].id);
+
+  it('has its id on both lines', async () => {
+    await runOperation();
+
+    const [id] = listLoggedIds();
+    expect(listLoggedIds()).toEqual([expect.any(String), id]);
+  });
+
+  it('has a different id from the next one', async () => {
+    await runOperation();
+    await runOperation();
+
+    expect(new Set(listLoggedIds()).size).toBe(2);
+  });
+
+  it('logs no token, phone or coordinate', async () => {
+    await runOperation();
+
+    expect(listLoggedSecrets()).toEqual([]);
+  });
 });
 
 it.each([

@@ -1,4 +1,5 @@
-import type { Context } from './context';
+import { randomUUID } from 'node:crypto';
+import { createChildContext, type Context } from './context';
 
 /** The most rows that a sweep task should process in one call. */
 export const SWEEP_BATCH_SIZE = 200;
@@ -48,11 +49,11 @@ export function startSweeper(
   ];
   let isStopping = false;
 
-  async function runTask(task: SweepTask): Promise<number> {
+  async function runTask(sweepContext: Context, task: SweepTask): Promise<number> {
     try {
-      return await task(context);
+      return await task(sweepContext);
     } catch (error) {
-      logger.error({ err: error, task: task.name }, 'Sweep task failed');
+      sweepContext.logger.error({ err: error, task: task.name }, 'Sweep task failed');
       metrics.sweepFailures.inc({ task: task.name });
       return 0;
     }
@@ -60,12 +61,13 @@ export function startSweeper(
 
   /** One task can create work for another, so passes repeat. Returns whether there was any work. */
   async function runUntilIdle({ name, tasks }: Sweep): Promise<boolean> {
+    const sweepContext = createChildContext(context, { sweep: { id: randomUUID(), name } });
     const stopTimer = metrics.sweepDuration.startTimer({ sweep: name });
     let hasWorked = false;
     let processedCount;
     do {
       processedCount = 0;
-      for (const task of tasks) processedCount += await runTask(task);
+      for (const task of tasks) processedCount += await runTask(sweepContext, task);
       hasWorked ||= processedCount > 0;
     } while (processedCount > 0 && !isStopping);
     stopTimer();
@@ -77,7 +79,7 @@ export function startSweeper(
     try {
       await locks.runIfUnlocked(getSweepLockKey(sweep.name), () => runUntilIdle(sweep));
     } catch (error) {
-      logger.error({ err: error, sweep: sweep.name }, 'Sweep lock failed');
+      logger.error({ err: error, sweep: { name: sweep.name } }, 'Sweep lock failed');
     } finally {
       sweep.scheduledRun = undefined;
     }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
+import { createChildContext, type Context } from '../lib/context';
 import './locals';
 
 /** Logs the route pattern and never the URL or headers, which hold tokens and coordinates. */
@@ -20,11 +21,19 @@ export function createRequestLogger(logger: Logger): RequestHandler {
       err: undefined,
     }),
     serializers: {
-      req: (request: Request) => ({ id: request.id, method: request.method }),
+      req: serializeRequest,
       res: (response: Response) => ({
         status: response.statusCode,
         route: response.locals.endpoint?.path,
       }),
     },
   });
+}
+
+export function createRequestContext(context: Context, request: Request): Context {
+  return createChildContext(context, { req: serializeRequest(request) });
+}
+
+function serializeRequest({ id, method }: Request) {
+  return { id, method };
 }

@@ -9,6 +9,7 @@ import { parseJson, parseQuery } from '../lib/validation';
 import { createAuthentication } from '../middleware/authentication';
 import { getBodyParser } from '../middleware/body-parsers';
 import { createRateLimiters, createUnauthenticatedLimiter } from '../middleware/rate-limits';
+import { createRequestContext } from '../middleware/request-logger';
 
 const ID_PARAM_NAME = /^id$|Id$/;
 const URL_SAFE_PATTERN = /^[\w.-]{1,128}$/;
@@ -29,7 +30,7 @@ export function createApiRouter(context: Context, routes: Route[]): Router {
       createRouteHandler(context, route),
     );
   }
-  return router.use(createUnauthenticatedLimiter());
+  return router.use(createUnauthenticatedLimiter(context));
 }
 
 function countParams(endpoint: Endpoint): number {
@@ -40,7 +41,7 @@ function createRouteHandler(context: Context, { endpoint, handleRequest }: Route
   return async (request, response) => {
     const query: unknown = endpoint.query && parseQuery(endpoint.query, { ...request.query });
     const body: unknown = endpoint.body && parseJson(endpoint.body, request.body ?? {});
-    const result = await handleRequest(context, {
+    const result = await handleRequest(createRequestContext(context, request), {
       ...response.locals.caller,
       params: parseParams(request),
       query,

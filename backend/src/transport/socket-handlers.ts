@@ -1,16 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import type { SocketAck } from '@ekraah/core/api/socket-event';
-import { MINUTE_MS } from '@ekraah/core/time';
-import { LRUCache } from 'lru-cache';
 import type { DefaultEventsMap, Server } from 'socket.io';
 import { authenticateToken } from '../features/auth';
-import type { Context } from '../lib/context';
+import { createChildContext, type Context } from '../lib/context';
 import type { SocketHandler } from '../lib/feature';
 import { getSessionRoom, getUserRoom } from '../lib/realtime';
 import { parseJson } from '../lib/validation';
 import { toApiError } from '../middleware/error-handler';
-import { createRateLimitError, STANDARD_CALLS_PER_MINUTE } from '../middleware/rate-limits';
-
-const MAX_RATE_LIMITED_USERS = 50_000;
+import { isAuthenticationError } from '../middleware/rate-limits';
+import {
+  limitSocketCalls,
+  limitUnauthenticatedHandshakes,
+  type Handshake,
+} from './socket-rate-limits';
 
 interface SocketData {
   userId: string;
@@ -24,39 +26,15 @@ export function attachSocketHandlers(
   io: SocketServer,
   handlers: SocketHandler[],
 ): void {
-  const eventCounts = new LRUCache<string, number>({
-    max: MAX_RATE_LIMITED_USERS,
-    ttl: MINUTE_MS,
-    noUpdateTTL: true,
-  });
-
-  async function dispatchEvent(
-    handler: SocketHandler,
-    userId: string,
-    payload: unknown,
-  ): Promise<SocketAck> {
-    try {
-      const eventCount = (eventCounts.get(userId) ?? 0) + 1;
-      eventCounts.set(userId, eventCount);
-      if (eventCount > STANDARD_CALLS_PER_MINUTE)
-        throw createRateLimitError(STANDARD_CALLS_PER_MINUTE);
-      await handler.handleEvent(context, userId, parseJson(handler.event.payload, payload ?? {}));
-      return { ok: true };
-    } catch (error) {
-      const logger = context.logger.child({ event: handler.event.name });
-      return { ok: false, error: toApiError(error, logger).toBody() };
-    }
-  }
-
   io.use((socket, next) => {
-    const token: unknown = socket.handshake.auth.token;
-    authenticateToken(context, typeof token === 'string' ? token : undefined).then(
-      ({ user, sessionId }) => {
-        socket.data = { userId: user.id, sessionId };
+    const eventContext = createEventContext(context, 'connect');
+    authenticateHandshake(eventContext, socket.handshake).then(
+      (data) => {
+        socket.data = data;
         next();
       },
       (error: unknown) => {
-        const apiError = toApiError(error, context.logger);
+        const apiError = toApiError(error, eventContext.logger);
         next(Object.assign(apiError, { data: apiError.toBody() }));
       },
     );
@@ -77,7 +55,8 @@ export function attachSocketHandlers(
         );
         const payload = args.find((arg) => arg !== sendAck);
         previousEvent = previousEvent.then(async () => {
-          const ack = await dispatchEvent(handler, userId, payload);
+          const eventContext = createEventContext(context, handler.event.name);
+          const ack = await dispatchEvent(eventContext, handler, userId, payload);
           const outcome = ack.ok ? 'ok' : ack.error.code;
           context.metrics.socketEvents.inc({ event: handler.event.name, outcome });
           sendAck?.(ack);
@@ -85,4 +64,35 @@ export function attachSocketHandlers(
       });
     }
   });
+}
+
+function createEventContext(context: Context, eventName: string): Context {
+  return createChildContext(context, { req: { id: randomUUID(), event: eventName } });
+}
+
+async function authenticateHandshake(context: Context, handshake: Handshake): Promise<SocketData> {
+  const token: unknown = handshake.auth.token;
+  try {
+    const caller = await authenticateToken(context, typeof token === 'string' ? token : undefined);
+    limitSocketCalls(context, caller.user.id);
+    return { userId: caller.user.id, sessionId: caller.sessionId };
+  } catch (error) {
+    if (isAuthenticationError(error)) await limitUnauthenticatedHandshakes(context, handshake);
+    throw error;
+  }
+}
+
+async function dispatchEvent(
+  context: Context,
+  handler: SocketHandler,
+  userId: string,
+  payload: unknown,
+): Promise<SocketAck> {
+  try {
+    limitSocketCalls(context, userId);
+    await handler.handleEvent(context, userId, parseJson(handler.event.payload, payload ?? {}));
+    return { ok: true };
+  } catch (error) {
+    return { ok: false, error: toApiError(error, context.logger).toBody() };
+  }
 }

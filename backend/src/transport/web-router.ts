@@ -6,6 +6,7 @@ import helmet from 'helmet';
 import { describeActiveSos, findSharedTrip } from '../features/trip-sharing';
 import type { Context } from '../lib/context';
 import { BACKEND_DIRECTORY } from '../lib/paths';
+import { createRequestContext } from '../middleware/request-logger';
 
 /** The paths of what Vite builds from web/. */
 export interface WebBuild {
@@ -74,7 +75,8 @@ function createConsoleHandler(pagePath: string): RequestHandler {
 /** The HTML itself states an SOS, because an old phone or a weak network may never run the script. */
 function createSharedTripHandler(context: Context, pagePath: string): RequestHandler {
   return async (request, response) => {
-    const trip = await findSharedTrip(context, String(request.params.token));
+    const requestContext = createRequestContext(context, request);
+    const trip = await findSharedTrip(requestContext, String(request.params.token));
     const language = request.acceptsLanguages(...LANGUAGES) === 'hi' ? 'hi' : 'en';
     const summary = trip ? escapeHtml(describeActiveSos(trip, language)) : '';
     const html = await readFile(pagePath, 'utf8');
