@@ -45,6 +45,10 @@ export function createPool(
   return pool;
 }
 
+/**
+ * Prisma compiles and caches a plan for each distinct query. A timestamp given as a string, and a
+ * list column's value that is not inside `{ set }`, count as part of the query and not as parameters.
+ */
 export function createPrismaClient(pool: Pool): PrismaClient {
   return new PrismaClient({ adapter: new PrismaPg(pool) });
 }

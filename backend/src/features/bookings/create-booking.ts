@@ -43,15 +43,16 @@ async function consumeSeatLock(
   }
   // The rider's profile, blocks and other trips may have changed since the seats were locked.
   await assertCanJoinRide(transaction, ride, rider, { ...segment, seatCount: seatNos.length });
-  await assertNoScheduleConflict(transaction, rider.id, {
-    startAt: new Date(segment.pickupAt),
-    endAt: new Date(segment.dropAt),
-  });
+  const pickupAt = new Date(segment.pickupAt);
+  const dropAt = new Date(segment.dropAt);
+  await assertNoScheduleConflict(transaction, rider.id, { startAt: pickupAt, endAt: dropAt });
 
   await db.seatLock.update({ where: { id: lockId }, data: { status: 'spent' } });
   const booking = await db.booking.create({
     data: {
       ...segment,
+      pickupAt,
+      dropAt,
       lockId,
       rideId: ride.id,
       riderId: rider.id,

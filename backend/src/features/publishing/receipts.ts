@@ -61,7 +61,7 @@ export async function saveReceipt(
     data: {
       ...identity,
       seriesId,
-      rideIds: rides.map((ride) => ride.id),
+      rideIds: { set: rides.map((ride) => ride.id) },
       expiresAt: addMilliseconds(clock.now(), RECEIPT_LIFETIME_MS),
     },
   });

@@ -35,5 +35,8 @@ export async function updateRide(
   if (fields.polyline !== ride.polyline || fields.departAt.getTime() !== ride.departAt.getTime()) {
     await enqueueJobs(transaction, RIDE_PUBLISHED_JOB, [ride.id]);
   }
-  return transaction.db.ride.update({ where: { id: ride.id }, data: fields });
+  return transaction.db.ride.update({
+    where: { id: ride.id },
+    data: { ...fields, vertexSeconds: { set: fields.vertexSeconds } },
+  });
 }
