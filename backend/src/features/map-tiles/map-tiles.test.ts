@@ -4,6 +4,7 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { describe, expect, it } from 'vitest';
 import { refreshPlaceIndex } from '../places';
+import { getTile } from './tiles';
 
 const backend = await startMapBackend();
 const visitor = backend.anonymous;
@@ -104,4 +105,10 @@ describe('an import', () => {
     await backend.importMap(STREET_MAP);
     expect((await getMetadata()).credits[0].text).toBe('© OpenStreetMap contributors');
   });
+});
+
+it('retains no more memory for a cached tile than its length', async () => {
+  const tile = await getTile(backend.context, { z: 14, x: 0, y: 0 });
+
+  expect(tile.buffer.byteLength).toBe(tile.length);
 });

@@ -73,7 +73,9 @@ async function renderTile(context: Context, address: TileAddress): Promise<Buffe
     [TILE_LAYERS.roads]: await buildLayer(buildRoadFeatures(networks, bounds, z), address),
     [TILE_LAYERS.places]: await buildLayer(buildLabelFeatures(context, bounds, z), address),
   };
-  return Buffer.from(fromGeojsonVt(layers, { version: VECTOR_TILE_VERSION, extent: TILE_EXTENT }));
+  const bytes = fromGeojsonVt(layers, { version: VECTOR_TILE_VERSION, extent: TILE_EXTENT });
+  // `Buffer.from(bytes)` would put a small tile in a shared 8 KB block, which the cache would retain.
+  return Buffer.from(new Uint8Array(bytes).buffer);
 }
 
 /** Clips and simplifies `features`. Other requests run before and after. */

@@ -1,4 +1,5 @@
 import { decodePath } from '@ekraah/core/geometry';
+import { MINUTE_MS } from '@ekraah/core/time';
 import type { ScaledRoute, Track } from '@ekraah/core/tracking';
 import { LRUCache } from 'lru-cache';
 import { defineServerState, type Context } from '../../lib/context';
@@ -9,6 +10,7 @@ import { assertRideDriver, getRide } from '../rides';
 
 const MAX_RIDE_COUNT = 10_000;
 const MAX_CACHE_BYTES = 48 * 1024 * 1024;
+const IDLE_TTL_MS = 2 * MINUTE_MS;
 
 /** A started ride, with the state of its filter as of `revision`. */
 export interface TrackedRide {
@@ -22,13 +24,20 @@ export interface TrackedRide {
 
 /** An entry may be out of date, which `writeTrack` detects by its revision. */
 export const getTrackedRideCache = defineServerState(
-  () =>
+  ({ clock }) =>
     new LRUCache<string, TrackedRide>({
       max: MAX_RIDE_COUNT,
       maxSize: MAX_CACHE_BYTES,
       sizeCalculation: ({ route }) => route.path.lats.buffer.byteLength,
+      ttl: IDLE_TTL_MS,
+      perf: { now: () => clock.now().getTime() },
     }),
 );
+
+/** A process is not told when a ride ends or its driver connects to another: the pings just stop. */
+export function evictIdleRides(context: Context): Promise<boolean> {
+  return Promise.resolve(getTrackedRideCache(context).purgeStale());
+}
 
 /** Refuses anyone but the driver, and a ride that is not under way. */
 export async function loadTrackedRide(

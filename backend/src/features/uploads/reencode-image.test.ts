@@ -63,3 +63,9 @@ it('rejects a small file that declares too many pixels', async () => {
 
   await expect(reencodeImage(file, BOUNDS)).rejects.toMatchObject({ code: 'too_large' });
 });
+
+it('leaves nothing of the image in the cache of libvips', async () => {
+  await reencodeImage(await createJpeg(), BOUNDS);
+
+  expect(sharp.cache().items.current).toBe(0);
+});

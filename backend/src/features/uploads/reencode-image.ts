@@ -8,6 +8,9 @@ const JPEG_QUALITY = 82;
 const SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const SIGNATURE_LENGTH = 12;
 
+// No upload is decoded twice, so libvips's cache would only retain 50 MB of identity documents.
+sharp.cache(false);
+
 interface ImageBounds {
   maxEdgePixels: number;
   /** `cover` crops to a square, and `inside` keeps the whole image. */
