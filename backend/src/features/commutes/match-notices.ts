@@ -1,3 +1,4 @@
+import type { Quote } from '@ekraah/core/entities';
 import { decodePath } from '@ekraah/core/geometry';
 import { fitTripToRoute } from '@ekraah/core/matching';
 import { MINUTE_MS, toIndiaTimeOfDay } from '@ekraah/core/time';
@@ -5,14 +6,18 @@ import { runTransaction, type Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { createNotices, type NewNotice } from '../notices';
 import { lockRide } from '../rides';
-import { findMatchingTrips } from '../search';
+import { loadTripMatcher } from '../search';
 import { listCellIdsNearPath } from './grid-cells';
 import { findNextTrip } from './saved-searches';
 
 const NOTICE_KINDS = { commute: 'commute_match', alert: 'search_match' } as const;
 
 type SearchWithUser = Row.SavedSearch & { user: Row.User };
-type SearchMatch = Awaited<ReturnType<typeof matchSearches>>[number];
+
+interface SearchMatch {
+  search: SearchWithUser;
+  quote: Quote;
+}
 
 /** Tells each rider whose commute or alert fits a newly published ride, once for each ride. */
 export async function notifyMatchingSearches(context: Context, rideId: string): Promise<void> {
@@ -21,7 +26,8 @@ export async function notifyMatchingSearches(context: Context, rideId: string): 
   const candidates = await listCandidateSearches(context, ride);
   if (candidates.length === 0) return;
 
-  const matches = await matchSearches(context, ride, candidates);
+  const findMatchingTrips = await loadTripMatcher(context, [ride]);
+  const matches = findMatchingTrips(ride, listRiderTrips(ride, candidates));
   const noticesByUserId = new Map<string, NewNotice>();
   for (const { search, quote } of await excludeEarlierSeriesMatches(context, ride, matches)) {
     noticesByUserId.set(search.userId, {
@@ -62,12 +68,11 @@ async function listCandidateSearches({ db }: Context, ride: Row.Ride) {
   });
 }
 
-function matchSearches(context: Context, ride: Row.Ride, searches: SearchWithUser[]) {
-  const riderTrips = searches.flatMap((search) => {
+function listRiderTrips(ride: Row.Ride, searches: SearchWithUser[]) {
+  return searches.flatMap((search) => {
     const trip = findNextTrip(search, ride.departAt);
     return trip ? [{ search, trip, rider: search.user }] : [];
   });
-  return findMatchingTrips(context, ride, riderTrips);
 }
 
 /** A series is announced by the first ride that a rider can book, so ten rides make one notice. */
@@ -80,10 +85,11 @@ async function excludeEarlierSeriesMatches(
   const earlierRides = await context.db.ride.findMany({
     where: { seriesId, status: 'scheduled', departAt: { gt: context.clock.now(), lt: departAt } },
   });
+  const findMatchingTrips = await loadTripMatcher(context, earlierRides);
 
   let searches = matches.map(({ search }) => search);
   for (const earlierRide of earlierRides) {
-    const earlierMatches = await matchSearches(context, earlierRide, searches);
+    const earlierMatches = findMatchingTrips(earlierRide, listRiderTrips(earlierRide, searches));
     const matchedIds = new Set(earlierMatches.map(({ search }) => search.id));
     searches = searches.filter(({ id }) => !matchedIds.has(id));
     if (searches.length === 0) return [];

@@ -1,6 +1,7 @@
 export { assertCanJoinRide, createRefusalError } from './eligibility';
 export {
   BLOCKED_USER_IDS_SQL,
+  loadOccupancies,
   loadOccupancy,
   OCCUPANCY_SQL,
   toOccupancy,

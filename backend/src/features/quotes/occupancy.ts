@@ -48,9 +48,9 @@ export const BLOCKED_USER_IDS_SQL = `
   ))`;
 
 const RIDE_OCCUPANCY_SQL = `
-  SELECT occupancy.*, ${BLOCKED_USER_IDS_SQL} AS "blockedUserIds"
+  SELECT rides.id AS "rideId", occupancy.*, ${BLOCKED_USER_IDS_SQL} AS "blockedUserIds"
   FROM rides, LATERAL (${OCCUPANCY_SQL}) occupancy
-  WHERE rides.id = $3::uuid`;
+  WHERE rides.id = ANY($3::uuid[])`;
 
 export function toOccupancy(row: OccupancyRow): Occupancy {
   const driver = {
@@ -67,17 +67,24 @@ export function toOccupancy(row: OccupancyRow): Occupancy {
   return { driver, claims: row.claims ?? [], carProgressKm: row.carProgressKm };
 }
 
-export async function loadOccupancy(
+/** The occupancy of each ride by its id, with the users whom `riderId` blocked or was blocked by. */
+export async function loadOccupancies(
   { db, clock }: DataContext,
-  rideId: string,
-  riderId: string,
-): Promise<Occupancy & { blockedUserIds: Set<string> }> {
-  const rows = await db.$queryRawUnsafe<(OccupancyRow & { blockedUserIds: string[] })[]>(
-    RIDE_OCCUPANCY_SQL,
-    riderId,
-    clock.now(),
-    rideId,
+  rideIds: string[],
+  riderId: string | null = null,
+): Promise<Map<string, Occupancy & { blockedUserIds: Set<string> }>> {
+  const rows = await db.$queryRawUnsafe<
+    (OccupancyRow & { rideId: string; blockedUserIds: string[] })[]
+  >(RIDE_OCCUPANCY_SQL, riderId, clock.now(), rideIds);
+  return new Map(
+    rows.map((row) => [
+      row.rideId,
+      { ...toOccupancy(row), blockedUserIds: new Set(row.blockedUserIds) },
+    ]),
   );
-  const row = requireFound(rows[0], `Ride ${rideId}`);
-  return { ...toOccupancy(row), blockedUserIds: new Set(row.blockedUserIds) };
+}
+
+export async function loadOccupancy(context: DataContext, rideId: string, riderId: string) {
+  const occupancies = await loadOccupancies(context, [rideId], riderId);
+  return requireFound(occupancies.get(rideId), `Ride ${rideId}`);
 }

@@ -6,7 +6,7 @@ import { searchRoutes } from './routes';
 export { encodeOutline } from './ride-index/outline-encoding';
 export { resetRideIndex } from './ride-index/ride-index';
 export { findBestMatches, searchRides } from './search-rides';
-export { findMatchingTrips } from './single-ride';
+export { loadTripMatcher } from './single-ride';
 
 export const searchFeature: Feature = {
   routes: searchRoutes,

@@ -3,7 +3,7 @@ import { startTestBackend } from '@ekraah/test/backend';
 import { publishRide } from '@ekraah/test/rides';
 import { insertBlock } from '@ekraah/test/search';
 import { expect, it } from 'vitest';
-import { findMatchingTrips } from './single-ride';
+import { loadTripMatcher } from './single-ride';
 
 const backend = await startTestBackend();
 
@@ -20,7 +20,8 @@ it('keeps only the trips for which a search would return the ride', async () => 
     seatCount: 1,
   };
 
-  const matches = await findMatchingTrips(backend.context, ride, [
+  const findMatchingTrips = await loadTripMatcher(backend.context, [ride]);
+  const matches = findMatchingTrips(ride, [
     { name: 'fitting', rider: rider.user, trip },
     { name: 'opposite', rider: rider.user, trip: { ...trip, from: trip.to, to: trip.from } },
     { name: 'blocked', rider: blockedRider.user, trip },
