@@ -1,4 +1,4 @@
-import { payOutUserNow } from '@ekraah/backend/features/payouts';
+import { payOutUsersNow } from '@ekraah/backend/features/payouts';
 import { cancelUserTrips, refundDisputedBooking } from '@ekraah/backend/features/ride-lifecycle';
 import { lockUser } from '@ekraah/backend/features/users';
 import { runTransaction } from '@ekraah/backend/lib/context';
@@ -28,7 +28,7 @@ function closeUserTrips({ backend, random }, booking) {
   return runTransaction(backend.context, async (transaction) => {
     await lockUser(transaction, userId);
     await cancelUserTrips(transaction, userId, { cancelledBy });
-    await payOutUserNow(transaction, userId);
+    await payOutUsersNow(transaction, [userId]);
   });
 }
 

@@ -17,3 +17,11 @@ export async function createTemplateDatabase() {
   });
   return templateUrl;
 }
+
+/** Counts the queries that are waiting for a lock in the database of the Prisma client `db`. */
+export async function countBlockedQueries(db) {
+  const [{ count }] = await db.$queryRaw`
+    SELECT count(*)::int FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return count;
+}

@@ -62,11 +62,6 @@ export function runTransaction<Result>(
   );
 }
 
-/** Dates the effects of a deadline at `deadline`, however late they are applied. */
-export function backdateTransaction(transaction: Transaction, deadline: Date): Transaction {
-  return { ...transaction, clock: { now: () => deadline } };
-}
-
 /** Declares in-memory state, such as a cache, that is created once for each running server. */
 export function defineServerState<State extends object>(
   createState: (context: Omit<Context, 'logger'>) => State,

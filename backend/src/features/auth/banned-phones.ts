@@ -1,10 +1,10 @@
 import type { DataContext } from '../../lib/context';
 import { computeKeyedHash } from '../../lib/crypto';
 
-/** Keeps `phone` from being verified again, without storing the number. */
-export async function banPhone({ db, config }: DataContext, phone: string): Promise<void> {
+/** Keeps `phones` from being verified again, without storing the numbers. */
+export async function banPhones({ db, config }: DataContext, phones: string[]): Promise<void> {
   await db.bannedPhone.createMany({
-    data: { phoneHash: computeKeyedHash(config, 'banned-phone', phone) },
+    data: phones.map((phone) => ({ phoneHash: computeKeyedHash(config, 'banned-phone', phone) })),
     skipDuplicates: true,
   });
 }

@@ -2,7 +2,7 @@ import type { Feature } from '../../lib/feature';
 import { authRoutes } from './routes';
 import { deleteExpiredSessions } from './sessions';
 
-export { banPhone } from './banned-phones';
+export { banPhones } from './banned-phones';
 export { authenticateToken, createSession } from './sessions';
 
 export const authFeature: Feature = { routes: authRoutes, sweepTasks: [deleteExpiredSessions] };

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@ekraah/core/time';
 import { startTestBackend } from '@ekraah/test/backend';
 import { getWrongOtp, receiveOtp, requestPhoneOtp } from '@ekraah/test/otp';
 import { describe, expect, it } from 'vitest';
-import { banPhone } from '.';
+import { banPhones } from '.';
 import { sendOtp } from '../otp';
 
 const backend = await startTestBackend();
@@ -227,7 +227,7 @@ describe('POST /auth/otp/verify', () => {
 
   it('refuses a banned phone', async () => {
     const { phone, code, submitCode } = await startVerification();
-    await banPhone(backend.context, phone);
+    await banPhones(backend.context, [phone]);
 
     expect(await submitCode(code)).toMatchObject({
       status: 403,

@@ -10,7 +10,7 @@ import { getBooking, requireBookingRole } from './access';
 import { lockBooking } from './locking';
 import { toRiderNotice } from './notices';
 import { reconcileBeforeResponse } from './payment-events';
-import { endBooking, syncClaimExpiry } from './transitions';
+import { endBookings, syncClaimExpiry } from './transitions';
 
 /** The booking is `confirmed`, or stays `requested` with `acceptedAt` while the gateway is slow. */
 export async function acceptRequest(
@@ -37,7 +37,7 @@ export async function acceptRequest(
       data: { acceptedAt, expiresAt: getCaptureDeadline(acceptedAt, approvalDeadline) },
     });
     await syncClaimExpiry(transaction, acceptedBooking);
-    await requestReconciliation(transaction, bookingId);
+    await requestReconciliation(transaction, [bookingId]);
   });
 
   await reconcileBeforeResponse(context, bookingId);
@@ -64,7 +64,7 @@ export async function declineRequest(
     const { booking } = await lockBooking(transaction, identity);
     if (booking.endReason === 'request_declined') return;
     requireOpenRequest(booking);
-    await endBooking(transaction, booking, 'request_declined', { declineReason });
+    await endBookings(transaction, [{ booking, endReason: 'request_declined', declineReason }]);
     await createNotices(transaction, [
       toRiderNotice(booking, 'request_declined', { reason: declineReason }),
     ]);

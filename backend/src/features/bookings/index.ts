@@ -5,10 +5,16 @@ import { reconcileBooking, reconcileDueBookings } from './payment-events';
 import { bookingRoutes } from './routes';
 
 export { getBooking, requireBookingRole, requireOwnSeatLock } from './access';
-export { lockBooking, lockRideSeats, lockRidesInOrder, type LockedBooking } from './locking';
+export { lockBooking, lockRideSeats, lockSeatsOfRides, type LockedBooking } from './locking';
 export { toDriverNotice, toRiderNotice } from './notices';
 export { BOOKING_INCLUDE, toBooking } from './serializers';
-export { assertTransition, endBooking, freeSeats, transitionBooking } from './transitions';
+export {
+  assertTransition,
+  endBookings,
+  freeSeats,
+  transitionBooking,
+  transitionBookings,
+} from './transitions';
 
 export const bookingsFeature: Feature = {
   routes: bookingRoutes,

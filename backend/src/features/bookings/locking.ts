@@ -1,38 +1,29 @@
-import {
-  backdateTransaction,
-  runTransaction,
-  type Context,
-  type Transaction,
-} from '../../lib/context';
+import type { Context, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
+import { requireFound } from '../../lib/errors';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
-import { createNotices } from '../notices';
-import { lockRide } from '../rides';
-import { toDriverNotice, toRiderNotice } from './notices';
-import { endBooking } from './transitions';
+import { runSweepBatch } from '../../lib/sweep-batch';
+import { lockRides } from '../rides';
+import { failBookings, type BookingFailure } from './failures';
 
 export interface LockedBooking {
   ride: Row.Ride;
   booking: Row.Booking;
 }
 
-/** Locks a ride and applies the due deadlines of its seats, so that no action waits for the sweep. */
-export async function lockRideSeats(transaction: Transaction, rideId: string): Promise<Row.Ride> {
-  const ride = await lockRide(transaction, rideId);
-  await expireRideClaims(transaction, rideId);
-  return ride;
-}
-
-/** Locks rides in the order of their ids, which prevents deadlocks, and returns them by id. */
-export async function lockRidesInOrder(
+/** Locks rides and applies the due deadlines of their seats, so that no action waits for the sweep. */
+export async function lockSeatsOfRides(
   transaction: Transaction,
   rideIds: string[],
-): Promise<Map<string, Row.Ride>> {
-  const rides = new Map<string, Row.Ride>();
-  for (const rideId of new Set(rideIds.toSorted())) {
-    rides.set(rideId, await lockRideSeats(transaction, rideId));
-  }
+): Promise<Row.Ride[]> {
+  const rides = await lockRides(transaction, rideIds);
+  await expireRideClaims(transaction, rideIds);
   return rides;
+}
+
+export async function lockRideSeats(transaction: Transaction, rideId: string): Promise<Row.Ride> {
+  const [ride] = await lockSeatsOfRides(transaction, [rideId]);
+  return requireFound(ride, `Ride ${rideId}`);
 }
 
 export async function lockBooking(
@@ -51,56 +42,40 @@ export async function expireDueClaims(context: Context): Promise<number> {
     orderBy: { expiresAt: 'asc' },
     take: SWEEP_BATCH_SIZE,
   });
-  for (const rideId of new Set(claims.map((claim) => claim.rideId))) {
-    await runTransaction(context, (transaction) => lockRideSeats(transaction, rideId));
-  }
-  return claims.length;
+  const rideIds = claims.map((claim) => claim.rideId);
+  const batch = await runSweepBatch(context, expireDueClaims.name, rideIds, lockSeatsOfRides);
+  return batch.finishedCount;
 }
 
-async function expireRideClaims(transaction: Transaction, rideId: string): Promise<void> {
+async function expireRideClaims(transaction: Transaction, rideIds: string[]): Promise<void> {
   const { db, clock } = transaction;
   const claims = await db.seatClaim.findMany({
-    where: { rideId, expiresAt: { lte: clock.now() } },
+    where: { rideId: { in: rideIds }, expiresAt: { lte: clock.now() } },
     select: { lockId: true },
   });
   if (claims.length === 0) return;
 
-  const lockIds = { in: claims.map((claim) => claim.lockId) };
+  const lockIds = claims.map((claim) => claim.lockId);
+  const bookings = await db.booking.findMany({ where: { lockId: { in: lockIds } } });
+  const unpaidLockIds = bookings
+    .filter(({ status }) => status === 'created')
+    .map(({ lockId }) => lockId);
   await db.seatLock.updateMany({
-    where: { id: lockIds, status: 'active' },
+    where: { id: { in: lockIds }, OR: [{ status: 'active' }, { id: { in: unpaidLockIds } }] },
     data: { status: 'expired' },
   });
-  for (const booking of await db.booking.findMany({ where: { lockId: lockIds } })) {
-    const deadline = booking.expiresAt ?? clock.now();
-    await expireBooking(backdateTransaction(transaction, deadline), booking);
-  }
-  await db.seatClaim.deleteMany({ where: { lockId: lockIds } });
+  await failBookings(
+    transaction,
+    bookings.map((booking) => ({
+      booking,
+      endReason: getTimeoutReason(booking),
+      at: booking.expiresAt ?? undefined,
+    })),
+  );
+  await db.seatClaim.deleteMany({ where: { lockId: { in: lockIds } } });
 }
 
-async function expireBooking(transaction: Transaction, booking: Row.Booking): Promise<void> {
-  if (booking.status === 'created') {
-    await transaction.db.seatLock.update({
-      where: { id: booking.lockId },
-      data: { status: 'expired' },
-    });
-    await endBooking(transaction, booking, 'payment_expired');
-    await createNotices(transaction, [toRiderNotice(booking, 'payment_failed')]);
-  } else if (booking.acceptedAt) {
-    await failPayment(transaction, booking);
-  } else {
-    await endBooking(transaction, booking, 'request_expired');
-    await createNotices(transaction, [
-      toRiderNotice(booking, 'request_expired'),
-      toDriverNotice(booking, 'request_missed'),
-    ]);
-  }
-}
-
-export async function failPayment(transaction: Transaction, booking: Row.Booking): Promise<void> {
-  await endBooking(transaction, booking, 'payment_failed');
-  const notices = [toRiderNotice(booking, 'payment_failed')];
-  if (booking.status === 'requested') {
-    notices.push(toDriverNotice(booking, 'request_payment_failed'));
-  }
-  await createNotices(transaction, notices);
+function getTimeoutReason({ status, acceptedAt }: Row.Booking): BookingFailure['endReason'] {
+  if (status === 'created') return 'payment_expired';
+  return acceptedAt ? 'payment_failed' : 'request_expired';
 }

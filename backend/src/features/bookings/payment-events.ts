@@ -16,9 +16,10 @@ import {
   settleBooking,
   type OrderState,
 } from '../payments';
-import { failPayment, lockBooking, type LockedBooking } from './locking';
+import { failBookings } from './failures';
+import { lockBooking, type LockedBooking } from './locking';
 import { toDriverNotice, toRiderNotice } from './notices';
-import { endBooking, syncClaimExpiry, transitionBooking } from './transitions';
+import { syncClaimExpiry, transitionBooking } from './transitions';
 
 const RESPONSE_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -55,7 +56,7 @@ async function applyOrderState(
     if (isAwaitingConfirmation(booking.status)) await confirmBooking(transaction, paidBooking);
     else await refundLateCapture(transaction, { ride, booking: paidBooking });
   } else if (hasOrderFailed && isAwaitingConfirmation(booking.status)) {
-    await failPayment(transaction, booking);
+    await failBookings(transaction, [{ booking, endReason: 'payment_failed' }]);
   }
   return transaction.db.booking.findUniqueOrThrow({ where: { id } });
 }
@@ -64,8 +65,7 @@ async function openRequest(transaction: Transaction, { ride, booking }: LockedBo
   const now = transaction.clock.now();
   const expiresAt = getApprovalDeadline(now, ride.departAt);
   if (expiresAt <= now) {
-    await endBooking(transaction, booking, 'request_expired');
-    await createNotices(transaction, [toRiderNotice(booking, 'request_expired')]);
+    await failBookings(transaction, [{ booking, endReason: 'request_expired' }]);
     return;
   }
   const request = await transitionBooking(transaction, booking, 'request_authorized', {

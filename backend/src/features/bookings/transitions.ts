@@ -4,14 +4,24 @@ import {
   type BookingEvent,
 } from '@ekraah/core/bookings';
 import type { BookingEndReason, BookingStatus } from '@ekraah/core/entities';
+import { updateRows } from '../../lib/batch-update';
+import { getOnlyItem } from '../../lib/collections';
 import type { Transaction } from '../../lib/context';
-import type { Prisma, Row } from '../../lib/database';
+import type { Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
 import { requestReconciliation } from '../payments';
 
 // Every write in this file requires the lock of the booking's ride.
 
-type BookingChanges = Omit<Prisma.BookingUpdateInput, 'status'>;
+type BookingChanges = Partial<Omit<Row.Booking, 'status'>>;
+
+export interface BookingEnding {
+  booking: Row.Booking;
+  endReason: BookingEndReason;
+  declineReason?: string;
+  /** Defaults to now. */
+  at?: Date;
+}
 
 /** Refuses an event that the booking's status does not allow, and returns the next status. */
 export function assertTransition(booking: Row.Booking, event: BookingEvent): BookingStatus {
@@ -25,41 +35,58 @@ export function assertTransition(booking: Row.Booking, event: BookingEvent): Boo
   return nextStatus;
 }
 
-export function transitionBooking(
-  { db }: Transaction,
+export function transitionBookings(
+  transaction: Transaction,
+  transitions: { booking: Row.Booking; event: BookingEvent; changes: BookingChanges }[],
+): Promise<Row.Booking[]> {
+  return updateRows(
+    transaction,
+    'bookings',
+    transitions.map(({ booking, event, changes }) => ({
+      row: booking,
+      changes: { ...changes, status: assertTransition(booking, event) },
+    })),
+  );
+}
+
+export async function transitionBooking(
+  transaction: Transaction,
   booking: Row.Booking,
   event: BookingEvent,
   changes: BookingChanges,
 ): Promise<Row.Booking> {
-  return db.booking.update({
-    where: { id: booking.id },
-    data: { ...changes, status: assertTransition(booking, event) },
-  });
+  return getOnlyItem(await transitionBookings(transaction, [{ booking, event, changes }]));
 }
 
 /**
- * Declines or cancels a booking, frees its seats and releases its authorisation.
- * The caller settles a payment that was already captured.
+ * Declines or cancels bookings, frees their seats and releases their authorisations.
+ * The caller settles the payments that were already captured.
  */
-export async function endBooking(
+export async function endBookings(
   transaction: Transaction,
-  booking: Row.Booking,
-  endReason: BookingEndReason,
-  changes: BookingChanges = {},
+  endings: BookingEnding[],
 ): Promise<void> {
-  await transitionBooking(transaction, booking, endReason, {
-    ...changes,
-    endReason,
-    expiresAt: null,
-    boardingCode: null,
-    endedAt: transaction.clock.now(),
-  });
-  await freeSeats(transaction, booking);
-  if (isAwaitingConfirmation(booking.status)) await requestReconciliation(transaction, booking.id);
+  if (endings.length === 0) return;
+  await transitionBookings(
+    transaction,
+    endings.map(({ booking, endReason, declineReason, at = transaction.clock.now() }) => ({
+      booking,
+      event: endReason,
+      changes: { endReason, declineReason, expiresAt: null, boardingCode: null, endedAt: at },
+    })),
+  );
+  const bookings = endings.map(({ booking }) => booking);
+  await freeSeats(transaction, bookings);
+  await requestReconciliation(
+    transaction,
+    bookings.filter(({ status }) => isAwaitingConfirmation(status)).map(({ id }) => id),
+  );
 }
 
-export async function freeSeats({ db }: Transaction, { lockId }: Row.Booking): Promise<void> {
-  await db.seatClaim.deleteMany({ where: { lockId } });
+export async function freeSeats({ db }: Transaction, bookings: Row.Booking[]): Promise<void> {
+  await db.seatClaim.deleteMany({
+    where: { lockId: { in: bookings.map(({ lockId }) => lockId) } },
+  });
 }
 
 /** A booking's claims carry its deadline, which is how search and the sweep see it. */

@@ -25,13 +25,15 @@ export interface NewNotice {
   rideId?: string;
   bookingId?: string;
   details?: NoticeDetails;
+  /** Defaults to now. A notice of a deadline carries that deadline, however late it is applied. */
+  at?: Date;
 }
 
 export async function createNotices(transaction: Transaction, notices: NewNotice[]): Promise<void> {
   if (notices.length === 0) return;
-  const at = transaction.clock.now();
+  const now = transaction.clock.now();
   const rows = await transaction.db.notice.createManyAndReturn({
-    data: notices.map((notice) => ({
+    data: notices.map(({ at = now, ...notice }) => ({
       ...notice,
       details: notice.details ?? {},
       at,

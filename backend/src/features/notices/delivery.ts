@@ -4,11 +4,12 @@ import type { Language } from '@ekraah/core/i18n';
 import { describeNotice } from '@ekraah/core/notices';
 import { isPendingRequest } from '@ekraah/core/rides';
 import { toIndiaTime } from '@ekraah/core/time';
-import { runTransaction, type Context, type Transaction } from '../../lib/context';
+import type { Context, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { enqueueJobs } from '../../lib/jobs';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
-import { queueSms } from '../sms';
+import { runSweepBatch } from '../../lib/sweep-batch';
+import { queueSmsBatch } from '../sms';
 import { loadNoticeSerializer } from './serializers';
 
 export const DELIVER_NOTICE_JOB = 'deliver-notice';
@@ -34,30 +35,30 @@ export async function deliverNotices(context: Context, joinedIds: string): Promi
 export async function sendUnreadNoticesBySms(context: Context): Promise<number> {
   const rows = await context.db.notice.findMany({
     where: { smsDueAt: { lte: context.clock.now() } },
-    include: { user: { select: { phone: true, language: true } } },
+    select: { id: true },
     orderBy: { smsDueAt: 'asc' },
     take: SWEEP_BATCH_SIZE,
   });
-  if (rows.length === 0) return 0;
+  const ids = rows.map(({ id }) => id);
+  const batch = await runSweepBatch(context, sendUnreadNoticesBySms.name, ids, queueNoticeSms);
+  return batch.finishedCount;
+}
 
-  await runTransaction(context, async (transaction) => {
-    const toNotice = await loadNoticeSerializer(transaction, rows);
-    for (const row of await excludeStaleNotices(transaction, rows)) {
-      const { phone, language } = row.user;
-      if (!phone) continue;
-      await queueSms(transaction, {
-        userId: row.userId,
-        mentionedUserId: row.actorId,
-        to: phone,
-        text: formatSms(toNotice(row), language),
-      });
-    }
-    await transaction.db.notice.updateMany({
-      where: { id: { in: rows.map((row) => row.id) } },
-      data: { smsDueAt: null },
-    });
+async function queueNoticeSms(transaction: Transaction, noticeIds: string[]): Promise<void> {
+  const rows = await transaction.db.notice.updateManyAndReturn({
+    where: { id: { in: noticeIds }, smsDueAt: { not: null } },
+    data: { smsDueAt: null },
+    include: { user: { select: { phone: true, language: true } } },
   });
-  return rows.length;
+  const toNotice = await loadNoticeSerializer(transaction, rows);
+  const currentRows = await excludeStaleNotices(transaction, rows);
+  const messages = currentRows.flatMap((row) => {
+    const { phone, language } = row.user;
+    if (!phone) return [];
+    const text = formatSms(toNotice(row), language);
+    return [{ userId: row.userId, mentionedUserId: row.actorId, to: phone, text }];
+  });
+  await queueSmsBatch(transaction, messages);
 }
 
 /** Excludes a request that is no longer pending, and an acceptance that is no longer confirmed. */

@@ -1,5 +1,5 @@
 export { addGatewayTimeouts } from './gateway-timeouts';
-export { recordCapture, scheduleRideEarnings, settleBooking } from './ledger';
+export { recordCapture, settleBooking, settleBookings } from './ledger';
 export { reconcileDuePayments, reconcilePayment, type OrderState } from './reconciliation';
 export {
   countPendingPayments,
@@ -7,3 +7,4 @@ export {
   RECONCILE_PAYMENT_JOB,
   requestReconciliation,
 } from './reconciliation-queue';
+export { scheduleRideEarnings } from './unpaid-earnings';

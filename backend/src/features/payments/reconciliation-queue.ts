@@ -14,18 +14,19 @@ export async function openPayment(transaction: Transaction, booking: Row.Booking
   await transaction.db.payment.create({
     data: { bookingId: booking.id, amountInr: booking.amountInr },
   });
-  await requestReconciliation(transaction, booking.id);
+  await requestReconciliation(transaction, [booking.id]);
 }
 
-/** Records that the gateway may no longer agree with the booking. */
+/** Records that the gateway may no longer agree with the bookings. */
 export async function requestReconciliation(
   transaction: Transaction,
-  bookingId: string,
+  bookingIds: string[],
 ): Promise<void> {
+  if (bookingIds.length === 0) return;
   await transaction.db.$executeRaw`
     UPDATE payments SET reconcile_at = now(), attempt_count = 0, revision = revision + 1
-    WHERE booking_id = ${bookingId}::uuid`;
-  await enqueueJobs(transaction, RECONCILE_PAYMENT_JOB, [bookingId]);
+    WHERE booking_id = ANY(${bookingIds}::uuid[])`;
+  await enqueueJobs(transaction, RECONCILE_PAYMENT_JOB, bookingIds);
 }
 
 export async function findDuePayment(

@@ -4,17 +4,21 @@ import { payoutRoutes } from './routes';
 import {
   countPendingPayouts,
   SEND_PAYOUT_JOB,
-  sendPayout,
   sendPendingPayouts,
+  sendQueuedPayout,
 } from './send-payouts';
 
 export { findBankAccount, saveBankAccount } from './bank-accounts';
-export { payOutUserNow } from './create-payouts';
-export { getUnpayableEarningInr, payOutAndDeleteBankAccount } from './final-payout';
+export { payOutUsersNow } from './create-payouts';
+export {
+  getUnpayableEarningInr,
+  listUnpayableEarnings,
+  payOutAndDeleteBankAccounts,
+} from './final-payout';
 
 export const payoutsFeature: Feature = {
   routes: payoutRoutes,
-  jobHandlers: [{ jobName: SEND_PAYOUT_JOB, handleJob: sendPayout }],
+  jobHandlers: [{ jobName: SEND_PAYOUT_JOB, handleJob: sendQueuedPayout }],
   sweepTasks: [payOutDueEarnings],
   outboxes: [
     { name: 'payouts', sendPending: sendPendingPayouts, countPending: countPendingPayouts },

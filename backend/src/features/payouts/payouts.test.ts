@@ -7,7 +7,7 @@ import { expect, it } from 'vitest';
 import { runTransaction } from '../../lib/context';
 import { refundDisputedBooking } from '../ride-lifecycle';
 import { lockUser } from '../users';
-import { payOutUserNow } from './create-payouts';
+import { payOutUsersNow } from './create-payouts';
 
 // Each ride ends on Sunday the 10th at 18:00, too late for Monday the 11th.
 const PAYOUT_TIME = '2027-01-18T00:00:00+05:30';
@@ -34,7 +34,7 @@ async function completeMondayRide({ driver, rider }) {
 function payOutNow(driver) {
   return runTransaction(backend.context, async (transaction) => {
     await lockUser(transaction, driver.id);
-    return payOutUserNow(transaction, driver.id);
+    await payOutUsersNow(transaction, [driver.id]);
   });
 }
 
@@ -46,6 +46,17 @@ it('pays on the first Monday that is at least 24 hours after the ride', async ()
   await backend.setClock(PAYOUT_TIME);
 
   expect(await listSentAmounts(driver)).toEqual([80]);
+});
+
+it('pays each driver of one sweep their own earnings', async () => {
+  const first = await createCompletedRide(backend);
+  const second = { driver: await backend.createDriver(), rider: first.rider };
+  await completeMondayRide(second);
+
+  await backend.setClock(PAYOUT_TIME);
+
+  expect(await listSentAmounts(first.driver)).toEqual([80]);
+  expect(await listSentAmounts(second.driver)).toEqual([100]);
 });
 
 it("pays a week's earnings together, once", async () => {

@@ -1,4 +1,5 @@
 import { runTransaction, type Context } from '../../lib/context';
+import type { Row } from '../../lib/database';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
 import { createNotices } from '../notices';
 import { addGatewayTimeouts } from '../payments';
@@ -6,16 +7,20 @@ import { decryptAccountDetails } from './bank-accounts';
 
 export const SEND_PAYOUT_JOB = 'send-payout';
 
-/** The payout's id is its idempotency key, so the job and the sweep may both call the gateway. */
-export async function sendPayout(context: Context, id: string): Promise<void> {
+export async function sendQueuedPayout(context: Context, id: string): Promise<void> {
   const payout = await context.db.payout.findUnique({ where: { id } });
-  if (!payout?.encryptedDetails) return;
-  const { userId, amountInr } = payout;
+  if (payout) await sendPayout(context, payout);
+}
+
+/** The payout's id is its idempotency key, so the job and the sweep may both call the gateway. */
+async function sendPayout(context: Context, payout: Row.Payout): Promise<void> {
+  const { id, userId, amountInr, encryptedDetails } = payout;
+  if (!encryptedDetails) return;
 
   await addGatewayTimeouts(context.payments).payout({
     idempotencyKey: id,
     amountInr,
-    account: decryptAccountDetails(context.config, payout.encryptedDetails),
+    account: decryptAccountDetails(context.config, encryptedDetails),
   });
 
   await runTransaction(context, async (transaction) => {
@@ -36,10 +41,9 @@ export function countPendingPayouts({ db }: Context): Promise<number> {
 export async function sendPendingPayouts(context: Context): Promise<number> {
   const payouts = await context.db.payout.findMany({
     where: { sentAt: null },
-    select: { id: true },
     orderBy: { sentAt: 'asc' },
     take: SWEEP_BATCH_SIZE,
   });
-  const results = await Promise.allSettled(payouts.map(({ id }) => sendPayout(context, id)));
+  const results = await Promise.allSettled(payouts.map((payout) => sendPayout(context, payout)));
   return results.filter((result) => result.status === 'fulfilled').length;
 }

@@ -1,5 +1,5 @@
 import type { DataContext, Transaction } from '../../lib/context';
-import { getUnpayableEarningInr } from '../payouts';
+import { listUnpayableEarnings } from '../payouts';
 import { buildUserRidesQuery } from './user-rides';
 
 /** Whether the user is a party to an open dispute, or was in the car of an open SOS incident. */
@@ -11,7 +11,7 @@ async function hasOpenCase({ db }: DataContext, userId: string): Promise<boolean
     SELECT review_cases.id FROM bookings JOIN review_cases ON booking_id = bookings.id
     WHERE driver_id = ${userId}::uuid AND kind = 'dispute' AND closed_at IS NULL
     UNION ALL
-    SELECT id FROM sos_events WHERE status = 'open' AND ride_id IN (${buildUserRidesQuery(userId)})
+    SELECT id FROM sos_events WHERE status = 'open' AND ride_id IN (${buildUserRidesQuery([userId])})
     LIMIT 1`;
   return openCases.length > 0;
 }
@@ -21,20 +21,23 @@ async function hasOpenCase({ db }: DataContext, userId: string): Promise<boolean
  * since that could reveal the SOS of someone else in the car.
  */
 export async function flagOpenItems(transaction: Transaction, userId: string): Promise<void> {
-  if (await hasOpenCase(transaction, userId)) await createDeletionFlag(transaction, userId);
-  else await flagUnpayableEarnings(transaction, userId);
+  if (await hasOpenCase(transaction, userId)) await createDeletionFlags(transaction, [userId]);
+  else await flagUnpayableEarnings(transaction, [userId]);
 }
 
 export async function flagUnpayableEarnings(
   transaction: Transaction,
-  userId: string,
+  userIds: string[],
 ): Promise<void> {
-  const amountInr = await getUnpayableEarningInr(transaction, userId);
-  if (amountInr > 0) await createDeletionFlag(transaction, userId);
+  const earnings = await listUnpayableEarnings(transaction, userIds);
+  const owedUserIds = earnings.map(({ userId }) => userId);
+  await createDeletionFlags(transaction, owedUserIds);
 }
 
-async function createDeletionFlag({ db, clock }: Transaction, userId: string): Promise<void> {
-  await db.reviewCase.create({ data: { kind: 'deletion_flag', userId, openedAt: clock.now() } });
+async function createDeletionFlags({ db, clock }: Transaction, userIds: string[]): Promise<void> {
+  await db.reviewCase.createMany({
+    data: userIds.map((userId) => ({ kind: 'deletion_flag', userId, openedAt: clock.now() })),
+  });
 }
 
 export async function withdrawDeletionFlag({ db }: Transaction, userId: string): Promise<void> {

@@ -1,7 +1,9 @@
 import { startTestBackend } from '@ekraah/test/backend';
 import { createBookedRide, createCompletedRide } from '@ekraah/test/booking-scenarios';
-import { bookSeats, completeRide } from '@ekraah/test/bookings';
+import { bookSeats, completeRide, pickUpRider, startRide } from '@ekraah/test/bookings';
 import { expect, it } from 'vitest';
+import { runTransaction } from '../../lib/context';
+import { completeRideAsSupport } from '../ride-lifecycle';
 
 const backend = await startTestBackend();
 
@@ -32,6 +34,25 @@ it("adds up two riders' savings as one trip of their driver", async () => {
     tripCount: 1,
     co2SavedKg: expect.closeTo(4.8),
   });
+});
+
+it('counts one trip for a driver whose two riders are dropped together by support', async () => {
+  const { driver, ride, booking } = await createBookedRide(backend);
+  const secondBooking = await bookSeats(await backend.createUser(), ride, { seatNos: [2] });
+  await backend.setClock(ride.departAt);
+  await startRide(driver, ride);
+  await pickUpRider(driver, booking);
+  await pickUpRider(driver, secondBooking);
+
+  await runTransaction(backend.context, (transaction) =>
+    completeRideAsSupport(transaction, ride.id),
+  );
+
+  const expectedTotals = { tripCount: 1, co2SavedKg: expect.closeTo(4.8) };
+  expect((await listMonths(driver)).items[0]).toMatchObject(expectedTotals);
+  expect(await backend.db.user.findUnique({ where: { id: driver.id } })).toMatchObject(
+    expectedTotals,
+  );
 });
 
 it('counts nothing before the drop', async () => {

@@ -52,9 +52,9 @@ async function createSingleRide(
   routedOffer: RoutedOffer,
   departAt: Date,
 ): Promise<Publication> {
-  const fields = buildRideFields(routedOffer, departAt);
-  const departureErrors = findDepartureErrors(departAt, fields.mode, transaction.clock.now());
+  const ride = { ...buildRideFields(routedOffer, departAt), driverId: driver.id };
+  const departureErrors = findDepartureErrors(departAt, ride.mode, transaction.clock.now());
   await assertOfferValid(transaction, driver, routedOffer, departureErrors);
-  await assertNoConflictingRides(transaction, driver.id, [fields]);
-  return { rides: await insertRides(transaction, driver.id, [fields]) };
+  await assertNoConflictingRides(transaction, [ride]);
+  return { rides: await insertRides(transaction, [ride]) };
 }

@@ -3,6 +3,7 @@ import {
   getRiderCancellationEvent,
   getRiderCancellationReason,
   getSettlement,
+  type Settlement,
   type SettlementReason,
 } from '@ekraah/core/bookings';
 import type { Booking, BookingEndReason } from '@ekraah/core/entities';
@@ -10,7 +11,7 @@ import { runTransaction, type Context, type Transaction } from '../../lib/contex
 import type { Row } from '../../lib/database';
 import {
   assertTransition,
-  endBooking,
+  endBookings,
   getBooking,
   lockBooking,
   requireBookingRole,
@@ -19,10 +20,16 @@ import {
   type LockedBooking,
 } from '../bookings';
 import { createNotices, type NewNotice } from '../notices';
-import { settleBooking } from '../payments';
+import { settleBooking, settleBookings } from '../payments';
 import { assertAutoCancelNotDue } from '../rides';
-import { completeRideIfFinished } from './complete-ride';
+import { completeFinishedRides } from './complete-ride';
 import { assertExpectedRefund, type CancellationRequest } from './expected-refund';
+
+interface BookingCancellation extends LockedBooking {
+  endReason: BookingEndReason;
+  /** Decides how the payment is split. */
+  reason: SettlementReason;
+}
 
 export async function cancelBooking(
   context: Context,
@@ -36,27 +43,27 @@ export async function cancelBooking(
     const locked = await lockBooking(transaction, identity);
     const { endReason } = locked.booking;
     if (endReason === 'rider_cancelled' || endReason === 'request_withdrawn') return;
-    assertAutoCancelNotDue(locked.ride, transaction.clock.now());
-    await cancelAsRider(transaction, locked, request);
+    const now = transaction.clock.now();
+    assertAutoCancelNotDue(locked.ride, now);
+
+    const cancellation = toRiderCancellation(locked, now);
+    assertTransition(locked.booking, cancellation.endReason);
+    assertExpectedRefund(request, getSettlement(locked.booking, cancellation.reason).refundInr);
+    await cancelLockedBookings(transaction, [cancellation]);
   });
   return getBooking(context, riderId, bookingId);
 }
 
-export async function cancelAsRider(
-  transaction: Transaction,
-  locked: LockedBooking,
-  request: CancellationRequest = {},
-): Promise<void> {
-  const { ride, booking } = locked;
-  const endReason = getRiderCancellationEvent(booking.status);
-  const settlementReason = getRiderCancellationReason(ride.departAt, transaction.clock.now());
-  assertTransition(booking, endReason);
-  assertExpectedRefund(request, getSettlement(booking, settlementReason).refundInr);
-  await cancelLockedBooking(transaction, locked, endReason, settlementReason);
+export function toRiderCancellation(locked: LockedBooking, now: Date): BookingCancellation {
+  return {
+    ...locked,
+    endReason: getRiderCancellationEvent(locked.booking.status),
+    reason: getRiderCancellationReason(locked.ride.departAt, now),
+  };
 }
 
-export function cancelAsSupport(transaction: Transaction, locked: LockedBooking): Promise<void> {
-  return cancelLockedBooking(transaction, locked, 'support_cancelled', 'support_cancelled');
+export function toSupportCancellation(locked: LockedBooking): BookingCancellation {
+  return { ...locked, endReason: 'support_cancelled', reason: 'support_cancelled' };
 }
 
 /**
@@ -69,31 +76,35 @@ export async function refundDisputedBooking(
 ): Promise<number> {
   const locked = await lockBooking(transaction, identity);
   if (canRiderCancel(locked.booking.status)) {
-    await cancelLockedBooking(transaction, locked, 'support_cancelled', 'dispute');
+    await cancelLockedBookings(transaction, [
+      { ...toSupportCancellation(locked), reason: 'dispute' },
+    ]);
   } else {
     await settleBooking(transaction, locked, 'dispute');
   }
   return getSettlement(locked.booking, 'dispute').refundInr;
 }
 
-async function cancelLockedBooking(
+/** Cancels live bookings of one rider, who has at most one on each ride. */
+export async function cancelLockedBookings(
   transaction: Transaction,
-  locked: LockedBooking,
-  endReason: BookingEndReason,
-  settlementReason: SettlementReason,
+  cancellations: BookingCancellation[],
 ): Promise<void> {
-  const { ride, booking } = locked;
-  await endBooking(transaction, booking, endReason);
-  const { refundInr, earningInr } = await settleBooking(transaction, locked, settlementReason);
+  await endBookings(transaction, cancellations);
+  const settlements = await settleBookings(transaction, cancellations);
+  await createNotices(transaction, settlements.flatMap(buildCancellationNotices));
+  await completeFinishedRides(
+    transaction,
+    cancellations.map(({ ride }) => ride),
+  );
+}
 
-  const notices: NewNotice[] = [];
-  if (booking.status === 'requested') notices.push(toDriverNotice(booking, 'request_withdrawn'));
-  if (booking.status === 'confirmed') {
-    notices.push(
-      toDriverNotice(booking, 'booking_cancelled', { amountInr: earningInr }),
-      toRiderNotice(booking, 'refund_issued', { amountInr: refundInr }),
-    );
-  }
-  await createNotices(transaction, notices);
-  await completeRideIfFinished(transaction, ride);
+function buildCancellationNotices(settlement: LockedBooking & Settlement): NewNotice[] {
+  const { booking, refundInr, earningInr } = settlement;
+  if (booking.status === 'requested') return [toDriverNotice(booking, 'request_withdrawn')];
+  if (booking.status !== 'confirmed') return [];
+  return [
+    toDriverNotice(booking, 'booking_cancelled', { amountInr: earningInr }),
+    toRiderNotice(booking, 'refund_issued', { amountInr: refundInr }),
+  ];
 }

@@ -157,3 +157,39 @@ describe('a ride that is never started', () => {
     expect(await listNoticeKinds(driver)).toContain('ride_auto_cancelled');
   });
 });
+
+describe('rides that one sweep cancels together', () => {
+  /** Books one ride of a new driver at 18:00 on each of `dates`, and sweeps after the last. */
+  async function autoCancelRidesOn(dates) {
+    const [driver, rider] = [await backend.createDriver(), await backend.createUser()];
+    const rides = [];
+    for (const date of dates) {
+      const ride = await publishRide(driver, { departAt: `2027-${date}T18:00:00+05:30` });
+      await bookSeats(rider, ride);
+      rides.push(ride);
+    }
+    await backend.setClock('2027-01-20T12:00:00+05:30');
+    return { driver, rider, rides };
+  }
+
+  it('are each refunded at their own deadline', async () => {
+    const { rider } = await autoCancelRidesOn(['01-10', '01-11']);
+
+    const refunds = await backend.db.ledgerEntry.findMany({
+      where: { userId: rider.id, kind: 'refund' },
+      orderBy: { at: 'asc' },
+    });
+    expect(refunds.map(({ at }) => at.toISOString())).toEqual([
+      '2027-01-10T14:30:00.000Z',
+      '2027-01-11T14:30:00.000Z',
+    ]);
+  });
+
+  it('open one review case, for the third strike', async () => {
+    const { driver, rides } = await autoCancelRidesOn(['01-13', '01-12', '01-11', '01-10']);
+
+    expect(await backend.db.reviewCase.findMany({ where: { userId: driver.id } })).toMatchObject([
+      { kind: 'three_strikes', rideId: rides[1].id },
+    ]);
+  });
+});

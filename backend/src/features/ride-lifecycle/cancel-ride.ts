@@ -1,16 +1,29 @@
 import type { RideCancellationPreview } from '@ekraah/core/api/ride-lifecycle';
 import type { Ride } from '@ekraah/core/entities';
 import { getRideCancellationCost, getRideCancellationRefundInr } from '@ekraah/core/lifecycle';
+import { getOnlyItem } from '../../lib/collections';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { lockRideSeats, toRiderNotice } from '../bookings';
 import { createNotices } from '../notices';
-import { settleBooking } from '../payments';
+import { settleBookings } from '../payments';
 import { assertRideDriver, getRide, toRide } from '../rides';
 import { lockUser } from '../users';
 import { assertExpectedRefund, type CancellationRequest } from './expected-refund';
-import { assertRideTransition, closeRide } from './ride-transitions';
-import { addStrike, countRecentStrikes } from './strikes';
+import {
+  assertRideTransition,
+  closeRides,
+  listEndingBookings,
+  loadRideEndings,
+  type RideEnding,
+} from './ride-transitions';
+import { addStrikes, countRecentStrikes } from './strikes';
+
+interface RideCancellationOptions extends CancellationRequest {
+  isStrikeWaived?: boolean;
+  /** The time of a ride's end, refunds, notices and strike. Defaults to now. */
+  getEndTime?: (ride: Row.Ride) => Date;
+}
 
 export async function previewRideCancellation(
   context: Context,
@@ -37,32 +50,46 @@ export function cancelRide(
     const ride = await lockRideSeats(transaction, rideId);
     assertRideDriver(ride, driverId);
     if (ride.status === 'cancelled') return toRide(ride);
-    return toRide(await cancelLockedRide(transaction, ride, { expectedRefundInr }));
+    return toRide(getOnlyItem(await cancelLockedRides(transaction, [ride], { expectedRefundInr })));
   });
 }
 
-/** Cancels a ride with its refunds, notices and strike. The caller locks the driver, then the ride. */
-export async function cancelLockedRide(
+/** Cancels rides with their refunds, notices and strikes. The caller locks drivers, then rides. */
+export async function cancelLockedRides(
   transaction: Transaction,
-  ride: Row.Ride,
-  options: CancellationRequest & { isStrikeWaived?: boolean } = {},
-): Promise<Row.Ride> {
-  assertRideTransition(ride, 'cancel');
-  const bookings = await transaction.db.booking.findMany({ where: { rideId: ride.id } });
-  const { refundInr, givesStrike } = getRideCancellationCost(bookings);
+  rides: Row.Ride[],
+  options: RideCancellationOptions = {},
+): Promise<Row.Ride[]> {
+  for (const ride of rides) assertRideTransition(ride, 'cancel');
+  const endings = await loadRideEndings(transaction, rides, options.getEndTime);
+  const { refundInr } = getRideCancellationCost(endings.flatMap(({ bookings }) => bookings));
   assertExpectedRefund(options, refundInr);
 
-  for (const booking of bookings) await refundRider(transaction, ride, booking);
-  if (givesStrike && !options.isStrikeWaived) await addStrike(transaction, ride);
-  return closeRide(transaction, ride, bookings, 'cancel');
+  await refundRiders(transaction, endings);
+  if (!options.isStrikeWaived) {
+    const strikes = endings
+      .filter(({ bookings }) => getRideCancellationCost(bookings).givesStrike)
+      .map(({ ride, at }) => ({ rideId: ride.id, driverId: ride.driverId, at }));
+    await addStrikes(transaction, strikes);
+  }
+  return closeRides(transaction, endings, 'cancel');
 }
 
-async function refundRider(transaction: Transaction, ride: Row.Ride, booking: Row.Booking) {
-  const amountInr = getRideCancellationRefundInr(booking);
-  if (amountInr === 0) return;
-  await settleBooking(transaction, { ride, booking }, 'ride_cancelled');
+async function refundRiders(transaction: Transaction, endings: RideEnding[]): Promise<void> {
+  const settlements = await settleBookings(
+    transaction,
+    listEndingBookings(endings)
+      .filter(({ booking }) => getRideCancellationRefundInr(booking) > 0)
+      .map((refund) => ({ ...refund, reason: 'ride_cancelled' })),
+  );
   // A rider whose booking is still live learns of the refund from the cancellation notice.
-  if (booking.endedAt) {
-    await createNotices(transaction, [toRiderNotice(booking, 'refund_issued', { amountInr })]);
-  }
+  await createNotices(
+    transaction,
+    settlements
+      .filter(({ booking }) => booking.endedAt)
+      .map(({ booking, refundInr, at }) => ({
+        ...toRiderNotice(booking, 'refund_issued', { amountInr: refundInr }),
+        at,
+      })),
+  );
 }

@@ -1,12 +1,18 @@
 import type { Ride } from '@ekraah/core/entities';
 import { haveAllRidersFinished, isWaitingOrAboard } from '@ekraah/core/lifecycle';
+import { getOnlyItem, sumValues } from '../../lib/collections';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
 import { lockRideSeats } from '../bookings';
 import { createNotices } from '../notices';
 import { assertRideDriver, toRide } from '../rides';
-import { assertRideTransition, closeRide } from './ride-transitions';
+import {
+  assertRideTransition,
+  closeRides,
+  loadRideEndings,
+  type RideEnding,
+} from './ride-transitions';
 
 export function endRide(context: Context, driverId: string, rideId: string): Promise<Ride> {
   return runTransaction(context, async (transaction) => {
@@ -15,34 +21,41 @@ export function endRide(context: Context, driverId: string, rideId: string): Pro
     if (ride.status === 'completed') return toRide(ride);
     assertRideTransition(ride, 'complete');
 
-    const bookings = await transaction.db.booking.findMany({ where: { rideId } });
-    if (bookings.some(isWaitingOrAboard)) {
+    const ending = getOnlyItem(await loadRideEndings(transaction, [ride]));
+    if (ending.bookings.some(isWaitingOrAboard)) {
       throw new ApiError('riders_remaining', `Ride ${rideId} has a rider aboard or waiting`);
     }
-    return toRide(await completeRide(transaction, ride, bookings));
+    return toRide(getOnlyItem(await completeRides(transaction, [ending])));
   });
 }
 
-/** Completes a locked ride if its last rider has been dropped or was a no-show. */
-export async function completeRideIfFinished(
+/** Completes each locked ride whose last rider has been dropped or was a no-show. */
+export async function completeFinishedRides(
   transaction: Transaction,
-  ride: Row.Ride,
+  rides: Row.Ride[],
 ): Promise<void> {
-  if (ride.status !== 'started') return;
-  const bookings = await transaction.db.booking.findMany({ where: { rideId: ride.id } });
-  if (haveAllRidersFinished(bookings)) await completeRide(transaction, ride, bookings);
+  const startedRides = rides.filter(({ status }) => status === 'started');
+  const endings = await loadRideEndings(transaction, startedRides);
+  await completeRides(
+    transaction,
+    endings.filter(({ bookings }) => haveAllRidersFinished(bookings)),
+  );
 }
 
-export async function completeRide(
+export async function completeRides(
   transaction: Transaction,
-  ride: Row.Ride,
-  bookings: Row.Booking[],
-): Promise<Row.Ride> {
-  if (bookings.some(({ status }) => status === 'dropped')) {
-    const amountInr = bookings.reduce((sum, { earnedInr }) => sum + earnedInr, 0);
-    await createNotices(transaction, [
-      { userId: ride.driverId, kind: 'trip_completed', rideId: ride.id, details: { amountInr } },
-    ]);
-  }
-  return closeRide(transaction, ride, bookings, 'complete');
+  endings: RideEnding[],
+): Promise<Row.Ride[]> {
+  await createNotices(
+    transaction,
+    endings
+      .filter(({ bookings }) => bookings.some(({ status }) => status === 'dropped'))
+      .map(({ ride, bookings }) => ({
+        userId: ride.driverId,
+        kind: 'trip_completed',
+        rideId: ride.id,
+        details: { amountInr: sumValues(bookings.map(({ earnedInr }) => earnedInr)) },
+      })),
+  );
+  return closeRides(transaction, endings, 'complete');
 }

@@ -3,7 +3,7 @@ import { cancelUnstartedRides, reportOverdueRides } from './ride-deadlines';
 import { rideLifecycleRoutes } from './routes';
 
 export { refundDisputedBooking } from './cancel-booking';
-export { cancelLockedRide } from './cancel-ride';
+export { cancelLockedRides } from './cancel-ride';
 export { recordPickupArrivals } from './pickup-arrivals';
 export { assertRideStarted } from './ride-transitions';
 export { cancelRideAsSupport, completeRideAsSupport } from './support-actions';

@@ -14,7 +14,7 @@ import {
 } from '../bookings';
 import { createNotices } from '../notices';
 import { settleBooking } from '../payments';
-import { completeRideIfFinished } from './complete-ride';
+import { completeFinishedRides } from './complete-ride';
 import { assertRideStarted } from './ride-transitions';
 
 export async function markNoShow(
@@ -33,12 +33,12 @@ export async function markNoShow(
     assertWaitElapsed(booking, now);
 
     await transitionBooking(transaction, booking, 'rider_absent', { endedAt: now });
-    await freeSeats(transaction, booking);
+    await freeSeats(transaction, [booking]);
     const { refundInr } = await settleBooking(transaction, { ride, booking }, 'no_show');
     await createNotices(transaction, [
       toRiderNotice(booking, 'marked_no_show', { amountInr: refundInr }),
     ]);
-    await completeRideIfFinished(transaction, ride);
+    await completeFinishedRides(transaction, [ride]);
   });
   return getBooking(context, driverId, bookingId);
 }

@@ -15,12 +15,11 @@ export async function recordPickupArrivals(
   const reachedIds = waitingBookings
     .filter(({ pickup }) => isCarAtPickup(carPosition, pickup))
     .map(({ id }) => id);
-  // A ping does not hold the ride's lock, so one statement for several rows could deadlock with a
-  // cancellation that updates them in another order.
-  for (const id of reachedIds) {
-    await db.booking.updateMany({
-      where: { id, carArrivedAt: null },
-      data: { carArrivedAt: clock.now() },
-    });
-  }
+  if (reachedIds.length === 0) return;
+
+  // Without the ride's lock, this could deadlock with a cancellation that updates the same rows.
+  await db.$executeRaw`
+    UPDATE bookings SET car_arrived_at = ${clock.now()}
+    WHERE ride_id = (SELECT id FROM rides WHERE id = ${rideId}::uuid FOR NO KEY UPDATE)
+      AND id = ANY(${reachedIds}::uuid[]) AND car_arrived_at IS NULL`;
 }

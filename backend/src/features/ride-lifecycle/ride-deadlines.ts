@@ -1,39 +1,25 @@
 import { AUTO_CANCEL_DELAY_MS, OVERDUE_DELAY_MS } from '@ekraah/core/lifecycle';
 import { addMilliseconds } from '@ekraah/core/time';
-import {
-  backdateTransaction,
-  runTransaction,
-  type Context,
-  type Transaction,
-} from '../../lib/context';
+import type { Context, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
-import { lockRideSeats } from '../bookings';
-import { createNotices, type NewNotice } from '../notices';
-import { lockUser } from '../users';
-import { cancelLockedRide } from './cancel-ride';
-
-type RideIdentity = Pick<Row.Ride, 'id' | 'driverId'>;
+import { runSweepBatch } from '../../lib/sweep-batch';
+import { lockSeatsOfRides } from '../bookings';
+import { createNotices } from '../notices';
+import { lockUsers } from '../users';
+import { cancelLockedRides } from './cancel-ride';
 
 export async function cancelUnstartedRides(context: Context): Promise<number> {
   const latestDepartAt = addMilliseconds(context.clock.now(), -AUTO_CANCEL_DELAY_MS);
-  const dueRides = await context.db.ride.findMany({
+  const rides = await context.db.ride.findMany({
     where: { status: 'scheduled', departAt: { lte: latestDepartAt } },
-    select: { id: true, driverId: true },
+    select: { id: true },
     orderBy: { departAt: 'asc' },
     take: SWEEP_BATCH_SIZE,
   });
-  if (dueRides.length === 0) return 0;
-
-  const cancelledIds = await runTransaction(context, (transaction) =>
-    cancelEmptyRides(transaction, dueRides, latestDepartAt),
-  );
-  for (const ride of dueRides.filter(({ id }) => !cancelledIds.has(id))) {
-    await runTransaction(context, (transaction) =>
-      cancelUnstartedRide(transaction, ride, latestDepartAt),
-    );
-  }
-  return dueRides.length;
+  const rideIds = rides.map(({ id }) => id);
+  const batch = await runSweepBatch(context, cancelUnstartedRides.name, rideIds, autoCancelRides);
+  return batch.finishedCount;
 }
 
 /** Opens one review case for each ride that is still running long after its arrival time. */
@@ -65,44 +51,31 @@ export async function reportOverdueRides({ db, clock }: Context): Promise<number
   return rides.length;
 }
 
-/** Most unstarted rides never had a seat locked, so one statement cancels them. Returns their ids. */
-async function cancelEmptyRides(
-  transaction: Transaction,
-  dueRides: RideIdentity[],
-  latestDepartAt: Date,
-): Promise<Set<string>> {
+async function autoCancelRides(transaction: Transaction, rideIds: string[]): Promise<void> {
   const { db, clock } = transaction;
-  const lockedRides = await db.$queryRaw<{ id: string }[]>`
-    SELECT id FROM rides WHERE id = ANY(${dueRides.map(({ id }) => id)}::uuid[])
-    FOR NO KEY UPDATE SKIP LOCKED`;
-  const cancelledRides = await db.ride.updateManyAndReturn({
-    where: {
-      id: { in: lockedRides.map(({ id }) => id) },
-      status: 'scheduled',
-      departAt: { lte: latestDepartAt },
-      seatLocks: { none: {} },
-    },
-    data: { status: 'cancelled', endedAt: clock.now() },
-    select: { id: true, driverId: true },
+  const owners = await db.ride.findMany({
+    where: { id: { in: rideIds } },
+    select: { driverId: true },
   });
-  await createNotices(transaction, cancelledRides.map(toAutoCancelNotice));
-  return new Set(cancelledRides.map(({ id }) => id));
+  const driverIds = owners.map(({ driverId }) => driverId);
+  await lockUsers(transaction, driverIds);
+  const lockedRides = await lockSeatsOfRides(transaction, rideIds);
+  const dueRides = lockedRides.filter(
+    (ride) => ride.status === 'scheduled' && getAutoCancelTime(ride) <= clock.now(),
+  );
+
+  await cancelLockedRides(transaction, dueRides, { getEndTime: getAutoCancelTime });
+  await createNotices(
+    transaction,
+    dueRides.map((ride) => ({
+      userId: ride.driverId,
+      kind: 'ride_auto_cancelled',
+      rideId: ride.id,
+      at: getAutoCancelTime(ride),
+    })),
+  );
 }
 
-async function cancelUnstartedRide(
-  transaction: Transaction,
-  { id, driverId }: RideIdentity,
-  latestDepartAt: Date,
-): Promise<void> {
-  await lockUser(transaction, driverId);
-  const ride = await lockRideSeats(transaction, id);
-  if (ride.status !== 'scheduled' || ride.departAt > latestDepartAt) return;
-  const deadline = addMilliseconds(ride.departAt, AUTO_CANCEL_DELAY_MS);
-  const backdatedTransaction = backdateTransaction(transaction, deadline);
-  await cancelLockedRide(backdatedTransaction, ride);
-  await createNotices(backdatedTransaction, [toAutoCancelNotice(ride)]);
-}
-
-function toAutoCancelNotice({ id, driverId }: RideIdentity): NewNotice {
-  return { userId: driverId, kind: 'ride_auto_cancelled', rideId: id };
+function getAutoCancelTime({ departAt }: Row.Ride): Date {
+  return addMilliseconds(departAt, AUTO_CANCEL_DELAY_MS);
 }

@@ -1,37 +1,45 @@
 import { toIndiaTime } from '@ekraah/core/time';
 import type { Transaction } from '../../lib/context';
-import type { Row } from '../../lib/database';
+import { Prisma, type Row } from '../../lib/database';
 
-/** Adds a dropped booking to the totals of its rider and its driver, who must both be locked. */
+/** Adds a ride's newly dropped bookings to the totals of their riders and driver, who are locked. */
 export async function addToUserTotals(
-  transaction: Transaction,
-  booking: Row.Booking,
+  { db }: Transaction,
+  rideId: string,
+  bookings: Row.Booking[],
 ): Promise<void> {
-  await addToTotals(transaction, booking.riderId, booking, 1);
+  // A ride is one trip for its driver, however many riders it carries, so only its first drop counts.
+  const dropCount = await db.booking.count({ where: { rideId, status: 'dropped' } });
+  const firstDrop = dropCount === bookings.length ? bookings[0] : undefined;
+  const rows = bookings.flatMap((booking) => [
+    toIncrementRow(booking.riderId, booking, 1),
+    toIncrementRow(booking.driverId, booking, booking === firstDrop ? 1 : 0),
+  ]);
+  const increments = Prisma.sql`
+    (VALUES ${Prisma.join(rows)}) AS increments (user_id, month, trips, co2_kg, fuel_litres)`;
 
-  // A ride is one trip for its driver, however many riders it carries.
-  const dropCount = await transaction.db.booking.count({
-    where: { rideId: booking.rideId, status: 'dropped' },
-  });
-  await addToTotals(transaction, booking.driverId, booking, dropCount === 1 ? 1 : 0);
+  await db.$executeRaw`
+    UPDATE users SET (trip_count, co2_saved_kg, fuel_saved_litres) = (
+      SELECT trip_count + sum(trips), co2_saved_kg + sum(co2_kg), fuel_saved_litres + sum(fuel_litres)
+      FROM ${increments} WHERE user_id = users.id
+    )
+    WHERE id IN (SELECT user_id FROM ${increments})`;
+  await db.$executeRaw`
+    INSERT INTO eco_months (user_id, month, trip_count, co2_saved_kg, fuel_saved_litres)
+    SELECT user_id, month, sum(trips), sum(co2_kg), sum(fuel_litres)
+    FROM ${increments} GROUP BY user_id, month
+    ON CONFLICT (user_id, month) DO UPDATE SET
+      trip_count = eco_months.trip_count + excluded.trip_count,
+      co2_saved_kg = eco_months.co2_saved_kg + excluded.co2_saved_kg,
+      fuel_saved_litres = eco_months.fuel_saved_litres + excluded.fuel_saved_litres`;
 }
 
-async function addToTotals(
-  { db }: Transaction,
+function toIncrementRow(
   userId: string,
   { pickupAt, co2SavedKg, fuelSavedLitres }: Row.Booking,
   tripCount: number,
-): Promise<void> {
+): Prisma.Sql {
   const month = toIndiaTime(pickupAt).toISODate({ precision: 'month' });
-  const increments = {
-    tripCount: { increment: tripCount },
-    co2SavedKg: { increment: co2SavedKg },
-    fuelSavedLitres: { increment: fuelSavedLitres },
-  };
-  await db.user.update({ where: { id: userId }, data: increments });
-  await db.ecoMonth.upsert({
-    where: { userId_month: { userId, month } },
-    create: { userId, month, tripCount, co2SavedKg, fuelSavedLitres },
-    update: increments,
-  });
+  return Prisma.sql`
+    (${userId}::uuid, ${month}, ${tripCount}::integer, ${co2SavedKg}::float8, ${fuelSavedLitres}::float8)`;
 }

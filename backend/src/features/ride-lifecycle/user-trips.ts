@@ -1,11 +1,12 @@
 import { canRiderCancel, getCancellationRefundInr, getSettlement } from '@ekraah/core/bookings';
 import { ACTIVE_RIDE_STATUSES, LIVE_BOOKING_STATUSES } from '@ekraah/core/entities';
 import { getRideCancellationCost, isWaitingOrAboard } from '@ekraah/core/lifecycle';
+import { sumValues } from '../../lib/collections';
 import type { DataContext, Transaction } from '../../lib/context';
-import { lockBooking, lockRidesInOrder } from '../bookings';
+import { lockSeatsOfRides } from '../bookings';
 import { listLockedRideIds, releaseActiveLocks } from '../seat-locks';
-import { cancelAsRider, cancelAsSupport } from './cancel-booking';
-import { cancelLockedRide } from './cancel-ride';
+import { cancelLockedBookings, toRiderCancellation, toSupportCancellation } from './cancel-booking';
+import { cancelLockedRides } from './cancel-ride';
 
 interface UserTripCancellationPreview {
   /** The user drives a started ride, or is waiting for or aboard one. */
@@ -81,23 +82,35 @@ export async function cancelUserTrips(
 ): Promise<void> {
   const isBySupport = cancelledBy === 'support';
   const { rides, bookings } = await loadActiveTrips(transaction, userId);
-  const lockedRides = await lockRidesInOrder(transaction, [
+  const lockedRides = await lockSeatsOfRides(transaction, [
     ...rides.map((ride) => ride.id),
     ...bookings.map((booking) => booking.rideId),
     ...(await listLockedRideIds(transaction, userId)),
   ]);
 
   await releaseActiveLocks(transaction, { riderId: userId });
-  for (const ride of lockedRides.values()) {
-    if (ride.driverId !== userId || ride.status !== 'scheduled') continue;
-    await cancelLockedRide(transaction, ride, { isStrikeWaived: isBySupport });
-  }
-  for (const booking of bookings) {
-    const locked = await lockBooking(transaction, booking);
-    if (!canRiderCancel(locked.booking.status)) continue;
-    if (isBySupport) await cancelAsSupport(transaction, locked);
-    else await cancelAsRider(transaction, locked);
-  }
+  await cancelLockedRides(
+    transaction,
+    lockedRides.filter(({ driverId, status }) => driverId === userId && status === 'scheduled'),
+    { isStrikeWaived: isBySupport },
+  );
+
+  // The bookings may have changed before their rides were locked.
+  const lockedBookings = await transaction.db.booking.findMany({
+    where: { id: { in: bookings.map(({ id }) => id) } },
+    include: { ride: true },
+  });
+  const now = transaction.clock.now();
+  await cancelLockedBookings(
+    transaction,
+    lockedBookings
+      .filter(({ status }) => canRiderCancel(status))
+      .map(({ ride, ...booking }) =>
+        isBySupport
+          ? toSupportCancellation({ ride, booking })
+          : toRiderCancellation({ ride, booking }, now),
+      ),
+  );
 }
 
 async function loadActiveTrips({ db }: DataContext, userId: string) {
@@ -111,8 +124,4 @@ async function loadActiveTrips({ db }: DataContext, userId: string) {
       include: { ride: { select: { status: true, departAt: true } } },
     }),
   };
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }

@@ -9,10 +9,19 @@ export async function getRide({ db }: DataContext, rideId: string): Promise<Row.
   return requireFound(await db.ride.findUnique({ where: { id: rideId } }), `Ride ${rideId}`);
 }
 
-/** Serialises every change to a ride, its seats and its bookings, and returns the current row. */
+/**
+ * Serialises every change to rides, their seats and their bookings, and returns the current rows.
+ * Locking in the order of their ids prevents deadlocks.
+ */
+export async function lockRides({ db }: Transaction, rideIds: string[]): Promise<Row.Ride[]> {
+  await db.$executeRaw`
+    SELECT FROM rides WHERE id = ANY(${rideIds}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
+  return db.ride.findMany({ where: { id: { in: rideIds } }, orderBy: { id: 'asc' } });
+}
+
 export async function lockRide(transaction: Transaction, rideId: string): Promise<Row.Ride> {
-  await transaction.db.$executeRaw`SELECT FROM rides WHERE id = ${rideId}::uuid FOR NO KEY UPDATE`;
-  return getRide(transaction, rideId);
+  const [ride] = await lockRides(transaction, [rideId]);
+  return requireFound(ride, `Ride ${rideId}`);
 }
 
 export function assertRideDriver(ride: RideIdentity, userId: string): void {

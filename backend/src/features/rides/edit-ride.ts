@@ -2,12 +2,13 @@ import type { BodyOf } from '@ekraah/core/api/endpoint';
 import type { rideEndpoints } from '@ekraah/core/api/rides';
 import { pickRideOffer, type Ride } from '@ekraah/core/entities';
 import { findDepartureErrors } from '@ekraah/core/rides';
+import { getOnlyItem } from '../../lib/collections';
 import { runTransaction, type Context } from '../../lib/context';
 import { lockUser } from '../users';
 import { assertRideDriver, getRide, lockRide } from './access';
 import { assertRideEditable } from './held-rides';
 import { assertOfferValid, buildRideFields, routeOffer } from './offers';
-import { updateRide } from './ride-writes';
+import { updateRides } from './ride-writes';
 import { assertNoConflictingRides } from './schedule-conflicts';
 import { toRide } from './serializers';
 
@@ -51,8 +52,9 @@ export function editRide(
 
       const ride = await lockRide(transaction, rideId);
       await assertRideEditable(transaction, ride);
-      await assertNoConflictingRides(transaction, driverId, [fields], [rideId]);
-      return toRide(await updateRide(transaction, ride, { ...fields, editedAt: now }));
+      await assertNoConflictingRides(transaction, [{ ...fields, driverId }], [rideId]);
+      const edit = { ride, fields: { ...fields, editedAt: now } };
+      return toRide(getOnlyItem(await updateRides(transaction, [edit])));
     });
   });
 }

@@ -6,12 +6,13 @@ export {
   getRide,
   listRideMemberIds,
   lockRide,
+  lockRides,
   requireRideMember,
 } from './access';
 export { runWithOfferLock } from './edit-ride';
 export { assertAutoCancelNotDue, assertRideEditable, findHeldRideIds } from './held-rides';
 export { assertOfferValid, buildRideFields, routeOffer, type RoutedOffer } from './offers';
-export { insertRides, RIDE_PUBLISHED_JOB, updateRide } from './ride-writes';
+export { insertRides, RIDE_PUBLISHED_JOB, updateRides } from './ride-writes';
 export {
   assertNoConflictingRides,
   assertNoScheduleConflict,

@@ -3,7 +3,7 @@ import { buildRideRequest, DEFAULT_DEPART_AT } from '@ekraah/test/rides';
 import { expect, it } from 'vitest';
 import { runTransaction } from '../../lib/context';
 import { buildRideFields, routeOffer } from './offers';
-import { insertRides, RIDE_PUBLISHED_JOB, updateRide } from './ride-writes';
+import { insertRides, RIDE_PUBLISHED_JOB, updateRides } from './ride-writes';
 
 const backend = await startTestBackend();
 
@@ -20,8 +20,8 @@ async function countJobsAfterInsertAndEdit(changes) {
   const fields = buildRideFields(routedOffer, departAt);
 
   return runTransaction(backend.context, async (transaction) => {
-    const [ride] = await insertRides(transaction, driver.id, [fields]);
-    await updateRide(transaction, ride, { ...fields, ...changes });
+    const [ride] = await insertRides(transaction, [{ ...fields, driverId: driver.id }]);
+    await updateRides(transaction, [{ ride, fields: { ...fields, ...changes } }]);
     const jobs = await transaction.db.$queryRaw`
       SELECT id FROM graphile_worker.jobs
       WHERE task_identifier = ${RIDE_PUBLISHED_JOB} AND created_at = now()`;

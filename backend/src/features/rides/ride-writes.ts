@@ -1,3 +1,4 @@
+import { updateRows } from '../../lib/batch-update';
 import type { Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { enqueueJobs } from '../../lib/jobs';
@@ -6,17 +7,23 @@ import type { RideFields } from './offers';
 /** Enqueued with the id of each ride that is published, or whose time or route changes. */
 export const RIDE_PUBLISHED_JOB = 'ride-published';
 
-type NewRide = RideFields & Partial<Pick<Row.Ride, 'seriesId' | 'seriesDate'>>;
+type NewRide = RideFields &
+  Pick<Row.Ride, 'driverId'> &
+  Partial<Pick<Row.Ride, 'seriesId' | 'seriesDate'>>;
+
+interface RideEdit {
+  ride: Row.Ride;
+  fields: RideFields & Partial<Pick<Row.Ride, 'editedAt'>>;
+}
 
 /** Returns the new rows, earliest first. */
 export async function insertRides(
   transaction: Transaction,
-  driverId: string,
   newRides: NewRide[],
 ): Promise<Row.Ride[]> {
   const createdAt = transaction.clock.now();
   const rides = await transaction.db.ride.createManyAndReturn({
-    data: newRides.map((ride) => ({ ...ride, driverId, createdAt })),
+    data: newRides.map((ride) => ({ ...ride, createdAt })),
   });
   await enqueueJobs(
     transaction,
@@ -26,17 +33,23 @@ export async function insertRides(
   return rides.sort((a, b) => a.departAt.getTime() - b.departAt.getTime());
 }
 
-/** The caller must hold the ride's lock, and have checked that nobody holds a seat. */
-export async function updateRide(
+/** The caller must hold the rides' locks, and have checked that nobody holds a seat. */
+export async function updateRides(
   transaction: Transaction,
-  ride: Row.Ride,
-  fields: RideFields & Partial<Pick<Row.Ride, 'editedAt'>>,
-): Promise<Row.Ride> {
-  if (fields.polyline !== ride.polyline || fields.departAt.getTime() !== ride.departAt.getTime()) {
-    await enqueueJobs(transaction, RIDE_PUBLISHED_JOB, [ride.id]);
-  }
-  return transaction.db.ride.update({
-    where: { id: ride.id },
-    data: { ...fields, vertexSeconds: { set: fields.vertexSeconds } },
-  });
+  edits: RideEdit[],
+): Promise<Row.Ride[]> {
+  await enqueueJobs(
+    transaction,
+    RIDE_PUBLISHED_JOB,
+    edits.filter(changesTimeOrRoute).map(({ ride }) => ride.id),
+  );
+  return updateRows(
+    transaction,
+    'rides',
+    edits.map(({ ride, fields }) => ({ row: ride, changes: fields })),
+  );
+}
+
+function changesTimeOrRoute({ ride, fields }: RideEdit): boolean {
+  return fields.polyline !== ride.polyline || fields.departAt.getTime() !== ride.departAt.getTime();
 }

@@ -1,9 +1,10 @@
 import { safetyEvents, type SosChange } from '@ekraah/core/api/safety';
 import { MINUTE_MS } from '@ekraah/core/time';
-import { runTransaction, type Context } from '../../lib/context';
+import type { Context, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
-import { queueSms } from '../sms';
+import { runSweepBatch } from '../../lib/sweep-batch';
+import { queueSmsBatch } from '../sms';
 import { translateSms } from './sms-texts';
 
 export const ESCALATION_DELAY_MS = 2 * MINUTE_MS;
@@ -28,25 +29,29 @@ export async function announceSosChange(
 }
 
 export async function escalateUntakenIncidents(context: Context): Promise<number> {
-  const { db, clock, config } = context;
-  const incidents = await db.sosEvent.findMany({
-    where: { escalateAt: { lte: clock.now() } },
-    select: { id: true, userId: true },
+  const incidents = await context.db.sosEvent.findMany({
+    where: { escalateAt: { lte: context.clock.now() } },
+    select: { id: true },
     take: SWEEP_BATCH_SIZE,
   });
-  for (const { id, userId } of incidents) {
-    await runTransaction(context, async (transaction) => {
-      const { count } = await transaction.db.sosEvent.updateMany({
-        where: { id, escalateAt: { not: null } },
-        data: { escalateAt: null },
-      });
-      if (count === 0) return;
-      const text = translateSms('en', 'escalation', {
-        minutes: ESCALATION_DELAY_MS / MINUTE_MS,
-        url: `${config.publicUrl}/admin`,
-      });
-      await queueSms(transaction, { userId, to: config.onCallPhone, text });
-    });
-  }
-  return incidents.length;
+  const ids = incidents.map(({ id }) => id);
+  const batch = await runSweepBatch(context, escalateUntakenIncidents.name, ids, escalateIncidents);
+  return batch.finishedCount;
+}
+
+async function escalateIncidents(transaction: Transaction, incidentIds: string[]): Promise<void> {
+  const { db, config } = transaction;
+  const incidents = await db.sosEvent.updateManyAndReturn({
+    where: { id: { in: incidentIds }, escalateAt: { not: null } },
+    data: { escalateAt: null },
+    select: { userId: true },
+  });
+  const text = translateSms('en', 'escalation', {
+    minutes: ESCALATION_DELAY_MS / MINUTE_MS,
+    url: `${config.publicUrl}/admin`,
+  });
+  await queueSmsBatch(
+    transaction,
+    incidents.map(({ userId }) => ({ userId, to: config.onCallPhone, text })),
+  );
 }

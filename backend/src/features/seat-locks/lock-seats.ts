@@ -5,7 +5,7 @@ import { getClaimRange } from '@ekraah/core/matching';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { ApiError, createFieldError, requireFound } from '../../lib/errors';
-import { lockRidesInOrder } from '../bookings';
+import { lockSeatsOfRides } from '../bookings';
 import { assertCanJoinRide, quoteRide } from '../quotes';
 import { assertAutoCancelNotDue, assertNoScheduleConflict } from '../rides';
 import { assertCanTravel, lockUser } from '../users';
@@ -24,8 +24,11 @@ export function lockSeats(
     const rider = await lockUser(transaction, riderId);
     assertCanTravel(rider);
     const previousRideIds = await listLockedRideIds(transaction, riderId);
-    const rides = await lockRidesInOrder(transaction, [rideId, ...previousRideIds]);
-    const ride = requireFound(rides.get(rideId), `Ride ${rideId}`);
+    const rides = await lockSeatsOfRides(transaction, [rideId, ...previousRideIds]);
+    const ride = requireFound(
+      rides.find(({ id }) => id === rideId),
+      `Ride ${rideId}`,
+    );
 
     const quote = requireQuote(context, ride, request);
     await assertCanJoinRide(transaction, ride, rider, { ...quote, seatCount: seatNos.length });

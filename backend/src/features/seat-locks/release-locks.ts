@@ -31,7 +31,7 @@ export async function listLockedRideIds({ db }: Transaction, riderId: string): P
 /** Frees the seats of the unspent locks that match `filter`. The caller must hold their rides' locks. */
 export async function releaseActiveLocks(
   { db }: Transaction,
-  filter: { id: string } | { riderId: string } | { rideId: string },
+  filter: { id: string } | { riderId: string } | { rideId: { in: string[] } },
 ): Promise<void> {
   const seatLocks = await db.seatLock.updateManyAndReturn({
     where: { ...filter, status: 'active' },

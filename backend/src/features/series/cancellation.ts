@@ -2,7 +2,7 @@ import { isScheduledDate } from '@ekraah/core/recurrence';
 import { toIndiaDate } from '@ekraah/core/time';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
 import { createFieldError } from '../../lib/errors';
-import { cancelLockedRide } from '../ride-lifecycle';
+import { cancelLockedRides } from '../ride-lifecycle';
 import { assertRideEditable, lockRide } from '../rides';
 import { lockUser } from '../users';
 import { assertSeriesNotEnded, getOwnSeries } from './access';
@@ -43,7 +43,7 @@ async function cancelOpenRide(transaction: Transaction, rideId: string): Promise
   const ride = await lockRide(transaction, rideId);
   if (ride.status === 'cancelled') return;
   await assertRideEditable(transaction, ride);
-  await cancelLockedRide(transaction, ride);
+  await cancelLockedRides(transaction, [ride]);
 }
 
 export function endSeries(context: Context, driverId: string, seriesId: string): Promise<void> {
@@ -52,9 +52,7 @@ export function endSeries(context: Context, driverId: string, seriesId: string):
     const series = await getOwnSeries(transaction, driverId, seriesId);
     if (series.endedAt) return;
     await markSeriesEnded(transaction, { id: seriesId });
-    for (const ride of await lockOpenRides(transaction, series)) {
-      await cancelLockedRide(transaction, ride);
-    }
+    await cancelLockedRides(transaction, await lockOpenRides(transaction, series));
   });
 }
 

@@ -35,7 +35,7 @@ export async function createSeries(
       nextTopUpAt: getNextTopUpAt(schedule, now),
     },
   });
-  const newRides = await buildMissingRides(transaction, series, routedOffer);
-  await assertNoConflictingRides(transaction, driver.id, newRides);
-  return { seriesId: series.id, rides: await insertRides(transaction, driver.id, newRides) };
+  const newRides = await buildMissingRides(transaction, [{ series, routedOffer }]);
+  await assertNoConflictingRides(transaction, newRides);
+  return { seriesId: series.id, rides: await insertRides(transaction, newRides) };
 }

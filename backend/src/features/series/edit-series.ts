@@ -11,14 +11,14 @@ import { isDepartureAllowed } from '@ekraah/core/rides';
 import { parseIndiaDateTime, toIndiaDate } from '@ekraah/core/time';
 import { runTransaction, type Context, type Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
-import { cancelLockedRide } from '../ride-lifecycle';
+import { cancelLockedRides } from '../ride-lifecycle';
 import {
   assertNoConflictingRides,
   assertOfferValid,
   buildRideFields,
   insertRides,
   runWithOfferLock,
-  updateRide,
+  updateRides,
   type RoutedOffer,
 } from '../rides';
 import { lockUser } from '../users';
@@ -64,31 +64,36 @@ async function applySeriesToRides(
   series: Row.RideSeries,
   routedOffer: RoutedOffer,
 ): Promise<void> {
-  const updates = [];
+  const unscheduledRides = [];
+  const edits = [];
   for (const ride of await lockOpenRides(transaction, series)) {
     if (ride.seriesDate !== null && !isScheduledDate(series, ride.seriesDate)) {
-      await cancelUnscheduledRide(transaction, ride);
+      unscheduledRides.push(ride);
       continue;
     }
     const departAt = findUpdatedDeparture(series, ride, transaction.clock.now());
-    if (departAt) updates.push({ ride, fields: buildRideFields(routedOffer, departAt) });
+    if (departAt) edits.push({ ride, fields: buildRideFields(routedOffer, departAt) });
   }
+  await cancelUnscheduledRides(transaction, unscheduledRides);
 
-  const newRides = await buildMissingRides(transaction, series, routedOffer);
+  const newRides = await buildMissingRides(transaction, [{ series, routedOffer }]);
   await assertNoConflictingRides(
     transaction,
-    series.driverId,
-    [...updates.map(({ fields }) => fields), ...newRides],
-    updates.map(({ ride }) => ride.id),
+    [...edits.map(({ ride, fields }) => ({ ...ride, ...fields })), ...newRides],
+    edits.map(({ ride }) => ride.id),
   );
-  for (const { ride, fields } of updates) await updateRide(transaction, ride, fields);
-  await insertRides(transaction, series.driverId, newRides);
+  await updateRides(transaction, edits);
+  await insertRides(transaction, newRides);
 }
 
-/** Frees the ride's date, which the driver did not cancel, for a later edit that restores it. */
-async function cancelUnscheduledRide(transaction: Transaction, ride: Row.Ride): Promise<void> {
-  await cancelLockedRide(transaction, ride);
-  await transaction.db.ride.update({ where: { id: ride.id }, data: { seriesDate: null } });
+/** Frees the rides' dates, which the driver did not cancel, for a later edit that restores them. */
+async function cancelUnscheduledRides(transaction: Transaction, rides: Row.Ride[]): Promise<void> {
+  if (rides.length === 0) return;
+  await cancelLockedRides(transaction, rides);
+  await transaction.db.ride.updateMany({
+    where: { id: { in: rides.map(({ id }) => id) } },
+    data: { seriesDate: null },
+  });
 }
 
 /**

@@ -3,9 +3,15 @@ import { pickRideOffer } from '@ekraah/core/entities';
 import { listOccurrences, type Occurrence } from '@ekraah/core/recurrence';
 import { isDepartureAllowed } from '@ekraah/core/rides';
 import { parseIndiaDateTime, toIndiaDate } from '@ekraah/core/time';
+import { groupBy } from '../../lib/collections';
 import type { Context, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { buildRideFields, findHeldRideIds, routeOffer, type RoutedOffer } from '../rides';
+
+export interface RoutedSeries {
+  series: Row.RideSeries;
+  routedOffer: RoutedOffer;
+}
 
 /** Routes the offer of `series`, with any `changes` applied to it. */
 export function routeSeries(
@@ -22,28 +28,33 @@ export function routeSeries(
   );
 }
 
-/** The rides that the window lacks. A date that has a ride in any status is not missing. */
-export async function buildMissingRides(
-  { db, clock }: Transaction,
-  series: Row.RideSeries,
-  routedOffer: RoutedOffer,
-) {
+/** The rides that each series' window lacks. A date that has a ride in any status is not missing. */
+export async function buildMissingRides({ db, clock }: Transaction, routedSeries: RoutedSeries[]) {
   const now = clock.now();
   const rides = await db.ride.findMany({
-    where: { seriesId: series.id, seriesDate: { gte: toIndiaDate(now) } },
-    select: { seriesDate: true },
+    where: {
+      seriesId: { in: routedSeries.map(({ series }) => series.id) },
+      seriesDate: { gte: toIndiaDate(now) },
+    },
+    select: { seriesId: true, seriesDate: true },
   });
-  const usedDates = new Set([...series.skippedDates, ...rides.map((ride) => ride.seriesDate)]);
-  const isMissing = ({ date, departAt }: Occurrence) =>
-    !usedDates.has(date) && isDepartureAllowed(departAt, series.mode, now);
+  const ridesBySeriesId = groupBy(rides, (ride) => ride.seriesId);
 
-  return listOccurrences(series, now)
-    .filter(isMissing)
-    .map(({ date, departAt }) => ({
-      ...buildRideFields(routedOffer, departAt),
-      seriesId: series.id,
-      seriesDate: date,
-    }));
+  return routedSeries.flatMap(({ series, routedOffer }) => {
+    const rideDates = ridesBySeriesId.get(series.id)?.map((ride) => ride.seriesDate) ?? [];
+    const usedDates = new Set([...series.skippedDates, ...rideDates]);
+    const isMissing = ({ date, departAt }: Occurrence) =>
+      !usedDates.has(date) && isDepartureAllowed(departAt, series.mode, now);
+
+    return listOccurrences(series, now)
+      .filter(isMissing)
+      .map(({ date, departAt }) => ({
+        ...buildRideFields(routedOffer, departAt),
+        driverId: series.driverId,
+        seriesId: series.id,
+        seriesDate: date,
+      }));
+  });
 }
 
 /** Locks the series' future scheduled rides, and returns those that are not held. */

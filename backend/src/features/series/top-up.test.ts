@@ -1,7 +1,9 @@
 import { startTestBackend, TEST_START_TIME } from '@ekraah/test/backend';
+import { countBlockedQueries } from '@ekraah/test/databases';
 import { listDepartures, publishRide, publishSeries } from '@ekraah/test/rides';
 import { expect, it } from 'vitest';
 import { runTransaction } from '../../lib/context';
+import { lockUser } from '../users';
 import { endAllSeries } from './cancellation';
 
 const backend = await startTestBackend();
@@ -69,6 +71,36 @@ it('skips a date that overlaps another trip, with one notice', async () => {
   expect(items.filter(({ kind }) => kind === 'series_ride_skipped')).toMatchObject([
     { details: { tripAt: '2027-01-25T02:30:00.000Z' } },
   ]);
+});
+
+it('skips the later of two overlapping dates that one sweep adds for a driver', async () => {
+  const { driver } = await publishMondays({ departAt: '2027-01-25T08:10:00+05:30' });
+  await publishSeries(driver, { weekdays: [1], departAt: '2027-01-25T08:00:00+05:30' });
+  const { driver: otherDriver } = await publishMondays({ departAt: '2027-01-25T08:10:00+05:30' });
+
+  await backend.setClock('2027-01-11T09:00:00+05:30');
+
+  expect(await listDepartures(driver)).toEqual(['01-25 08:00']);
+  expect(await listDepartures(otherDriver)).toEqual(['01-25 08:10']);
+});
+
+it('uses an edit that commits after the sweep has routed the series', async () => {
+  const { driver, seriesId } = await publishMondays();
+
+  const { sweep } = await runTransaction(backend.context, async (transaction) => {
+    await lockUser(transaction, driver.id);
+    const result = { sweep: backend.setClock(TOP_UP_TIME) };
+    await expect.poll(() => countBlockedQueries(backend.db)).toBe(1);
+    await transaction.db.rideSeries.update({
+      where: { id: seriesId },
+      data: { pricePerSeatInr: 90 },
+    });
+    return result;
+  });
+  await sweep;
+
+  const where = { seriesId, seriesDate: '2027-01-25' };
+  expect(await backend.db.ride.findMany({ where })).toMatchObject([{ pricePerSeatInr: 90 }]);
 });
 
 it.each([

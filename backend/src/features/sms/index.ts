@@ -7,7 +7,7 @@ import {
   sendQueuedSms,
 } from './outbox';
 
-export { queueSms } from './outbox';
+export { queueSms, queueSmsBatch } from './outbox';
 
 export const smsFeature: Feature = {
   jobHandlers: [{ jobName: SEND_SMS_JOB, handleJob: sendQueuedSms }],

@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS, SECOND_MS } from '@ekraah/core/time';
+import { getOnlyItem } from '../../lib/collections';
 import type { Context, Transaction } from '../../lib/context';
 import { enqueueJobs } from '../../lib/jobs';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
@@ -20,17 +21,28 @@ interface SmsRequest {
   lifetimeMs?: number;
 }
 
-/** Returns the id of the outbox row, whose `sentAt` is set once the vendor accepts the message. */
-export async function queueSms(
+/** Returns the ids of the outbox rows, whose `sentAt` is set once the vendor accepts the message. */
+export async function queueSmsBatch(
   transaction: Transaction,
-  { lifetimeMs = DAY_MS, ...message }: SmsRequest,
-): Promise<string> {
+  requests: SmsRequest[],
+): Promise<string[]> {
+  if (requests.length === 0) return [];
   const createdAt = transaction.clock.now();
-  const { id } = await transaction.db.smsMessage.create({
-    data: { ...message, createdAt, expiresAt: addMilliseconds(createdAt, lifetimeMs) },
+  const messages = await transaction.db.smsMessage.createManyAndReturn({
+    data: requests.map(({ lifetimeMs = DAY_MS, ...message }) => ({
+      ...message,
+      createdAt,
+      expiresAt: addMilliseconds(createdAt, lifetimeMs),
+    })),
+    select: { id: true },
   });
-  await enqueueJobs(transaction, SEND_SMS_JOB, [id]);
-  return id;
+  const ids = messages.map(({ id }) => id);
+  await enqueueJobs(transaction, SEND_SMS_JOB, ids);
+  return ids;
+}
+
+export async function queueSms(transaction: Transaction, request: SmsRequest): Promise<string> {
+  return getOnlyItem(await queueSmsBatch(transaction, [request]));
 }
 
 export function sendQueuedSms({ db, clock, locks, sms }: Context, id: string): Promise<void> {

@@ -45,10 +45,16 @@ export function assertCanTravel(user: Row.User): void {
 }
 
 /**
- * Serialises changes that depend on a user's other records, and returns the current row.
- * To avoid deadlocks, a transaction locks a user before it locks a ride.
+ * Serialises changes that depend on a user's other records, and returns the current rows.
+ * To avoid deadlocks, a transaction locks users before rides, and in the order of their ids.
  */
-export async function lockUser({ db }: Transaction, userId: string): Promise<Row.User> {
-  await db.$executeRaw`SELECT FROM users WHERE id = ${userId}::uuid FOR NO KEY UPDATE`;
-  return requireFound(await db.user.findUnique({ where: { id: userId } }), `User ${userId}`);
+export async function lockUsers({ db }: Transaction, userIds: string[]): Promise<Row.User[]> {
+  await db.$executeRaw`
+    SELECT FROM users WHERE id = ANY(${userIds}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
+  return db.user.findMany({ where: { id: { in: userIds } } });
+}
+
+export async function lockUser(transaction: Transaction, userId: string): Promise<Row.User> {
+  const [user] = await lockUsers(transaction, [userId]);
+  return requireFound(user, `User ${userId}`);
 }

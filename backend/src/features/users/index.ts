@@ -8,6 +8,7 @@ export {
   assertReviewer,
   isReviewer,
   lockUser,
+  lockUsers,
 } from './account-state';
 export { loadOwnUser, PUBLIC_PROFILE_SELECT, toPublicProfile } from './serializers';
 

@@ -66,11 +66,10 @@ async function replaceImages(
   imageIds: string[],
 ): Promise<void> {
   await db.documentImage.deleteMany({ where: { documentId, id: { notIn: imageIds } } });
-  for (const [sideIndex, id] of imageIds.entries()) {
-    const { count } = await db.documentImage.updateMany({
-      where: { id, userId, OR: [{ documentId: null }, { documentId }] },
-      data: { documentId, sideIndex },
-    });
-    if (count === 0) throw createFieldError('imageIds', 'unknown_image');
-  }
+  const attachedCount = await db.$executeRaw`
+    UPDATE document_images
+    SET document_id = ${documentId}::uuid, side_index = array_position(${imageIds}::uuid[], id) - 1
+    WHERE id = ANY(${imageIds}::uuid[]) AND user_id = ${userId}::uuid
+      AND (document_id IS NULL OR document_id = ${documentId}::uuid)`;
+  if (attachedCount < imageIds.length) throw createFieldError('imageIds', 'unknown_image');
 }

@@ -4,6 +4,7 @@ import {
   isApprovedDriver,
   isReadyForReview,
 } from '@ekraah/core/verification';
+import { updateRows } from '../../lib/batch-update';
 import type { Transaction } from '../../lib/context';
 import type { Prisma, Row } from '../../lib/database';
 
@@ -11,18 +12,24 @@ import type { Prisma, Row } from '../../lib/database';
  * Derives `User.verification`, `isDriver`, `reviewQueuedAt` and each `Vehicle.verification` from
  * the user's documents. Nothing else writes these columns. The caller holds the user's lock.
  */
-export async function refreshVerification({ db }: Transaction, userId: string): Promise<Row.User> {
+export async function refreshVerification(
+  transaction: Transaction,
+  userId: string,
+): Promise<Row.User> {
+  const { db } = transaction;
   const documents = await db.verificationDocument.findMany({
     where: { userId },
     orderBy: { submittedAt: 'asc' },
   });
 
-  for (const vehicle of await db.vehicle.findMany({ where: { ownerId: userId } })) {
+  const vehicles = await db.vehicle.findMany({ where: { ownerId: userId } });
+  const updates = vehicles.flatMap((vehicle) => {
     const verification = getDocumentStatus(documents, 'rc', vehicle.id);
-    if (verification !== vehicle.verification) {
-      await db.vehicle.update({ where: { id: vehicle.id }, data: { verification } });
-    }
-  }
+    return verification === vehicle.verification
+      ? []
+      : [{ row: vehicle, changes: { verification } }];
+  });
+  await updateRows(transaction, 'vehicles', updates);
 
   const oldestPending = documents.find((document) => document.status === 'pending');
   return db.user.update({

@@ -1,12 +1,12 @@
 import { DEFAULT_PREFERENCES } from '@ekraah/core/entities';
 import type { Row } from '../../../lib/database';
-import { banPhone } from '../../auth';
+import { banPhones } from '../../auth';
 import type { PurgeScope } from './purge-scope';
 
 type RetainedUserColumn = 'id' | 'createdAt' | 'deletionRequestedAt' | 'ratingAvg' | 'ratingCount';
 
-/** The row stays, since payment records and other people's trips refer to it. */
-export function anonymizeAccount({ db, clock, userId }: PurgeScope) {
+/** The rows stay, since payment records and other people's trips refer to them. */
+export function anonymizeAccounts({ db, clock, anyUser }: PurgeScope) {
   const data: Omit<Row.User, RetainedUserColumn> = {
     authId: null,
     email: null,
@@ -28,12 +28,12 @@ export function anonymizeAccount({ db, clock, userId }: PurgeScope) {
     suspensionNote: null,
     purgedAt: clock.now(),
   };
-  return db.user.update({ where: { id: userId }, data });
+  return db.user.updateMany({ where: { id: anyUser }, data });
 }
 
-export function anonymizeVehicles({ db, clock, userId }: PurgeScope) {
+export function anonymizeVehicles({ db, clock, anyUser }: PurgeScope) {
   return db.vehicle.updateMany({
-    where: { ownerId: userId },
+    where: { ownerId: anyUser },
     data: {
       make: '',
       model: '',
@@ -45,7 +45,8 @@ export function anonymizeVehicles({ db, clock, userId }: PurgeScope) {
   });
 }
 
-export async function banSuspendedPhone(scope: PurgeScope): Promise<void> {
-  const { suspendedAt, phone } = scope.user;
-  if (suspendedAt && phone) await banPhone(scope, phone);
+export async function banSuspendedPhones(scope: PurgeScope): Promise<void> {
+  const suspendedUsers = scope.users.filter(({ suspendedAt }) => suspendedAt);
+  const phones = suspendedUsers.flatMap(({ phone }) => phone ?? []);
+  await banPhones(scope, phones);
 }

@@ -1,6 +1,6 @@
 import type { Prisma } from '../../../lib/database';
-import { payOutAndDeleteBankAccount } from '../../payouts';
-import { anonymizeAccount, anonymizeVehicles, banSuspendedPhone } from './account';
+import { payOutAndDeleteBankAccounts } from '../../payouts';
+import { anonymizeAccounts, anonymizeVehicles, banSuspendedPhones } from './account';
 import type { PurgeScope } from './purge-scope';
 import { anonymizeRatings, eraseCases, eraseIncidents, eraseNotices, eraseSms } from './texts';
 import { anonymizeBookings, anonymizeRides, anonymizeSeatLocks } from './trips';
@@ -16,47 +16,49 @@ type PurgeRule =
  * model, so a new table does not compile until it is classified here.
  */
 export const PURGE_PLAN: Record<Prisma.ModelName, PurgeRule> = {
-  Session: ({ db, userId }) => db.session.deleteMany({ where: { userId } }),
-  OtpChallenge: ({ db, userId }) => db.otpChallenge.deleteMany({ where: { userId } }),
-  ProfilePhoto: ({ db, userId }) => db.profilePhoto.deleteMany({ where: { userId } }),
-  DocumentImage: ({ db, userId }) => db.documentImage.deleteMany({ where: { userId } }),
-  VerificationDocument: ({ db, userId }) =>
-    db.verificationDocument.deleteMany({ where: { userId } }),
-  BankAccount: (scope) => payOutAndDeleteBankAccount(scope, scope.userId),
-  EcoMonth: ({ db, userId }) => db.ecoMonth.deleteMany({ where: { userId } }),
-  SavedPlace: ({ db, userId }) => db.savedPlace.deleteMany({ where: { userId } }),
-  SavedSearch: ({ db, userId }) => db.savedSearch.deleteMany({ where: { userId } }),
-  Block: ({ db, userId }) =>
-    db.block.deleteMany({ where: { OR: [{ blockerId: userId }, { blockedId: userId }] } }),
+  Session: ({ db, anyUser }) => db.session.deleteMany({ where: { userId: anyUser } }),
+  OtpChallenge: ({ db, anyUser }) => db.otpChallenge.deleteMany({ where: { userId: anyUser } }),
+  ProfilePhoto: ({ db, anyUser }) => db.profilePhoto.deleteMany({ where: { userId: anyUser } }),
+  DocumentImage: ({ db, anyUser }) => db.documentImage.deleteMany({ where: { userId: anyUser } }),
+  VerificationDocument: ({ db, anyUser }) =>
+    db.verificationDocument.deleteMany({ where: { userId: anyUser } }),
+  BankAccount: (scope) => payOutAndDeleteBankAccounts(scope, scope.userIds),
+  EcoMonth: ({ db, anyUser }) => db.ecoMonth.deleteMany({ where: { userId: anyUser } }),
+  SavedPlace: ({ db, anyUser }) => db.savedPlace.deleteMany({ where: { userId: anyUser } }),
+  SavedSearch: ({ db, anyUser }) => db.savedSearch.deleteMany({ where: { userId: anyUser } }),
+  Block: ({ db, anyUser }) =>
+    db.block.deleteMany({ where: { OR: [{ blockerId: anyUser }, { blockedId: anyUser }] } }),
 
-  Message: ({ db, userId }) => db.message.deleteMany({ where: { senderId: userId } }),
-  ChatReadMarker: ({ db, userId }) => db.chatReadMarker.deleteMany({ where: { userId } }),
+  Message: ({ db, anyUser }) => db.message.deleteMany({ where: { senderId: anyUser } }),
+  ChatReadMarker: ({ db, anyUser }) => db.chatReadMarker.deleteMany({ where: { userId: anyUser } }),
   Notice: eraseNotices,
   SmsMessage: eraseSms,
-  TripLink: ({ db, userId }) => db.tripLink.deleteMany({ where: { userId } }),
+  TripLink: ({ db, anyUser }) => db.tripLink.deleteMany({ where: { userId: anyUser } }),
   SosEvent: eraseIncidents,
   SosPress: { cascadesFrom: 'SosEvent' },
   ReviewCase: eraseCases,
   Rating: anonymizeRatings,
-  RatingPrompt: ({ db, userId }) => db.ratingPrompt.deleteMany({ where: { userId } }),
+  RatingPrompt: ({ db, anyUser }) => db.ratingPrompt.deleteMany({ where: { userId: anyUser } }),
 
   // Bookings are compared with their ride's places, and locks copy from their bookings.
   Booking: anonymizeBookings,
-  SeatClaim: ({ db, userId }) => db.seatClaim.deleteMany({ where: { lock: { riderId: userId } } }),
+  SeatClaim: ({ db, anyUser }) =>
+    db.seatClaim.deleteMany({ where: { lock: { riderId: anyUser } } }),
   SeatLock: anonymizeSeatLocks,
   Ride: anonymizeRides,
-  RideOutline: ({ db, userId }) =>
-    db.rideOutline.deleteMany({ where: { ride: { driverId: userId } } }),
-  RideSeries: ({ db, userId }) => db.rideSeries.deleteMany({ where: { driverId: userId } }),
-  PublishReceipt: ({ db, userId }) => db.publishReceipt.deleteMany({ where: { driverId: userId } }),
-  CarPosition: ({ db, userId }) =>
-    db.carPosition.deleteMany({ where: { ride: { driverId: userId } } }),
+  RideOutline: ({ db, anyUser }) =>
+    db.rideOutline.deleteMany({ where: { ride: { driverId: anyUser } } }),
+  RideSeries: ({ db, anyUser }) => db.rideSeries.deleteMany({ where: { driverId: anyUser } }),
+  PublishReceipt: ({ db, anyUser }) =>
+    db.publishReceipt.deleteMany({ where: { driverId: anyUser } }),
+  CarPosition: ({ db, anyUser }) =>
+    db.carPosition.deleteMany({ where: { ride: { driverId: anyUser } } }),
   LocationPing: { cascadesFrom: 'CarPosition' },
-  Strike: ({ db, userId }) => db.strike.deleteMany({ where: { driverId: userId } }),
+  Strike: ({ db, anyUser }) => db.strike.deleteMany({ where: { driverId: anyUser } }),
 
   Vehicle: anonymizeVehicles,
-  BannedPhone: banSuspendedPhone,
-  User: anonymizeAccount,
+  BannedPhone: banSuspendedPhones,
+  User: anonymizeAccounts,
 
   Payment: 'paymentRecord',
   LedgerEntry: 'paymentRecord',

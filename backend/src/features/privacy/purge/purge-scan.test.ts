@@ -3,11 +3,13 @@ import { PURGE_DELAY_MS } from '@ekraah/core/privacy';
 import { createAccountHistory } from '@ekraah/test/account-history';
 import { requireSuccess } from '@ekraah/test/api-client';
 import { startTestBackend, TEST_START_TIME } from '@ekraah/test/backend';
+import { createCompletedRide } from '@ekraah/test/booking-scenarios';
 import { listWalletAmounts } from '@ekraah/test/bookings';
 import { listMessageTexts } from '@ekraah/test/chat';
 import { recoverAndListViolations } from '@ekraah/test/invariants';
 import { purgeUser, requestDeletion, signInAgain } from '@ekraah/test/privacy';
 import { getRatingTotals } from '@ekraah/test/ratings';
+import { ROUTE_20_KM } from '@ekraah/test/rides';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { PURGE_PLAN } from './purge-plan';
 
@@ -167,6 +169,16 @@ it('no table holds a value of a purged dev user, while another dev user exists',
   await purgeUser(backend, driver);
 
   expect(await findTraces([name, email, phone, emergencyName, emergencyPhone])).toEqual({});
+});
+
+it('no table holds a value of a driver and their rider who are purged together', async () => {
+  const origin = { ...ROUTE_20_KM.origin, label: 'Gulmohar Cottage' };
+  const { driver, rider } = await createCompletedRide(backend, { origin });
+  await requestDeletion(rider);
+
+  await purgeUser(backend, driver);
+
+  expect(await findTraces([origin.label, driver.user.phone, rider.user.phone])).toEqual({});
 });
 
 it('the purge plan classifies every table of the database', async () => {

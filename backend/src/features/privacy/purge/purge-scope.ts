@@ -4,8 +4,10 @@ import type { Row } from '../../../lib/database';
 
 /** The parameter of each step of a purge. */
 export interface PurgeScope extends Transaction {
-  userId: string;
-  /** The account as it was before the purge. */
-  user: Row.User;
+  userIds: string[];
+  /** A Prisma filter that matches each of `userIds`. */
+  anyUser: { in: string[] };
+  /** The accounts as they were before the purge. */
+  users: Row.User[];
   findPublicPoint: (point: LatLng) => NamedPoint;
 }

@@ -7,7 +7,7 @@ import type { PurgeScope } from './purge-scope';
 const ERASED_POINT_SQL = Prisma.sql`${JSON.stringify(ERASED_POINT)}::jsonb`;
 
 export async function anonymizeBookings(scope: PurgeScope): Promise<void> {
-  const { db, userId } = scope;
+  const { db, userIds, anyUser } = scope;
   // The driver's route stays, so a kilometre or a time along it would still locate the rider.
   await db.$executeRaw`
     UPDATE bookings SET
@@ -16,9 +16,9 @@ export async function anonymizeBookings(scope: PurgeScope): Promise<void> {
       car_arrived_at = NULL, boarding_code = NULL, decline_reason = NULL,
       picked_up_at = CASE WHEN picked_up_at IS NOT NULL THEN rides.started_at END,
       ended_at = CASE WHEN picked_up_at IS NULL THEN bookings.ended_at ELSE rides.arrive_at END
-    FROM rides WHERE rides.id = ride_id AND rider_id = ${userId}::uuid`;
+    FROM rides WHERE rides.id = ride_id AND rider_id = ANY(${userIds}::uuid[])`;
   await db.booking.updateMany({
-    where: { driverId: userId, declineReason: { not: null } },
+    where: { driverId: anyUser, declineReason: { not: null } },
     data: { declineReason: null },
   });
   await replaceCopiedWaypoints(scope, Prisma.sql`pickup`);
@@ -30,13 +30,13 @@ export async function anonymizeBookings(scope: PurgeScope): Promise<void> {
  * place replaces that copy, so the rider's history still says where they travelled.
  */
 async function replaceCopiedWaypoints(
-  { db, userId, findPublicPoint }: PurgeScope,
+  { db, userIds, findPublicPoint }: PurgeScope,
   column: Prisma.Sql,
 ): Promise<void> {
   const copies = await db.$queryRaw<{ id: string; point: NamedPoint }[]>`
     SELECT bookings.id, ${column} AS point
     FROM bookings JOIN rides ON rides.id = ride_id
-    WHERE bookings.driver_id = ${userId}::uuid AND ${column} ->> 'label' IN (
+    WHERE bookings.driver_id = ANY(${userIds}::uuid[]) AND ${column} ->> 'label' IN (
       SELECT waypoint ->> 'label' FROM jsonb_array_elements(via || origin || destination) waypoint
     )`;
   const replacements = copies.map(({ id, point }) => {
@@ -50,20 +50,21 @@ async function replaceCopiedWaypoints(
 }
 
 /** A lock stays only where a booking refers to it, and then repeats that booking's segment. */
-export async function anonymizeSeatLocks({ db, userId }: PurgeScope): Promise<void> {
-  await db.seatLock.deleteMany({ where: { riderId: userId, booking: null } });
-  await db.seatLock.deleteMany({ where: { ride: { driverId: userId }, booking: null } });
+export async function anonymizeSeatLocks({ db, userIds, anyUser }: PurgeScope): Promise<void> {
+  await db.seatLock.deleteMany({ where: { riderId: anyUser, booking: null } });
+  await db.seatLock.deleteMany({ where: { ride: { driverId: anyUser }, booking: null } });
   await db.$executeRaw`
     UPDATE seat_locks SET segment = segment || jsonb_build_object(
       'pickup', pickup, 'drop', "drop", 'pickupKm', pickup_km, 'dropKm', drop_km,
       'pickupAt', pickup_at, 'dropAt', drop_at
     )
     FROM bookings
-    WHERE lock_id = seat_locks.id AND ${userId}::uuid IN (bookings.rider_id, bookings.driver_id)`;
+    WHERE lock_id = seat_locks.id
+      AND (bookings.rider_id = ANY(${userIds}::uuid[]) OR bookings.driver_id = ANY(${userIds}::uuid[]))`;
 }
 
 /** Rides stay, without their places, because other people's bookings and chats belong to them. */
-export async function anonymizeRides({ db, userId }: PurgeScope): Promise<void> {
+export async function anonymizeRides({ db, userIds }: PurgeScope): Promise<void> {
   await db.$executeRaw`
     UPDATE rides SET
       origin = ${ERASED_POINT_SQL}, destination = ${ERASED_POINT_SQL}, via = '[]',
@@ -71,5 +72,5 @@ export async function anonymizeRides({ db, userId }: PurgeScope): Promise<void> 
       vertex_seconds = ARRAY[0, extract(epoch FROM arrive_at - depart_at)::integer],
       preferences = ${JSON.stringify(DEFAULT_PREFERENCES)}::jsonb,
       series_id = NULL, series_date = NULL
-    WHERE driver_id = ${userId}::uuid`;
+    WHERE driver_id = ANY(${userIds}::uuid[])`;
 }

@@ -4,7 +4,7 @@ import type { Row } from '../../../lib/database';
 import { ApiError } from '../../../lib/errors';
 import { toDriverNotice, toRiderNotice } from '../../bookings';
 import { createNotices } from '../../notices';
-import { payOutAndDeleteBankAccount } from '../../payouts';
+import { payOutAndDeleteBankAccounts } from '../../payouts';
 import {
   cancelRideAsSupport,
   completeRideAsSupport,
@@ -55,7 +55,7 @@ async function closeDispute(
 
   const kind = decision.outcome === 'booking_refunded' ? 'dispute_refunded' : 'dispute_dismissed';
   await createNotices(transaction, [toRiderNotice(booking, kind), toDriverNotice(booking, kind)]);
-  if (driver.purgedAt) await payOutAndDeleteBankAccount(transaction, driver.id);
+  if (driver.purgedAt) await payOutAndDeleteBankAccounts(transaction, [driver.id]);
   return summary;
 }
 
