@@ -48,6 +48,10 @@ export function measurePath({ lats, lngs, vertexKm }: PathArrays): Path {
   return { lats, lngs, vertexKm, lengthKm };
 }
 
+export function getPathVertex({ lats, lngs }: Path, index: number): LatLng {
+  return { lat: lats[index]!, lng: lngs[index]! };
+}
+
 /** Index of the segment that contains `alongKm`, clamped to the first and last segments. */
 export function findSegmentIndex(path: Path, alongKm: number): number {
   let low = 0;
@@ -85,7 +89,7 @@ export function slicePath(path: Path, fromKm: number, toKm: number): LatLng[] {
   const points = [getPointAlongPath(path, fromKm)];
   const lastIndex = findSegmentIndex(path, toKm);
   for (let index = findSegmentIndex(path, fromKm) + 1; index <= lastIndex; index++) {
-    points.push({ lat: path.lats[index]!, lng: path.lngs[index]! });
+    points.push(getPathVertex(path, index));
   }
   points.push(getPointAlongPath(path, toKm));
   return points;

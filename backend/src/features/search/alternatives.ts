@@ -1,17 +1,18 @@
 import type { Alternatives, QuotedRide } from '@ekraah/core/api/search';
 import { matchRide, MAX_GAP_KM, type Trip } from '@ekraah/core/matching';
-import { HOUR_MS } from '@ekraah/core/time';
+import { HOUR_MS, MINUTE_MS } from '@ekraah/core/time';
 import type { Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { findNearbyPointRides } from './nearby-points';
 import { rankRides } from './rank-rides';
-import { getMinOffsetMs } from './ride-index/outline-bounds';
+import { getFitBounds, getMaxOffsetMs, getMinOffsetMs } from './ride-index/outline-bounds';
 import { toQuotedRide } from './serializers';
+import { widenUntilFound } from './widening';
 
 const OTHER_TIME_COUNT = 3;
 
 // Added to the rider's tolerance in turn. A busy route is answered by the first, which reads less.
-const TOLERANCE_EXTENSIONS_MS = [2 * HOUR_MS, 36 * HOUR_MS];
+const TOLERANCE_EXTENSIONS_MS = [15 * MINUTE_MS, 2 * HOUR_MS, 36 * HOUR_MS];
 
 export async function findAlternatives(
   context: Context,
@@ -30,19 +31,6 @@ export async function findAlternatives(
   return { otherTimes, nearbyPoints };
 }
 
-async function widenUntilFound<Item>(
-  tolerancesMs: number[],
-  minCount: number,
-  findItems: (toleranceMs: number) => Promise<Item[]>,
-): Promise<Item[]> {
-  let items: Item[] = [];
-  for (const toleranceMs of tolerancesMs) {
-    items = await findItems(toleranceMs);
-    if (items.length >= minCount) break;
-  }
-  return items;
-}
-
 /** The rides nearest in time that are within `toleranceMs`, but outside the trip's own tolerance. */
 async function findOtherTimes(
   context: Context,
@@ -56,8 +44,9 @@ async function findOtherTimes(
     radiusKm: MAX_GAP_KM,
     count: OTHER_TIME_COUNT,
     getScoreBound(outline) {
-      const offsetMs = getMinOffsetMs(outline, widerTrip);
-      return offsetMs > toleranceMs ? null : -offsetMs;
+      const pickups = getFitBounds(outline, widerTrip)?.pickups;
+      if (!pickups || getMaxOffsetMs(outline, pickups, trip.at) <= trip.toleranceMs) return null;
+      return { maxScore: -getMinOffsetMs(outline, pickups, trip.at) };
     },
     evaluateRide(ride, rider, now) {
       const match = matchRide(ride, rider, widerTrip, now);

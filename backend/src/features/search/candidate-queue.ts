@@ -3,17 +3,16 @@ import type { FlagQuery } from './ride-index/flag-table';
 import type { Outline } from './ride-index/outline';
 import type { OutlineList } from './ride-index/outline-list';
 
-export interface ScoreBounds {
-  /** At least the ride's exact score, or null if the ride certainly does not match. */
-  getScoreBound: (outline: Outline) => number | null;
+export interface ScoreBound {
+  /** At least the ride's exact score. */
+  maxScore: number;
   /** A closer bound that costs more, so it is computed only for rides about to be taken. */
-  tightenScoreBound?: (outline: Outline, scoreBound: number) => number;
+  getTighterMaxScore?: () => number;
 }
 
 interface Candidate {
   outline: Outline;
-  scoreBound: number;
-  isBoundTight: boolean;
+  bound: ScoreBound;
 }
 
 /** The rides that may match a trip, highest score bound first. */
@@ -23,7 +22,7 @@ export class CandidateQueue {
 
   constructor(
     private readonly footprintQuery: FlagQuery,
-    private readonly bounds: ScoreBounds,
+    private readonly getScoreBound: (outline: Outline) => ScoreBound | null,
   ) {}
 
   get takenCount(): number {
@@ -32,25 +31,23 @@ export class CandidateQueue {
 
   addOutlines(outlines: OutlineList): void {
     for (const outline of outlines.findOutlines(this.footprintQuery)) {
-      const scoreBound = this.bounds.getScoreBound(outline);
-      if (scoreBound !== null) this.pushCandidate({ outline, scoreBound, isBoundTight: false });
+      const bound = this.getScoreBound(outline);
+      if (bound) this.pushCandidate({ outline, bound });
     }
   }
 
   /** Removes up to `maxCount` rides whose bounds reach `minScore`. No ride is returned twice. */
   takeRideIds(maxCount: number, minScore: number): string[] {
     const takesEveryRide = minScore === -Infinity && this.heap.length <= maxCount;
-    const tightenScoreBound = takesEveryRide ? undefined : this.bounds.tightenScoreBound;
     const rideIds: string[] = [];
     while (rideIds.length < maxCount) {
       const candidate = this.heap.peek();
-      if (!candidate || candidate.scoreBound < minScore) break;
+      if (!candidate || candidate.bound.maxScore < minScore) break;
       this.heap.pop();
 
-      const { outline } = candidate;
-      if (tightenScoreBound && !candidate.isBoundTight) {
-        const scoreBound = tightenScoreBound(outline, candidate.scoreBound);
-        this.pushCandidate({ outline, scoreBound, isBoundTight: true });
+      const { outline, bound } = candidate;
+      if (bound.getTighterMaxScore && !takesEveryRide) {
+        this.pushCandidate({ outline, bound: { maxScore: bound.getTighterMaxScore() } });
         continue;
       }
       // An edited ride has an outline for each of its versions.
@@ -62,6 +59,6 @@ export class CandidateQueue {
   }
 
   private pushCandidate(candidate: Candidate): void {
-    this.heap.push(candidate, -candidate.scoreBound);
+    this.heap.push(candidate, -candidate.bound.maxScore);
   }
 }

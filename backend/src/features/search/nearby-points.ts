@@ -14,10 +14,15 @@ import { findRouteStops } from '../routing';
 import type { CandidateRide } from './candidate-rides';
 import { rankRides } from './rank-rides';
 import type { Outline } from './ride-index/outline';
-import { getIntervalOffsetMs } from './ride-index/outline-bounds';
+import { getMinOffsetMs } from './ride-index/outline-bounds';
 import { toQuotedRide } from './serializers';
+import { widenUntilFound } from './widening';
 
 const MAX_MOVE_KM = 15;
+
+// Limits on the two moves together, tried in turn. A busy city is answered by the first.
+const TOTAL_MOVE_LIMITS_KM = [3, 6, 2 * MAX_MOVE_KM];
+
 const MAX_SUGGESTION_COUNT = 3;
 const RANKED_RIDE_COUNT = 12;
 const MAX_EVALUATION_COUNT = 60;
@@ -26,27 +31,40 @@ const MAX_EVALUATION_COUNT = 60;
 const COST_KM_PER_HOUR = 0.5;
 
 /** Rides within `toleranceMs` that fit once an end of `trip` moves to a named point near it. */
-export async function findNearbyPointRides(
+export function findNearbyPointRides(
   context: Context,
   user: Row.User,
   trip: Trip,
   toleranceMs: number,
 ): Promise<NearbyPointRide[]> {
-  const widerTrip = { ...trip, toleranceMs };
   // Moving further than the trip is long would not help the rider.
-  const maxTotalMoveKm = getDistanceKm(trip.from, trip.to);
+  const tripKm = getDistanceKm(trip.from, trip.to);
+  const limitsKm = new Set(TOTAL_MOVE_LIMITS_KM.map((limitKm) => Math.min(limitKm, tripKm)));
+  return widenUntilFound(limitsKm, MAX_SUGGESTION_COUNT, (maxTotalMoveKm) =>
+    findRidesWithinMove(context, user, trip, { toleranceMs, maxTotalMoveKm }),
+  );
+}
+
+async function findRidesWithinMove(
+  context: Context,
+  user: Row.User,
+  trip: Trip,
+  { toleranceMs, maxTotalMoveKm }: { toleranceMs: number; maxTotalMoveKm: number },
+): Promise<NearbyPointRide[]> {
+  const widerTrip = { ...trip, toleranceMs };
+  const maxMoveKm = Math.min(maxTotalMoveKm, MAX_MOVE_KM);
   const matches = await rankRides(context, user, {
     trip: widerTrip,
-    radiusKm: MAX_MOVE_KM,
+    radiusKm: maxMoveKm,
     count: RANKED_RIDE_COUNT,
     maxEvaluationCount: MAX_EVALUATION_COUNT,
     getScoreBound(outline) {
-      const moveKm = estimateTotalMoveKm(outline, widerTrip);
-      return moveKm < maxTotalMoveKm ? -moveKm : null;
+      const moveKm = estimateTotalMoveKm(outline, widerTrip, maxTotalMoveKm);
+      return moveKm === null ? null : { maxScore: -moveKm };
     },
     evaluateRide(ride, rider, now) {
-      const from = moveEndToRoute(context, ride, trip.from);
-      const to = moveEndToRoute(context, ride, trip.to);
+      const from = moveEndToRoute(context, ride, trip.from, maxMoveKm);
+      const to = moveEndToRoute(context, ride, trip.to, maxMoveKm);
       const moveKm = (from?.distanceKm ?? 0) + (to?.distanceKm ?? 0);
       if (moveKm === 0 || moveKm >= maxTotalMoveKm) return null;
 
@@ -70,31 +88,40 @@ export async function findNearbyPointRides(
     }));
 }
 
-/** Infinity for a ride that is too far, goes the other way, misses the time or needs no move. */
-function estimateTotalMoveKm(outline: Outline, trip: Trip): number {
+/** Null for a ride that is too far, goes the other way, misses the time or needs no move. */
+function estimateTotalMoveKm(outline: Outline, trip: Trip, maxTotalMoveKm: number): number | null {
   const { errorKm } = outline;
   const fromGapKm = outline.getGapKm(trip.from);
   const toGapKm = outline.getGapKm(trip.to);
   const maxGapKm = Math.max(fromGapKm, toGapKm);
-  if (maxGapKm + errorKm <= MAX_GAP_KM || maxGapKm - errorKm > MAX_MOVE_KM) return Infinity;
+  if (maxGapKm + errorKm <= MAX_GAP_KM || maxGapKm - errorKm > MAX_MOVE_KM) return null;
+
+  const moveKm = getMinMoveKm(fromGapKm - errorKm) + getMinMoveKm(toGapKm - errorKm);
+  if (moveKm >= maxTotalMoveKm) return null;
 
   // The nearest named point may be somewhat further than the nearest point of the route.
   const pickups = outline.findIntervalNear(trip.from, fromGapKm + MAX_GAP_KM);
   const drops = outline.findIntervalNear(trip.to, toGapKm + MAX_GAP_KM);
   const isForward = pickups.start + pickups.end <= drops.start + drops.end;
-  if (!isForward || getIntervalOffsetMs(outline, pickups, trip.at) > trip.toleranceMs) {
-    return Infinity;
-  }
-  const getMoveKm = (gapKm: number) => (gapKm - errorKm > MAX_GAP_KM ? gapKm - errorKm : 0);
-  return Math.max(MAX_GAP_KM, getMoveKm(fromGapKm) + getMoveKm(toGapKm));
+  const isInTime = getMinOffsetMs(outline, pickups, trip.at) <= trip.toleranceMs;
+  return isForward && isInTime ? Math.max(MAX_GAP_KM, moveKm) : null;
+}
+
+function getMinMoveKm(gapKm: number): number {
+  return gapKm > MAX_GAP_KM ? gapKm : 0;
 }
 
 /** The nearest named point on the route. Null if `end` is near enough already, or none is near. */
-function moveEndToRoute(context: Context, ride: CandidateRide, end: LatLng): MovedEnd | null {
+function moveEndToRoute(
+  context: Context,
+  ride: CandidateRide,
+  end: LatLng,
+  maxMoveKm: number,
+): MovedEnd | null {
   const { alongKm, gapKm } = projectOntoPath(ride.path, end);
   if (gapKm <= MAX_GAP_KM) return null;
 
-  const nearbyPath = createPath(slicePath(ride.path, alongKm - MAX_MOVE_KM, alongKm + MAX_MOVE_KM));
+  const nearbyPath = createPath(slicePath(ride.path, alongKm - maxMoveKm, alongKm + maxMoveKm));
   const waypoints = [ride.origin, ...ride.via, ride.destination];
   const [nearest] = [...waypoints, ...findRouteStops(context, nearbyPath)]
     .map(({ lat, lng, label }) => ({
@@ -104,5 +131,5 @@ function moveEndToRoute(context: Context, ride: CandidateRide, end: LatLng): Mov
       distanceKm: roundToMetre(getDistanceKm(end, { lat, lng })),
     }))
     .sort((a, b) => a.distanceKm - b.distanceKm);
-  return nearest && nearest.distanceKm <= MAX_MOVE_KM ? nearest : null;
+  return nearest && nearest.distanceKm <= maxMoveKm ? nearest : null;
 }

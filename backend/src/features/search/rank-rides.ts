@@ -7,9 +7,10 @@ import {
 } from '@ekraah/core/matching';
 import type { Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
-import { CandidateQueue, type ScoreBounds } from './candidate-queue';
+import { CandidateQueue, type ScoreBound } from './candidate-queue';
 import { loadCandidateRides, type CandidateRide } from './candidate-rides';
-import { createFootprintQuery } from './ride-index/footprints';
+import { createFootprintQuery } from './ride-index/footprint-query';
+import type { Outline } from './ride-index/outline';
 import { mayAcceptRider } from './ride-index/outline-bounds';
 import { getRideIndex } from './ride-index/ride-index';
 
@@ -20,13 +21,15 @@ const MIN_BATCH_SIZE = 8;
 const MAX_BATCH_SIZE = 256;
 
 /** Which rides to consider, and how to order them. */
-export interface Ranking<Result extends RankedMatch> extends ScoreBounds {
+export interface Ranking<Result extends RankedMatch> {
   trip: Trip;
   /** Only rides that come this near both ends of `trip` are considered. */
   radiusKm: number;
   count: number;
   /** Stops once this many rides are evaluated, for a ranking that need not be exhaustive. */
   maxEvaluationCount?: number;
+  /** Null if the ride certainly is no result. */
+  getScoreBound: (outline: Outline) => ScoreBound | null;
   evaluateRide: (ride: CandidateRide, rider: JoiningRider, now: Date) => Result | null;
 }
 
@@ -49,11 +52,9 @@ export async function rankRides<Result extends RankedMatch>(
 
   const rideIndex = getRideIndex(context);
   const { buckets, snapshot } = await rideIndex.readWindow(window);
-  const queue = new CandidateQueue(createFootprintQuery(trip, radiusKm, window), {
-    getScoreBound: (outline) =>
-      mayAcceptRider(outline, user, trip) ? ranking.getScoreBound(outline) : null,
-    tightenScoreBound: ranking.tightenScoreBound,
-  });
+  const queue = new CandidateQueue(createFootprintQuery(trip, radiusKm, window), (outline) =>
+    mayAcceptRider(outline, user, trip) ? ranking.getScoreBound(outline) : null,
+  );
   for (const bucket of buckets) queue.addOutlines(bucket);
 
   let results: Result[] = [];

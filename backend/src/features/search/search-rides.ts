@@ -5,7 +5,6 @@ import {
   getTimePoints,
   matchRide,
   MAX_GAP_KM,
-  MAX_POINTS,
   scoreMatch,
   type MatchRank,
   type RoutedTrip,
@@ -20,7 +19,9 @@ import { findRoutePath } from '../routing';
 import type { CandidateRide } from './candidate-rides';
 import { rankRides } from './rank-rides';
 import {
+  getFitBounds,
   getMaxOverlapShare,
+  getMaxOverlapShareByGaps,
   getMaxRatingPoints,
   getMinOffsetMs,
 } from './ride-index/outline-bounds';
@@ -58,18 +59,19 @@ export function findBestMatches(
     radiusKm: MAX_GAP_KM,
     count,
     getScoreBound(outline) {
-      const offsetMs = getMinOffsetMs(outline, trip);
-      if (offsetMs > trip.toleranceMs) return null;
-      const timePoints = getTimePoints(offsetMs, trip.toleranceMs);
-      return (
-        MAX_POINTS.overlap +
-        timePoints +
+      const fitBounds = getFitBounds(outline, trip);
+      if (!fitBounds) return null;
+      const otherPoints =
+        getTimePoints(getMinOffsetMs(outline, fitBounds.pickups, trip.at), trip.toleranceMs) +
         preferencePoints[outline.preferenceCode]! +
-        getMaxRatingPoints(outline)
-      );
+        getMaxRatingPoints(outline);
+      return {
+        maxScore: otherPoints + getOverlapPoints(getMaxOverlapShareByGaps(fitBounds, trip)),
+        getTighterMaxScore() {
+          return otherPoints + getOverlapPoints(getMaxOverlapShare(outline, trip.path));
+        },
+      };
     },
-    tightenScoreBound: (outline, scoreBound) =>
-      scoreBound - MAX_POINTS.overlap + getOverlapPoints(getMaxOverlapShare(outline, trip.path)),
     evaluateRide(ride, rider, now) {
       const match = matchRide(ride, rider, trip, now);
       if (!match) return null;

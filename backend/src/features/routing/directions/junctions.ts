@@ -1,4 +1,4 @@
-import { getBearingDegrees, type LatLng, type Path } from '@ekraah/core/geometry';
+import { getBearingDegrees, getPathVertex, type Path } from '@ekraah/core/geometry';
 import { BEARING_SAMPLE_KM, getArcBearing, getArcRoad, getTurnAngle } from '../network/arcs';
 import type { Road } from '../network/network-data';
 import { getSectionShapeKm, type Section } from '../route-shape';
@@ -65,10 +65,6 @@ export function getEndBearing(path: Path, { endIndex }: Section): number {
   let index = endIndex - 1;
   while (path.vertexKm[index]! > limitKm) index--;
   return getBearingDegrees(getPathVertex(path, index), getPathVertex(path, endIndex));
-}
-
-function getPathVertex({ lats, lngs }: Path, index: number): LatLng {
-  return { lat: lats[index]!, lng: lngs[index]! };
 }
 
 /** The roads that leave a junction and that the route does not take. */

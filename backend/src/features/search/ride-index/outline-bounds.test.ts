@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_PREFERENCES } from '@ekraah/core/entities';
-import { getPointAlongPath } from '@ekraah/core/geometry';
+import { createPath, getPointAlongPath } from '@ekraah/core/geometry';
 import {
   fitTripToRoute,
   getOverlapShare,
   getRatingPoints,
   MAX_GAP_KM,
 } from '@ekraah/core/matching';
+import { addMilliseconds, HOUR_MS } from '@ekraah/core/time';
 import {
   buildShapeRoute,
   getPointBeside,
@@ -17,8 +18,15 @@ import {
 } from '@ekraah/test/route-shapes';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { createFootprintQuery } from './footprints';
-import { getMaxOverlapShare, getMaxRatingPoints, getMinOffsetMs } from './outline-bounds';
+import { createFootprintQuery } from './footprint-query';
+import {
+  getFitBounds,
+  getMaxOffsetMs,
+  getMaxOverlapShare,
+  getMaxOverlapShareByGaps,
+  getMaxRatingPoints,
+  getMinOffsetMs,
+} from './outline-bounds';
 import { encodeOutline } from './outline-encoding';
 import { OutlineList } from './outline-list';
 
@@ -65,24 +73,59 @@ it("never underestimates the points for the driver's rating", () => {
   );
 });
 
+/** A ride, a trip that fits it at exactly the pickup time, and the outline that the trip finds. */
+const fittingTripArbitrary = fc
+  .record({
+    route: fc.oneof({ arbitrary: routeArbitrary, weight: 9 }, fc.constant(CROSS_COUNTRY_ROUTE)),
+    start: sidePositionArbitrary,
+    end: sidePositionArbitrary,
+  })
+  .map(({ route, start, end }) => {
+    const ride = buildRide(route);
+    const [from, to] = [getPointBeside(ride.path, start), getPointBeside(ride.path, end)];
+    return { ride, from, to, fit: fitTripToRoute(ride, from, to) };
+  })
+  .filter(({ fit }) => fit !== null)
+  .map(({ ride, from, to, fit }) => {
+    const { at } = fit.pickup;
+    const outline = findOutline(ride, { startMs: at.getTime(), endMs: at.getTime() }, [from, to]);
+    return { ride, fit, outline, trip: { from, to, at, toleranceMs: 0 } };
+  });
+
 it('never rules out the exact pickup time', () => {
-  const routes = fc.oneof(
-    { arbitrary: routeArbitrary, weight: 9 },
-    fc.constant(CROSS_COUNTRY_ROUTE),
-  );
   fc.assert(
-    fc.property(routes, sidePositionArbitrary, sidePositionArbitrary, (route, start, end) => {
-      const ride = buildRide(route);
-      const [from, to] = [getPointBeside(ride.path, start), getPointBeside(ride.path, end)];
-      const fit = fitTripToRoute(ride, from, to);
-      fc.pre(fit !== null);
-      const { at } = fit.pickup;
-
-      const outline = findOutline(ride, { startMs: at.getTime(), endMs: at.getTime() }, [from, to]);
-
-      expect(getMinOffsetMs(outline, { from, to, at, toleranceMs: 0 })).toBe(0);
+    fc.property(fittingTripArbitrary, ({ outline, trip }) => {
+      expect(getMinOffsetMs(outline, getFitBounds(outline, trip).pickups, trip.at)).toBe(0);
     }),
     { seed: 1, numRuns: 3000 },
+  );
+});
+
+it('never underestimates how far the pickup is from the requested time', () => {
+  fc.assert(
+    fc.property(fittingTripArbitrary, fc.integer(), ({ outline, trip }, offsetMs) => {
+      const { pickups } = getFitBounds(outline, trip);
+
+      const maxOffsetMs = getMaxOffsetMs(outline, pickups, addMilliseconds(trip.at, offsetMs));
+
+      expect(maxOffsetMs).toBeGreaterThanOrEqual(Math.abs(offsetMs));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+it('never underestimates the overlap from the gaps at the ends', () => {
+  fc.assert(
+    fc.property(fittingTripArbitrary, fc.boolean(), (fittingTrip, startsAtDoor) => {
+      const { ride, fit, outline, trip } = fittingTrip;
+      const ridePoints = [fit.pickup.point, fit.drop.point];
+      const path = createPath(startsAtDoor ? [trip.from, ...ridePoints, trip.to] : ridePoints);
+
+      const maxShare = getMaxOverlapShareByGaps(getFitBounds(outline, trip), { ...trip, path });
+
+      expect(maxShare).toBeGreaterThanOrEqual(getOverlapShare(path, ride.path));
+    }),
+    { seed: 1, numRuns: 1000 },
   );
 });
 
@@ -101,5 +144,13 @@ it('rules out an opposite-way ride', () => {
   const outline = findOutline(buildRide(buildShapeRoute(SHAPES.opposite)));
   const trip = { from: toShapePoint([5, 0]), to: toShapePoint([15, 0]), at: DEPART_AT };
 
-  expect(getMinOffsetMs(outline, { ...trip, toleranceMs: Number.MAX_VALUE })).toBe(Infinity);
+  expect(getFitBounds(outline, { ...trip, toleranceMs: Number.MAX_VALUE })).toBeNull();
+});
+
+it('discards an opposite-way ride by its footprint alone', () => {
+  const window = { startMs: DEPART_AT.getTime(), endMs: DEPART_AT.getTime() + HOUR_MS };
+  const ends = [toShapePoint([5, 0]), toShapePoint([15, 0])];
+
+  expect(findOutline(buildRide(buildShapeRoute(SHAPES.straight)), window, ends)).toBeDefined();
+  expect(findOutline(buildRide(buildShapeRoute(SHAPES.opposite)), window, ends)).toBeUndefined();
 });

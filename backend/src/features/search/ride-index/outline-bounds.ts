@@ -1,9 +1,11 @@
-import { getDistanceKm, type LatLng, type Path } from '@ekraah/core/geometry';
+import { getDistanceKm, getPathVertex, type LatLng, type Path } from '@ekraah/core/geometry';
 import {
+  getOverlapSampleCount,
   getOverlapShare,
   getRatingPoints,
   MAX_GAP_KM,
   OVERLAP_RADIUS_KM,
+  type RoutedTrip,
   type Traveller,
   type Trip,
 } from '@ekraah/core/matching';
@@ -27,25 +29,46 @@ export function getMaxRatingPoints({ driverRatingTenths }: Outline): number {
 
 // Each bound below relies on one fact: at every moment, the car is within `errorKm` of its outline.
 
-/**
- * At most the exact time between the pickup and `trip.at`. It exceeds the trip's tolerance only
- * if the ride certainly does not match.
- */
-export function getMinOffsetMs(outline: Outline, trip: Trip): number {
-  const reachKm = MAX_GAP_KM + outline.errorKm;
-  const pickups = outline.findIntervalNear(trip.from, reachKm);
-  if (getIntervalOffsetMs(outline, pickups, trip.at) > trip.toleranceMs) return Infinity;
+/** What an outline proves about the ride's exact fit to a trip, if it has one. */
+export interface FitBounds {
+  /** The pickup is in this part of the outline. */
+  pickups: Interval;
+  /** At most the distances from the route to the trip's ends. */
+  minFromGapKm: number;
+  minToGapKm: number;
+}
 
-  const drops = outline.findIntervalNear(trip.to, reachKm);
-  if (drops.end < pickups.start) return Infinity;
+/** Null only if the ride certainly does not match `trip`. */
+export function getFitBounds(outline: Outline, trip: Trip): FitBounds | null {
+  const { errorKm } = outline;
+  const nearPickups = outline.findIntervalNear(trip.from, MAX_GAP_KM + errorKm);
+  if (getMinOffsetMs(outline, nearPickups, trip.at) > trip.toleranceMs) return null;
+
+  const nearDrops = outline.findIntervalNear(trip.to, MAX_GAP_KM + errorKm);
+  if (nearDrops.end < nearPickups.start) return null;
 
   // The two nearest points have the least detour, so they win if they are a whole segment apart.
-  const nearestPickups = narrowToNearest(outline, pickups, trip.from);
-  const nearestDrops = narrowToNearest(outline, drops, trip.to);
-  const possiblePickups = isWholeSegmentApart(outline, nearestPickups.end, nearestDrops.start)
-    ? nearestPickups
-    : { start: pickups.start, end: Math.min(pickups.end, drops.end) };
-  return getIntervalOffsetMs(outline, possiblePickups, trip.at);
+  const from = boundNearestPoint(outline, nearPickups, trip.from);
+  const to = boundNearestPoint(outline, nearDrops, trip.to);
+  const pickups = isWholeSegmentApart(outline, from.interval.end, to.interval.start)
+    ? from.interval
+    : { start: nearPickups.start, end: Math.min(nearPickups.end, nearDrops.end) };
+  if (getMinOffsetMs(outline, pickups, trip.at) > trip.toleranceMs) return null;
+  return { pickups, minFromGapKm: from.minGapKm, minToGapKm: to.minGapKm };
+}
+
+/** At least the exact overlap share: a ride that stays far from an end misses the path near it. */
+export function getMaxOverlapShareByGaps(
+  bounds: FitBounds,
+  { from, to, path }: RoutedTrip,
+): number {
+  const startGapKm = bounds.minFromGapKm - getDistanceKm(from, getPathVertex(path, 0));
+  const endGapKm = bounds.minToGapKm - getDistanceKm(to, getPathVertex(path, path.lats.length - 1));
+  const missedKm =
+    Math.max(0, startGapKm - OVERLAP_RADIUS_KM) + Math.max(0, endGapKm - OVERLAP_RADIUS_KM);
+  if (missedKm === 0) return 1;
+  // Sampling can overlook half a sample's length at each end.
+  return Math.min(1, Math.max(0, 1 - missedKm / path.lengthKm) + 1 / getOverlapSampleCount(path));
 }
 
 /** At least the exact share of `riderPath` that overlaps the ride. */
@@ -54,17 +77,27 @@ export function getMaxOverlapShare(outline: Outline, riderPath: Path): number {
 }
 
 /** The least time between `at` and the car being in `interval`. Infinity if that is empty. */
-export function getIntervalOffsetMs(outline: Outline, interval: Interval, at: Date): number {
+export function getMinOffsetMs(outline: Outline, interval: Interval, at: Date): number {
   if (interval.start > interval.end) return Infinity;
   const earliestMs = outline.getTimeMs(interval.start) - outline.errorMs;
   const latestMs = outline.getTimeMs(interval.end) + outline.errorMs;
   return Math.max(0, earliestMs - at.getTime(), at.getTime() - latestMs);
 }
 
-/** The part of `interval` in which the exact route may be nearest to `point`. */
-function narrowToNearest(outline: Outline, interval: Interval, point: LatLng): Interval {
-  const radiusKm = outline.getGapKm(point, interval) + 2 * outline.errorKm;
-  return outline.findIntervalNear(point, radiusKm, interval);
+/** The most time between `at` and the car being in `interval`, which must not be empty. */
+export function getMaxOffsetMs(outline: Outline, interval: Interval, at: Date): number {
+  const beforeMs = at.getTime() - outline.getTimeMs(interval.start);
+  const afterMs = outline.getTimeMs(interval.end) - at.getTime();
+  return Math.max(beforeMs, afterMs) + outline.errorMs;
+}
+
+/** The part of `interval` in which the exact route may be nearest to `point`, and its least gap. */
+function boundNearestPoint(outline: Outline, interval: Interval, point: LatLng) {
+  const gapKm = outline.getGapKm(point, interval);
+  return {
+    interval: outline.findIntervalNear(point, gapKm + 2 * outline.errorKm, interval),
+    minGapKm: gapKm - outline.errorKm,
+  };
 }
 
 function isWholeSegmentApart(outline: Outline, start: number, end: number): boolean {

@@ -1,5 +1,6 @@
 import { FlagTable, type FlagQuery } from './flag-table';
-import { FLAG_COUNT, writeFootprint } from './footprints';
+import { FLAG_COUNT } from './footprint-flags';
+import { writeFootprint } from './footprint-writing';
 import { Outline } from './outline';
 import { getOutlineWordCount, HEADER } from './outline-format';
 
