@@ -3,6 +3,7 @@ import {
   getVectorLength,
   KM_PER_DEGREE,
   simplifyTimedPath,
+  type Path,
 } from '@ekraah/core/geometry';
 import { METRES_PER_KM, MIN_SEGMENT_KM } from '@ekraah/core/matching';
 import { SECOND_MS } from '@ekraah/core/time';
@@ -31,10 +32,14 @@ export type OutlineSource = Pick<
   'id' | 'polyline' | 'vertexSeconds' | 'distanceKm' | 'preferences' | 'seatsOffered'
 > & { departAt: Date | string; driver: Pick<Row.User, 'gender' | 'ratingAvg' | 'ratingCount'> };
 
+export function getOutlineToleranceKm({ lengthKm }: Path): number {
+  return Math.max(MIN_TOLERANCE_KM, TOLERANCE_PER_ROUTE_KM * lengthKm);
+}
+
 export function encodeOutline(ride: OutlineSource, path = decodePath(ride.polyline)): Buffer {
   const [south, north] = getCellRange(path.lats);
   const [west, east] = getCellRange(path.lngs);
-  const toleranceKm = Math.max(MIN_TOLERANCE_KM, TOLERANCE_PER_ROUTE_KM * path.lengthKm);
+  const toleranceKm = getOutlineToleranceKm(path);
   const diagonalKm =
     (getVectorLength(east - west, north - south) / CELLS_PER_DEGREE) * KM_PER_DEGREE;
   const errorKm = toleranceKm + diagonalKm / MAX_WORD + ROUNDING_MARGIN_KM;
