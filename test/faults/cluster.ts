@@ -65,13 +65,17 @@ export async function startCluster() {
     );
   }
 
-  beforeEach(async () => {
-    proxy.endOutage();
-    await Promise.all(
+  function replaceStoppedBackends() {
+    return Promise.all(
       Array.from({ length: BACKEND_COUNT - listBackends().length }, async () =>
         startedBackends.push(await startBackend(proxy.url)),
       ),
     );
+  }
+
+  beforeEach(async () => {
+    proxy.endOutage();
+    await replaceStoppedBackends();
     const [backend] = listBackends();
     await backend.setFaults({});
     await backend.setPaymentBehaviour({ outcome: 'pay', delayMs: 0 });
@@ -82,5 +86,6 @@ export async function startCluster() {
     await Promise.all([proxy.stop(), pool.end()]);
   });
 
-  return { listBackends, terminateSessions, proxy, pool, db: createPrismaClient(pool) };
+  const db = createPrismaClient(pool);
+  return { listBackends, replaceStoppedBackends, terminateSessions, proxy, pool, db };
 }

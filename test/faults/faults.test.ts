@@ -1,11 +1,13 @@
 // One file, so that only one cluster at a time holds PostgreSQL connections.
 import { addMilliseconds, MINUTE_MS } from '@ekraah/core/time';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { requireSuccess } from '../support/api-client';
 import { createOfferedRide, createStartedRide } from '../support/booking-scenarios';
 import { requestSeatLock } from '../support/bookings';
 import { openChat } from '../support/chat';
+import { beginTransaction, waitForBlockedQuery, waitForClosedPort } from '../support/draining';
 import { readMetric } from '../support/metrics';
+import { publishRide, ROUTE_20_KM } from '../support/rides';
 import { raiseSos } from '../support/safety';
 import { startBookingWorkload } from './booking-workload';
 import { startCluster } from './cluster';
@@ -137,25 +139,38 @@ describe('SIGKILL', () => {
 
     await expectRecovery(cluster, workload);
   });
+
+  it('runs an interrupted job again, although no sweep repeats its work', async () => {
+    const [backend, otherBackend] = listBackends();
+    const [driver, commuter] = [await backend.createDriver(), await backend.createUser()];
+    const trip = { from: ROUTE_20_KM.origin, to: ROUTE_20_KM.destination };
+    await requireSuccess(commuter.post('/me/commutes', { ...trip, time: '04:00', weekdays: [3] }));
+    const lockHolder = await beginTransaction(pool);
+    // The job's insert of a notice waits for this row.
+    await lockHolder.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [commuter.id]);
+    await publishRide(driver, { departAt: '2027-01-13T04:00+05:30' });
+    await waitForBlockedQuery(pool);
+
+    await Promise.all([backend.stop('SIGKILL'), otherBackend.stop('SIGKILL')]);
+    await lockHolder.query('COMMIT');
+    await cluster.replaceStoppedBackends();
+
+    const where = { userId: commuter.id, kind: 'commute_match' };
+    await expect.poll(() => db.notice.count({ where }), RECOVERY_POLLING).toBe(1);
+  });
 });
 
 describe('SIGTERM', () => {
   it('refuses new connections, answers a request in progress, and exits with 0', async () => {
     const [backend] = listBackends();
     const { rider, ride } = await createOfferedRide(backend);
-    const lockHolder = await pool.connect();
-    onTestFinished(() => lockHolder.release(true));
-    await lockHolder.query('BEGIN');
+    const lockHolder = await beginTransaction(pool);
     await lockHolder.query('SELECT FROM rides WHERE id = $1 FOR UPDATE', [ride.id]);
     const response = requestSeatLock(rider, ride);
-    await waitForRow(
-      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
+    await waitForBlockedQuery(pool);
 
     const exitCode = backend.stop('SIGTERM');
-    await expect
-      .poll(() => rider.get('/health').catch((error) => error.cause.code), RECOVERY_POLLING)
-      .toBe('ECONNREFUSED');
+    await waitForClosedPort(rider);
     await lockHolder.query('COMMIT');
 
     expect([(await response).status, await exitCode]).toEqual([201, 0]);

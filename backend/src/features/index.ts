@@ -7,6 +7,7 @@ import { chatFeature } from './chat';
 import { commutesFeature } from './commutes';
 import { disputesFeature } from './disputes';
 import { healthFeature } from './health';
+import { jobRecoveryFeature } from './job-recovery';
 import { mapTilesFeature } from './map-tiles';
 import { noticesFeature } from './notices';
 import { otpFeature } from './otp';
@@ -46,6 +47,7 @@ export const features: Feature[] = [
   commutesFeature,
   disputesFeature,
   healthFeature,
+  jobRecoveryFeature,
   mapTilesFeature,
   noticesFeature,
   otpFeature,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { startTestBackend } from '@ekraah/test/backend';
-import { expect, it, onTestFinished, vi } from 'vitest';
-import { enqueueJobs, startJobRunner } from './jobs';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { enqueueJobs, startJobRunner, unlockTimedOutJobs } from './jobs';
 
 const { context } = await startTestBackend({ logLevel: 'silent' });
 
@@ -57,4 +57,31 @@ it("keeps a handler's error message out of the queue", async () => {
         SELECT last_error FROM graphile_worker.jobs WHERE task_identifier = 'failing'`,
     )
     .toEqual([{ last_error: 'The job handler failed' }]);
+});
+
+describe('a job whose worker never records an outcome', () => {
+  async function startUnfinishedJob() {
+    const jobName = randomUUID();
+    const worker = new AbortController();
+    const handleJob = vi.fn().mockReturnValueOnce(once(worker.signal, 'abort'));
+    await startRunner([{ jobName, handleJob }]);
+    onTestFinished(() => worker.abort());
+    await enqueueJobs(context, jobName, [randomUUID()]);
+    await expect.poll(() => handleJob.mock.calls).toHaveLength(1);
+    return handleJob;
+  }
+
+  it('stays locked until the lock timeout', async () => {
+    await startUnfinishedJob();
+
+    expect(await unlockTimedOutJobs(context, 60_000)).toBe(0);
+  });
+
+  it('runs again after the lock timeout', async () => {
+    const handleJob = await startUnfinishedJob();
+
+    await unlockTimedOutJobs(context, 0);
+
+    await expect.poll(() => handleJob.mock.calls).toHaveLength(2);
+  });
 });

@@ -11,8 +11,7 @@ const POLL_INTERVAL_MS = 500;
 
 /**
  * Background work on one row. The payload is only the row's id, so the queue holds no personal
- * data. A job may run twice or be lost with its process, so handlers are idempotent, and work that
- * must happen also has a sweep task.
+ * data. A job may run twice, even concurrently, so handlers are idempotent.
  */
 export interface JobHandler {
   jobName: string;
@@ -46,6 +45,22 @@ export async function countDueJobs({ db }: DataContext): Promise<number> {
     SELECT count(*)::int FROM graphile_worker.jobs
     WHERE run_at <= now() AND locked_at IS NULL AND attempts < max_attempts`;
   return count;
+}
+
+/**
+ * Unlocks all jobs of each worker pool that has held one for longer than `lockTimeoutMs`, and returns
+ * the number of such pools. The queue's own timeout is fixed at 4 hours.
+ */
+export async function unlockTimedOutJobs(
+  { db }: DataContext,
+  lockTimeoutMs: number,
+): Promise<number> {
+  const pools = await db.$queryRaw<{ id: string }[]>`
+    SELECT DISTINCT locked_by AS id FROM graphile_worker.jobs
+    WHERE locked_at < now() - ${lockTimeoutMs} * interval '1 millisecond'`;
+  if (pools.length === 0) return 0;
+  await db.$executeRaw`SELECT graphile_worker.force_unlock_workers(${pools.map(({ id }) => id)}::text[])`;
+  return pools.length;
 }
 
 export function startJobRunner(

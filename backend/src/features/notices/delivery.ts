@@ -21,7 +21,6 @@ export function enqueueDelivery(transaction: Transaction, noticeIds: string[]): 
   return enqueueJobs(transaction, DELIVER_NOTICE_JOB, [noticeIds.join(ID_SEPARATOR)]);
 }
 
-/** A lost delivery is not redone, because the app also polls for notices. */
 export async function deliverNotices(context: Context, joinedIds: string): Promise<void> {
   const rows = await context.db.notice.findMany({
     where: { id: { in: joinedIds.split(ID_SEPARATOR) } },
