@@ -1,6 +1,10 @@
 import { features } from '@ekraah/backend/features';
+import { MAX_JSON_BYTES } from '@ekraah/backend/middleware/body-parsers';
 import { buildEndpointPath } from '@ekraah/core/api/endpoint';
 import { ERROR_STATUSES } from '@ekraah/core/errors';
+
+// Engine.IO's message type, Socket.IO's event type, and the id of a socket's first acknowledgement.
+const PACKET_PREFIX = '420';
 
 const routes = features
   .flatMap((feature) => feature.routes ?? [])
@@ -63,9 +67,13 @@ async function emitEvent(client, event, { body }) {
   }
 
   // The server closes a socket that sends an oversized packet, which rejects the acknowledgement.
-  const ack = await socket
-    .emitWithAck(event.name, body)
-    .catch(() => ({ error: { code: 'too_large' } }));
+  const ack = await socket.emitWithAck(event.name, body).catch((error) => {
+    const packetBytes = Buffer.byteLength(PACKET_PREFIX + JSON.stringify([event.name, body]));
+    if (packetBytes > MAX_JSON_BYTES) return { error: { code: 'too_large' } };
+    throw new Error(`The socket closed on a ${event.name} of ${packetBytes} bytes`, {
+      cause: error,
+    });
+  });
   socket.close();
   return toResponse(ack);
 }

@@ -11,10 +11,11 @@ import { replaceDatabaseName } from '@ekraah/dev/database/database-url';
 import { createPool, createPrismaClient } from '@ekraah/backend/lib/database';
 import { systemClock } from '@ekraah/backend/adapters/clock';
 import { createDevUser } from '@ekraah/dev/api/dev-users';
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '../support/api-client';
-import { bookSeats } from '../support/bookings';
+import { bookSeats, requestSeatLock } from '../support/bookings';
 import { generateDatabaseUrl } from '../support/databases';
+import { beginTransaction, waitForBlockedQuery, waitForClosedPort } from '../support/draining';
 import { publishRide } from '../support/rides';
 import { getShellEnvironment, installRelease, runNpm } from './installation';
 
@@ -47,8 +48,8 @@ async function createMigratedDatabase() {
   return DATABASE_URL;
 }
 
-/** Runs `npm start` until the end of the test, and returns the server's URL. */
-function startServer(DATABASE_URL) {
+/** Runs `npm start` until the end of the test. */
+async function startServer(DATABASE_URL) {
   const child = spawn('npm', ['start'], {
     cwd: releaseDirectory,
     env: { ...getShellEnvironment(), ...SETTINGS, DATABASE_URL },
@@ -58,15 +59,24 @@ function startServer(DATABASE_URL) {
   const closed = once(child, 'close');
   onTestFinished(async () => {
     // The negative id addresses the process group, which holds npm and the server.
-    if (child.exitCode === null) process.kill(-child.pid, 'SIGTERM');
+    if (!child.stdout.closed) process.kill(-child.pid, 'SIGTERM');
     await closed;
   });
-  return new Promise((resolve, reject) => {
+  const url = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       if (line.includes('"msg":"Listening"')) resolve(`http://127.0.0.1:${JSON.parse(line).port}`);
     });
     void closed.then(([code]) => reject(new Error(`npm start exited with code ${code}`)));
   });
+  return {
+    url,
+    /** Signals only npm, as a container runtime does, and resolves to the exit code. */
+    async stop() {
+      child.kill('SIGTERM');
+      const [exitCode] = await once(child, 'exit');
+      return exitCode;
+    },
+  };
 }
 
 /** Google cannot sign anyone in from a test, so the account is written to the database. */
@@ -81,12 +91,20 @@ async function createUser(url, databaseUrl, profile) {
   return { ...createApiClient(url, account.token), ...account };
 }
 
+async function startServerWithUsers(databaseUrl) {
+  const server = await startServer(databaseUrl);
+  const driver = await createUser(server.url, databaseUrl, { name: 'Arjun', verified: 'driver' });
+  const rider = await createUser(server.url, databaseUrl, { name: 'Meera' });
+  return { server, driver, rider };
+}
+
+function publishRideForTomorrow(driver) {
+  return publishRide(driver, { departAt: new Date(Date.now() + DAY_MS) });
+}
+
 async function completeBooking(databaseUrl) {
-  const url = await startServer(databaseUrl);
-  const driver = await createUser(url, databaseUrl, { name: 'Arjun', verified: 'driver' });
-  const rider = await createUser(url, databaseUrl, { name: 'Meera' });
-  const ride = await publishRide(driver, { departAt: new Date(Date.now() + DAY_MS) });
-  return { rider, booking: await bookSeats(rider, ride) };
+  const { driver, rider } = await startServerWithUsers(databaseUrl);
+  return { rider, booking: await bookSeats(rider, await publishRideForTomorrow(driver)) };
 }
 
 it('completes a booking', async () => {
@@ -110,12 +128,14 @@ it('serves a booking from a restored backup', async () => {
     dumpFile,
   ]);
 
-  const restoredRider = createApiClient(await startServer(restoredUrl), rider.token);
+  const { url } = await startServer(restoredUrl);
+  const restoredRider = createApiClient(url, rider.token);
   expect((await restoredRider.get(`/bookings/${booking.id}`)).body).toEqual(booking);
 });
 
 it('serves the web pages and no /dev route', async () => {
-  const anonymous = createApiClient(await startServer(await createMigratedDatabase()));
+  const { url } = await startServer(await createMigratedDatabase());
+  const anonymous = createApiClient(url);
 
   const responses = await Promise.all(
     ['/admin', '/trip/unknown-token', '/dev/sms'].map((page) => anonymous.get(page)),
@@ -128,6 +148,46 @@ it('serves the web pages and no /dev route', async () => {
     '404 text/html; charset=utf-8',
     '404 application/json; charset=utf-8',
   ]);
+});
+
+describe('SIGTERM', () => {
+  async function startServerWithLockHolder() {
+    const databaseUrl = await createMigratedDatabase();
+    const serverWithUsers = await startServerWithUsers(databaseUrl);
+    const pool = createPool(databaseUrl, { max: 2 }, () => undefined);
+    onTestFinished(() => pool.end());
+    return { ...serverWithUsers, pool, lockHolder: await beginTransaction(pool) };
+  }
+
+  it('closes the port, answers a request in progress, and exits with 0', async () => {
+    const { server, driver, rider, pool, lockHolder } = await startServerWithLockHolder();
+    const ride = await publishRideForTomorrow(driver);
+    await lockHolder.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [rider.user.id]);
+    const response = requestSeatLock(rider, ride);
+    await waitForBlockedQuery(pool);
+
+    const exitCode = server.stop();
+    await waitForClosedPort(rider);
+    await lockHolder.query('COMMIT');
+
+    expect([(await response).status, await exitCode]).toEqual([201, 0]);
+  });
+
+  it('finishes a job in progress, and exits with 0', async () => {
+    const { server, driver, pool, lockHolder } = await startServerWithLockHolder();
+    // The job that matches a new ride with commutes reads this table.
+    await lockHolder.query('LOCK TABLE saved_searches');
+    await publishRideForTomorrow(driver);
+    const listJobs = async () =>
+      (await pool.query('SELECT attempts FROM graphile_worker.jobs')).rows;
+    await expect.poll(listJobs, { timeout: 20_000 }).toEqual([{ attempts: 1 }]);
+
+    const exitCode = server.stop();
+    await waitForClosedPort(driver);
+    await lockHolder.query('COMMIT');
+
+    expect([await exitCode, await listJobs()]).toEqual([0, []]);
+  });
 });
 
 it('refuses to start without settings, and lists every missing one', async () => {
