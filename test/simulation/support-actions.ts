@@ -3,10 +3,12 @@ import { cancelUserTrips, refundDisputedBooking } from '@ekraah/backend/features
 import { lockUser } from '@ekraah/backend/features/users';
 import { runTransaction } from '@ekraah/backend/lib/context';
 
-function openDispute({ backend }, { id, rideId, riderId }) {
+function openDispute({ backend }, { id, rideId, riderId, driverId }) {
   const { db, clock } = backend.context;
   return db.reviewCase.createMany({
-    data: [{ kind: 'dispute', userId: riderId, rideId, bookingId: id, openedAt: clock.now() }],
+    data: [
+      { kind: 'dispute', userId: riderId, rideId, bookingId: id, driverId, openedAt: clock.now() },
+    ],
     skipDuplicates: true,
   });
 }

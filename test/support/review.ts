@@ -9,8 +9,9 @@ export async function insertCase(backend, fields) {
   return (await backend.db.reviewCase.create({ data })).id;
 }
 
-export function insertDispute(backend, { id, rideId, riderId }) {
-  return insertCase(backend, { kind: 'dispute', userId: riderId, rideId, bookingId: id });
+export async function insertDispute(backend, { id, rideId, riderId }) {
+  const { driverId } = await backend.db.booking.findUniqueOrThrow({ where: { id } });
+  return insertCase(backend, { kind: 'dispute', userId: riderId, rideId, bookingId: id, driverId });
 }
 
 /** Advances the clock until a started ride is overdue, and returns the id of its case. */

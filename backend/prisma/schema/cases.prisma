@@ -34,6 +34,8 @@ model ReviewCase {
   userId        String             @map("user_id") @db.Uuid
   rideId        String?            @map("ride_id") @db.Uuid
   bookingId     String?            @unique @map("booking_id") @db.Uuid
+  /// The disputed booking's driver, so that their disputes are found without reading their trips.
+  driverId      String?            @map("driver_id") @db.Uuid
   disputeReason DisputeReason?     @map("dispute_reason")
   /// The rider's own words in a dispute.
   description   String?
@@ -52,6 +54,7 @@ model ReviewCase {
 
   @@index([closedAt, openedAt, id])
   @@index([userId])
+  @@index([driverId])
   @@index([rideId])
   @@map("review_cases")
 }

@@ -57,6 +57,7 @@ export async function openDispute(
         userId: riderId,
         rideId: ride.id,
         bookingId,
+        driverId: booking.driverId,
         disputeReason: reason,
         description: description === '' ? null : description,
         openedAt: clock.now(),

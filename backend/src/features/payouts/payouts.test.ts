@@ -76,6 +76,7 @@ it('holds an earning until its dispute is closed', async () => {
       kind: 'dispute',
       userId: rider.id,
       bookingId: booking.id,
+      driverId: driver.id,
       openedAt: await backend.getTime(),
     },
   });

@@ -8,7 +8,7 @@ async function hasOpenCase({ db }: DataContext, userId: string): Promise<boolean
     SELECT id FROM review_cases
     WHERE user_id = ${userId}::uuid AND kind = 'dispute' AND closed_at IS NULL
     UNION ALL
-    SELECT review_cases.id FROM bookings JOIN review_cases ON booking_id = bookings.id
+    SELECT id FROM review_cases
     WHERE driver_id = ${userId}::uuid AND kind = 'dispute' AND closed_at IS NULL
     UNION ALL
     SELECT id FROM sos_events WHERE status = 'open' AND ride_id IN (${buildUserRidesQuery([userId])})

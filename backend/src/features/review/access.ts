@@ -1,7 +1,8 @@
 import { LIVE_BOOKING_STATUSES } from '@ekraah/core/entities';
 import type { DataContext } from '../../lib/context';
-import { Prisma, type Row } from '../../lib/database';
+import type { Prisma, Row } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
+import { getReviewerScope } from '../safety';
 import { assertReviewer } from '../users';
 
 /** Refuses a reviewer who has a live or disputed booking with the user, in either role. */
@@ -27,41 +28,35 @@ export async function assertNoSharedBooking(
  * Matches the cases that `reviewer` is not part of. Any other case is hidden from them. That
  * includes a co-traveller's deletion flag, which could reveal an SOS in the reviewer's own car.
  */
-export async function loadCaseScope(
-  { db, config }: DataContext,
+export function getCaseScope(
+  { config }: DataContext,
   reviewer: Row.User,
-): Promise<Prisma.ReviewCaseWhereInput> {
+): Prisma.ReviewCaseWhereInput {
   assertReviewer(config, reviewer);
-  // Starting from the reviewer's own rides keeps the cost independent of the number of cases.
-  const ownCases = await db.$queryRaw<{ id: string }[]>`
-    WITH own_rides AS (${buildOwnRidesQuery(reviewer)})
-    SELECT id FROM review_cases WHERE user_id = ${reviewer.id}::uuid
-    UNION
-    SELECT id FROM own_rides JOIN review_cases USING (ride_id)
-    UNION
-    SELECT id FROM review_cases WHERE kind = 'three_strikes'
-      AND user_id IN (SELECT driver_id FROM own_rides JOIN strikes USING (ride_id))
-    UNION
-    SELECT id FROM review_cases WHERE kind = 'deletion_flag'
-      AND user_id IN (
-        SELECT unnest(ARRAY[rider_id, driver_id]) FROM own_rides JOIN bookings USING (ride_id)
-      )`;
-  return { NOT: { id: { in: ownCases.map(({ id }) => id) } } };
+  const bookedRide = { bookings: { some: { riderId: reviewer.id } } };
+  const ownRide = { OR: [{ driverId: reviewer.id }, bookedRide] };
+  const coTraveller = {
+    OR: [{ bookings: { some: { ride: ownRide } } }, { rides: { some: bookedRide } }],
+  };
+  return {
+    NOT: [
+      { userId: reviewer.id },
+      { ride: ownRide },
+      { kind: 'three_strikes', user: { strikes: { some: { ride: ownRide } } } },
+      { kind: 'deletion_flag', user: coTraveller },
+    ],
+  };
 }
 
 /** A reviewer must not learn that someone in their own car raised an SOS. */
-export async function listHiddenIncidentIds(
-  { db }: DataContext,
+export async function filterHiddenIncidentIds(
+  context: DataContext,
   reviewer: Row.User,
+  incidentIds: string[],
 ): Promise<string[]> {
-  const incidents = await db.$queryRaw<{ id: string }[]>`
-    SELECT id FROM sos_events WHERE ride_id IN (${buildOwnRidesQuery(reviewer)})`;
+  const incidents = await context.db.sosEvent.findMany({
+    where: { id: { in: incidentIds }, NOT: getReviewerScope(context, reviewer) },
+    select: { id: true },
+  });
   return incidents.map(({ id }) => id);
-}
-
-function buildOwnRidesQuery({ id }: Row.User): Prisma.Sql {
-  return Prisma.sql`
-    SELECT ride_id FROM bookings WHERE rider_id = ${id}::uuid
-    UNION
-    SELECT id FROM rides WHERE driver_id = ${id}::uuid`;
 }

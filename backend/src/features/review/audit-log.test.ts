@@ -2,7 +2,12 @@ import { requireSuccess } from '@ekraah/test/api-client';
 import { startTestBackend } from '@ekraah/test/backend';
 import { createStartedRide } from '@ekraah/test/booking-scenarios';
 import { bookSeats } from '@ekraah/test/bookings';
-import { listAuditEntries, postSuspension } from '@ekraah/test/review';
+import {
+  insertCase,
+  listAuditEntries,
+  postCaseDecision,
+  postSuspension,
+} from '@ekraah/test/review';
 import { raiseSos } from '@ekraah/test/safety';
 import { submitIdentity } from '@ekraah/test/verification';
 import { beforeEach, expect, it } from 'vitest';
@@ -70,6 +75,19 @@ it('hides an incident from a reviewer who was in the car', async () => {
   await requireSuccess(reviewer.post(`/review/incidents/${id}/take`));
 
   expect(await listAuditEntries(coRider, rider)).toEqual([]);
+});
+
+it('fills a page with the entries that follow a hidden incident', async () => {
+  const { rider, ride } = await createStartedRide(backend);
+  const coRider = await backend.createReviewer();
+  await bookSeats(coRider, ride, { seatNos: [2], fromKm: 10 });
+  const caseId = await insertCase(backend, { kind: 'three_strikes', userId: rider.id });
+  await requireSuccess(postCaseDecision(reviewer, caseId, 'dismissed'));
+  const { id } = await raiseSos(rider, ride);
+
+  await requireSuccess(reviewer.post(`/review/incidents/${id}/take`));
+
+  expect(await listAuditEntries(coRider, rider, { limit: 1 })).toMatchObject([{ caseId }]);
 });
 
 it('stores no name, reason or note', async () => {

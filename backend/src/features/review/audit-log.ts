@@ -4,7 +4,7 @@ import type { DataContext } from '../../lib/context';
 import type { Prisma, Row } from '../../lib/database';
 import { getKeysetArgs, mapPage, toKeysetPage } from '../../lib/pagination';
 import { assertReviewer } from '../users';
-import { listHiddenIncidentIds } from './access';
+import { filterHiddenIncidentIds } from './access';
 import { USER_REFERENCE_SELECT } from './serializers';
 
 type NewAuditEntry = Omit<Prisma.AuditEntryUncheckedCreateInput, 'id' | 'reviewerId' | 'at'>;
@@ -23,14 +23,31 @@ export async function listAuditEntries(
   query: AuditQuery,
 ): Promise<Page<AuditEntry>> {
   assertReviewer(context.config, reviewer);
-  const hiddenIncidentIds = await listHiddenIncidentIds(context, reviewer);
+  const entries = await findVisibleEntries(context, reviewer, query);
+  const page = toKeysetPage(entries, query, ({ at, id }) => ({ at, id }));
+  return mapPage(page, (entry) => ({ ...entry, at: entry.at.toISOString() }));
+}
+
+/** Reads the page again until it names no hidden incident, since a short page would reveal one. */
+async function findVisibleEntries(context: DataContext, reviewer: Row.User, query: AuditQuery) {
+  const excludedIncidentIds: string[] = [];
+  for (;;) {
+    const entries = await findEntries(context, query, excludedIncidentIds);
+    const incidentIds = entries.flatMap((entry) => entry.incidentId ?? []);
+    const hiddenIncidentIds = await filterHiddenIncidentIds(context, reviewer, incidentIds);
+    if (hiddenIncidentIds.length === 0) return entries;
+    excludedIncidentIds.push(...hiddenIncidentIds);
+  }
+}
+
+function findEntries({ db }: DataContext, query: AuditQuery, excludedIncidentIds: string[]) {
   const { afterCursor, ...paging } = getKeysetArgs(query, 'at', 'desc');
-  const entries = await context.db.auditEntry.findMany({
+  return db.auditEntry.findMany({
     where: {
       ...afterCursor,
       ...(query.scope === 'decisions' && { action: { not: 'document_viewed' } }),
       userId: query.userId,
-      OR: [{ incidentId: null }, { incidentId: { notIn: hiddenIncidentIds } }],
+      OR: [{ incidentId: null }, { incidentId: { notIn: excludedIncidentIds } }],
     },
     omit: { reviewerId: true, userId: true },
     include: {
@@ -39,6 +56,4 @@ export async function listAuditEntries(
     },
     ...paging,
   });
-  const page = toKeysetPage(entries, query, ({ at, id }) => ({ at, id }));
-  return mapPage(page, (entry) => ({ ...entry, at: entry.at.toISOString() }));
 }

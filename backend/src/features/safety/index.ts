@@ -4,7 +4,7 @@ import { safetyRoutes } from './routes';
 
 export { announceSosChange } from './alerts';
 export { closeSosIncident, takeSosIncident } from './incident-actions';
-export { getSosIncident, listSosIncidents } from './incident-queries';
+export { getReviewerScope, getSosIncident, listSosIncidents } from './incident-queries';
 
 export const safetyFeature: Feature = {
   routes: safetyRoutes,

@@ -3,7 +3,8 @@ import type { DataContext } from '../../../lib/context';
 import type { Row } from '../../../lib/database';
 import { requireFound } from '../../../lib/errors';
 import { getUnpayableEarningInr } from '../../payouts';
-import { listHiddenIncidentIds, loadCaseScope } from '../access';
+import { getReviewerScope } from '../../safety';
+import { getCaseScope } from '../access';
 import { CASE_SUMMARY_INCLUDE, toCaseSummary, USER_REFERENCE_SELECT } from '../serializers';
 import { listCaseOptions } from './case-options';
 import { listUserCases } from './case-queue';
@@ -45,7 +46,7 @@ export async function getCase(
 
 export async function requireCase(context: DataContext, reviewer: Row.User, id: string) {
   const reviewCase = await context.db.reviewCase.findFirst({
-    where: { ...(await loadCaseScope(context, reviewer)), id },
+    where: { ...getCaseScope(context, reviewer), id },
     include: { ...CASE_SUMMARY_INCLUDE, reviewer: { select: USER_REFERENCE_SELECT } },
   });
   return requireFound(reviewCase, `Case ${id}`);
@@ -104,7 +105,7 @@ async function loadOpenItems(
   const incidents = await context.db.sosEvent.findMany({
     where: {
       status: 'open',
-      id: { notIn: await listHiddenIncidentIds(context, reviewer) },
+      AND: getReviewerScope(context, reviewer),
       ride: { OR: [{ driverId: userId }, { bookings: { some: { riderId: userId } } }] },
     },
     select: { id: true, at: true },

@@ -3,7 +3,7 @@ import type { Page } from '@ekraah/core/schema';
 import type { DataContext } from '../../../lib/context';
 import type { Prisma, Row } from '../../../lib/database';
 import { getKeysetArgs, mapPage, toKeysetPage } from '../../../lib/pagination';
-import { loadCaseScope } from '../access';
+import { getCaseScope } from '../access';
 import { CASE_SUMMARY_INCLUDE, toCaseSummary } from '../serializers';
 
 const MAX_CASES_PER_ROLE = 20;
@@ -13,7 +13,7 @@ export async function listCases(
   reviewer: Row.User,
   query: CaseQuery,
 ): Promise<Page<CaseSummary>> {
-  const scope = await loadCaseScope(context, reviewer);
+  const scope = getCaseScope(context, reviewer);
   const { where, ...paging } =
     query.status === 'closed' ? getClosedCaseArgs(query) : getOpenCaseArgs(query);
   const cases = await context.db.reviewCase.findMany({
@@ -34,7 +34,7 @@ export async function listUserCases(
   reviewer: Row.User,
   userId: string,
 ): Promise<CaseSummary[]> {
-  const scope = await loadCaseScope(context, reviewer);
+  const scope = getCaseScope(context, reviewer);
   const findLatestCases = (where: Prisma.ReviewCaseWhereInput) =>
     context.db.reviewCase.findMany({
       where: { ...scope, ...where },
@@ -42,10 +42,9 @@ export async function listUserCases(
       orderBy: { openedAt: 'desc' },
       take: MAX_CASES_PER_ROLE,
     });
-  // An OR across two tables could not use either index.
   const cases = [
     ...(await findLatestCases({ userId })),
-    ...(await findLatestCases({ kind: 'dispute', ride: { driverId: userId } })),
+    ...(await findLatestCases({ driverId: userId })),
   ];
   return cases.sort((a, b) => b.openedAt.getTime() - a.openedAt.getTime()).map(toCaseSummary);
 }
