@@ -13,12 +13,14 @@ model BankAccount {
 
 /// What a driver is still owed for one booking. Its payout deletes the row.
 model UnpaidEarning {
-  bookingId String    @id @map("booking_id") @db.Uuid
-  driverId  String    @map("driver_id") @db.Uuid
+  bookingId   String    @id @map("booking_id") @db.Uuid
+  driverId    String    @map("driver_id") @db.Uuid
   /// Negative if the earning was taken back after its payout. The next payout deducts it.
-  amountInr Int       @map("amount_inr")
+  amountInr   Int       @map("amount_inr")
   /// The next weekly payout that considers the row. Null until the ride ends.
-  payoutAt  DateTime? @map("payout_at") @db.Timestamptz(3)
+  payoutAt    DateTime? @map("payout_at") @db.Timestamptz(3)
+  /// A copy of the ride's `endedAt`, so that the wallet's totals read no booking or ride.
+  rideEndedAt DateTime? @map("ride_ended_at") @db.Timestamptz(3)
 
   booking Booking @relation(fields: [bookingId], references: [id])
 

@@ -89,6 +89,13 @@ const VIOLATION_QUERIES = {
     JOIN rides ON rides.id = bookings.ride_id
     WHERE (payout_at IS NULL) <> (rides.ended_at IS NULL)`,
 
+  'an unpaid earning has the end time of its ride': Prisma.sql`
+    SELECT 'booking ' || bookings.id AS subject
+    FROM unpaid_earnings
+    JOIN bookings ON bookings.id = unpaid_earnings.booking_id
+    JOIN rides ON rides.id = bookings.ride_id
+    WHERE ride_ended_at IS DISTINCT FROM rides.ended_at`,
+
   'a payout equals its ledger entry': Prisma.sql`
     SELECT 'payout ' || payouts.id AS subject
     FROM payouts LEFT JOIN ledger_entries entry ON entry.payout_id = payouts.id

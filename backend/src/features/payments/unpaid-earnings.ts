@@ -12,10 +12,10 @@ export async function addUnpaidEarnings(
   if (earnings.length === 0) return;
   const rows = earnings.map(({ ride, booking, earningInr }) => {
     const payoutAt = ride.endedAt && getRidePayoutTime(ride.endedAt);
-    return Prisma.sql`(${booking.id}::uuid, ${ride.driverId}::uuid, ${earningInr}, ${payoutAt})`;
+    return Prisma.sql`(${booking.id}::uuid, ${ride.driverId}::uuid, ${earningInr}, ${ride.endedAt}, ${payoutAt})`;
   });
   await db.$executeRaw`
-    INSERT INTO unpaid_earnings (booking_id, driver_id, amount_inr, payout_at)
+    INSERT INTO unpaid_earnings (booking_id, driver_id, amount_inr, ride_ended_at, payout_at)
     VALUES ${Prisma.join(rows)}
     ON CONFLICT (booking_id)
     DO UPDATE SET amount_inr = unpaid_earnings.amount_inr + excluded.amount_inr`;
@@ -30,10 +30,11 @@ export async function scheduleRideEarnings(
   endings: { ride: Row.Ride; at: Date }[],
 ): Promise<void> {
   await db.$executeRaw`
-    UPDATE unpaid_earnings SET payout_at = endings.payout_at
+    UPDATE unpaid_earnings SET ride_ended_at = endings.ended_at, payout_at = endings.payout_at
     FROM bookings JOIN unnest(
       ${endings.map(({ ride }) => ride.id)}::uuid[],
+      ${endings.map(({ at }) => at)}::timestamptz[],
       ${endings.map(({ at }) => getRidePayoutTime(at))}::timestamptz[]
-    ) AS endings (ride_id, payout_at) USING (ride_id)
+    ) AS endings (ride_id, ended_at, payout_at) USING (ride_id)
     WHERE booking_id = bookings.id`;
 }

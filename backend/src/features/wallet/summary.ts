@@ -36,17 +36,15 @@ export async function getUnpaidTotals(
   const groups = await db.$queryRaw<{ field: keyof UnpaidTotals; amountInr: number }[]>`
     SELECT
       CASE
-        WHEN review_cases.id IS NOT NULL THEN 'disputedInr'
-        WHEN rides.ended_at <= ${latestPayableEnd} THEN 'payableInr'
+        WHEN booking_id IN (
+          SELECT booking_id FROM review_cases WHERE driver_id = ${userId}::uuid AND closed_at IS NULL
+        ) THEN 'disputedInr'
+        WHEN ride_ended_at <= ${latestPayableEnd} THEN 'payableInr'
         ELSE 'pendingInr'
       END AS field,
-      sum(unpaid_earnings.amount_inr)::integer AS "amountInr"
+      sum(amount_inr)::integer AS "amountInr"
     FROM unpaid_earnings
-    JOIN bookings ON bookings.id = unpaid_earnings.booking_id
-    JOIN rides ON rides.id = bookings.ride_id
-    LEFT JOIN review_cases
-      ON review_cases.booking_id = bookings.id AND review_cases.closed_at IS NULL
-    WHERE unpaid_earnings.driver_id = ${userId}::uuid
+    WHERE driver_id = ${userId}::uuid
     GROUP BY 1`;
 
   const totals = { pendingInr: 0, disputedInr: 0, payableInr: 0 };

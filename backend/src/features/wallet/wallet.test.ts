@@ -1,4 +1,5 @@
 import { DAY_MS } from '@ekraah/core/time';
+import { requireSuccess } from '@ekraah/test/api-client';
 import { startTestBackend } from '@ekraah/test/backend';
 import { createBookedRide, createCompletedRide } from '@ekraah/test/booking-scenarios';
 import { postBookingAction } from '@ekraah/test/bookings';
@@ -106,6 +107,21 @@ describe('the summary', () => {
       pendingInr: 0,
       payableInr: 80,
       nextPayoutDate: '2027-01-18',
+    });
+  });
+
+  it('counts a disputed earning as neither pending nor payable', async () => {
+    const { driver, rider, booking } = await createCompletedRide(backend);
+    await requireSuccess(
+      rider.post(`/bookings/${booking.id}/dispute`, { reason: 'not_picked_up' }),
+    );
+
+    await backend.advanceClock(DAY_MS);
+
+    expect(await getSummary(driver)).toMatchObject({
+      disputedInr: 80,
+      pendingInr: 0,
+      payableInr: 0,
     });
   });
 });
