@@ -63,10 +63,16 @@ export function startMetro({ projectDirectory, hostType, port, backendPort }: Me
   };
 }
 
-/** Builds the browser preview as static files, and returns their directory. */
-export async function exportPreview(): Promise<string> {
+export interface ExportOptions {
+  /** As in a release. Otherwise the export is quicker, and its stack traces are readable. */
+  isMinified?: boolean;
+}
+
+/** Builds the browser preview for production as static files, and returns their directory. */
+export async function exportPreview({ isMinified }: ExportOptions = {}): Promise<string> {
   const outputDirectory = join(PREVIEW_PROJECT_DIRECTORY, 'dist');
-  const options = ['--platform', 'web', '--no-minify', '--output-dir', outputDirectory];
+  const options = ['--platform', 'web', '--output-dir', outputDirectory];
+  if (!isMinified) options.push('--no-minify');
   await promisify(execFile)(
     process.execPath,
     [EXPO_CLI_PATH, 'export', ...options, ...WORKER_ARGUMENTS],
