@@ -64,6 +64,17 @@ test("an SOS follows the rider's position until they are safe", async ({ backend
   expect((await getSharedSos()).state).toBe('safe');
 });
 
+test('a rider raises an SOS while a sheet is open', async ({ backend, openPhone }) => {
+  const { phone } = await openLiveTrip({ backend, openPhone });
+  await phone.getByRole('button', { name: 'Share trip' }).click();
+  const sheet = phone.getByRole('dialog', { name: 'Share trip' });
+
+  await holdSosButton(phone, sheet);
+
+  await expect(phone.getByRole('heading', { name: 'SOS sent' })).toBeVisible();
+  await expect(sheet).toBeHidden();
+});
+
 test('the bar of an active SOS sits directly below the tabs', async ({ backend, openPhone }) => {
   const { rider, ride } = await createStartedRide(backend);
   await raiseSos(rider, ride);

@@ -48,7 +48,7 @@ export { TrailingRow } from './layout/TrailingRow';
 export { confirmAction, dismissConfirmation } from './overlays/confirm-action';
 export { ModalScreen } from './overlays/ModalScreen';
 export { OverlayHost } from './overlays/OverlayHost';
-export { Sheet } from './overlays/Sheet';
+export { Sheet, SheetAccessoryContext } from './overlays/Sheet';
 export { confirmDiscard, useDiscardGuard } from './overlays/use-discard-guard';
 
 export { Card } from './primitives/Card';

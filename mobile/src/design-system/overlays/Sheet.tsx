@@ -1,5 +1,5 @@
 import { GUTTER, RADIUS, SPACE } from '@ekraah/core/tokens';
-import { useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -11,10 +11,16 @@ import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { MAX_BAR_FONT_SCALE } from '../theme/font-scale';
 import { useTheme } from '../theme/ThemeProvider';
+import { waitForDismissal } from './modal-queue';
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 
 const SPRING = { duration: 320, dampingRatio: 0.9, overshootClamping: true };
 const DISMISS_DISTANCE = 90;
+
+/** Renders a control that must stay in reach, above each sheet that is opened inside the provider. */
+export const SheetAccessoryContext = createContext<
+  ((closeSheet: () => Promise<void>) => ReactNode) | null
+>(null);
 
 interface SheetProps extends ModalLayerProps {
   /** Stays below the scrolling content. */
@@ -33,6 +39,7 @@ function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, 'isOp
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const renderAccessory = use(SheetAccessoryContext);
   const offsetY = useSharedValue(useWindowDimensions().height / 2);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -46,6 +53,11 @@ function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, 'isOp
       offsetY.set(withSpring(0, SPRING));
       if (translationY > DISMISS_DISTANCE) onClose();
     });
+
+  function closeSheet(): Promise<void> {
+    onClose();
+    return waitForDismissal();
+  }
 
   const panelStyle = {
     paddingBottom: insets.bottom + SPACE.lg,
@@ -63,8 +75,14 @@ function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, 'isOp
         aria-hidden
         tabIndex={-1}
         onPress={onClose}
-        style={{ flexGrow: 1, minHeight: insets.top + SPACE.xxl }}
+        style={{ flexGrow: 1, minHeight: insets.top + (renderAccessory ? 0 : SPACE.xxl) }}
       />
+      {renderAccessory && (
+        <Row gap="none" align="stretch">
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flex: 1 }} />
+          <View style={styles.accessory}>{renderAccessory(closeSheet)}</View>
+        </Row>
+      )}
       <Animated.View style={[styles.panel, panelStyle, offsetStyle]}>
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
@@ -97,6 +115,7 @@ function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, 'isOp
 }
 
 const styles = StyleSheet.create({
+  accessory: { paddingRight: SPACE.md, paddingBottom: SPACE.sm },
   panel: {
     flexShrink: 1,
     marginHorizontal: -1,

@@ -4,6 +4,11 @@ import { createStore, useStore } from 'zustand';
 /** Longer than the system's fade, during which iOS still refuses to present another modal. */
 const DISMISSAL_MS = 350;
 
+/** Resolves once a modal that has just closed can no longer block a system screen. */
+export function waitForDismissal(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, DISMISSAL_MS));
+}
+
 export function createModalQueue() {
   return createStore<{ entries: { modalId: string }[] }>(() => ({ entries: [] }));
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Row, Stack, useTheme } from '../../../design-system';
+import { IconButton, Row, SheetAccessoryContext, Stack, useTheme } from '../../../design-system';
 import { useAppNavigation } from '../../../navigation';
 import { SosButton } from '../../safety';
 import type { TrackedTrip } from '../use-live-trip';
@@ -18,7 +18,7 @@ interface TripLayoutProps {
   children: ReactNode;
 }
 
-/** The map above a panel. SOS floats on the map, so no state of the panel can cover it. */
+/** The map above a panel. SOS floats on the map, and above any sheet that the panel opens. */
 export function TripLayout({ trip, renderMap, banner, children }: TripLayoutProps) {
   const { t } = useTranslation(['liveTrip', 'common']);
   const { colors } = useTheme();
@@ -27,6 +27,10 @@ export function TripLayout({ trip, renderMap, banner, children }: TripLayoutProp
   const [headerHeight, setHeaderHeight] = useState(0);
   const [showsWholeRoute, setShowsWholeRoute] = useState(false);
   const { ride, vehicle, car } = trip;
+
+  function renderSosButton(closeSheet?: () => Promise<void>) {
+    return <SosButton trip={{ rideId: ride.id, vehicle }} closeSheet={closeSheet} />;
+  }
 
   return (
     <View style={{ flex: 1, backgroundColor: colors.page }}>
@@ -59,10 +63,10 @@ export function TripLayout({ trip, renderMap, banner, children }: TripLayoutProp
           </Row>
         </Stack>
         <Row justify="flex-end" style={styles.controls}>
-          <SosButton trip={{ rideId: ride.id, vehicle }} />
+          {renderSosButton()}
         </Row>
       </View>
-      {children}
+      <SheetAccessoryContext value={renderSosButton}>{children}</SheetAccessoryContext>
     </View>
   );
 }

@@ -17,7 +17,13 @@ const HAPTIC_INTERVAL_MS = 400;
 const BUTTON_SIZE = 68;
 const HALO_SIZE = 80;
 
-export function SosButton({ trip }: { trip: SosTrip }) {
+interface SosButtonProps {
+  trip: SosTrip;
+  /** For a button above a sheet, which would cover the SOS screen and block the SMS composer. */
+  closeSheet?: () => Promise<void>;
+}
+
+export function SosButton({ trip, closeSheet }: SosButtonProps) {
   const { t } = useTranslation('safety', { keyPrefix: 'button' });
   const { colors } = useTheme();
   const navigation = useAppNavigation();
@@ -32,8 +38,9 @@ export function SosButton({ trip }: { trip: SosTrip }) {
     return () => clearInterval(interval);
   }, [isHeld]);
 
-  function raiseSos(): void {
+  async function raiseSos(): Promise<void> {
     getDevice().playHaptic('warning');
+    if (closeSheet) await closeSheet();
     setPress({ ...trip, clientId: randomUUID(), status: 'queued', hasFallenBack: false });
     navigation.navigate('Sos');
   }
@@ -41,7 +48,7 @@ export function SosButton({ trip }: { trip: SosTrip }) {
   // A screen reader takes over touches, so a question replaces the hold.
   async function confirmSos(): Promise<void> {
     const question = { title: t('confirmTitle'), message: t('hint'), confirmLabel: t('send') };
-    if (await confirmAction({ ...question, isDestructive: true })) raiseSos();
+    if (await confirmAction({ ...question, isDestructive: true })) await raiseSos();
   }
 
   const longPressGesture = Gesture.LongPress()
@@ -51,7 +58,7 @@ export function SosButton({ trip }: { trip: SosTrip }) {
     .maxDistance(HALO_SIZE)
     .shouldCancelWhenOutside(false)
     .onBegin(() => setIsHeld(true))
-    .onStart(raiseSos)
+    .onStart(() => void raiseSos())
     .onFinalize(() => setIsHeld(false));
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
