@@ -1,7 +1,7 @@
 import type { Notice } from '@ekraah/core/entities';
 import { isPendingRequest } from '@ekraah/core/rides';
 import { toIndiaDate } from '@ekraah/core/time';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
@@ -32,23 +32,27 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
     [navigation, notices],
   );
 
-  function renderNotice(notice: Notice, previousNotice: Notice | undefined) {
-    const startsDay = !previousNotice || toIndiaDate(previousNotice.at) !== toIndiaDate(notice.at);
-    const request =
-      notice.kind === 'request_received' &&
-      requests?.find(({ booking }) => booking.id === notice.bookingId);
-    return (
-      <>
-        {startsDay && <SectionLabel title={formatDay(notice.at, now)} />}
-        {request && isPendingRequest(request.booking, now) ? (
-          // The list recycles its cells, and the key keeps one request's state from another.
-          <RequestCard key={notice.id} request={request} />
-        ) : (
-          <NoticeCard notice={notice} />
-        )}
-      </>
-    );
-  }
+  const renderNotice = useCallback(
+    (notice: Notice, previousNotice: Notice | undefined) => {
+      const startsDay =
+        !previousNotice || toIndiaDate(previousNotice.at) !== toIndiaDate(notice.at);
+      const request =
+        notice.kind === 'request_received' &&
+        requests?.find(({ booking }) => booking.id === notice.bookingId);
+      return (
+        <>
+          {startsDay && <SectionLabel title={formatDay(notice.at, now)} />}
+          {request && isPendingRequest(request.booking, now) ? (
+            // The list recycles its cells, and the key keeps one request's state from another.
+            <RequestCard key={notice.id} request={request} />
+          ) : (
+            <NoticeCard notice={notice} />
+          )}
+        </>
+      );
+    },
+    [now, requests],
+  );
 
   return (
     <Screen

@@ -1,8 +1,9 @@
 import type { Chat } from '@ekraah/core/api/chat';
 import { GUTTER, SPACE } from '@ekraah/core/tokens';
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { Spinner, Stack, Text, TextButton } from '../../../design-system';
 import { formatDay } from '../../../i18n';
 import { useLoadOlderMessages } from '../queries';
@@ -48,16 +49,7 @@ export function MessageList({ ref, rideId, chat, rows, olderCursor }: MessageLis
       data={rows}
       keyExtractor={(row) => `${row.senderId} ${row.clientId}`}
       renderItem={({ item: row }) => (
-        <View>
-          {row.startsDay && (
-            <Text role="heading" variant="label" color="muted" align="center" style={styles.day}>
-              {formatDay(row.sentAt)}
-            </Text>
-          )}
-          <View style={{ marginTop: row.startsGroup ? SPACE.md : SPACE.xxs }}>
-            {row.isOwn ? <OwnMessage row={row} /> : <ReceivedMessage row={row} chat={chat} />}
-          </View>
-        </View>
+        <MessageCell row={row} chat={chat} day={row.startsDay ? formatDay(row.sentAt) : null} />
       )}
       ListFooterComponent={
         <Stack paddingX="xxl" paddingY="sm">
@@ -76,6 +68,33 @@ export function MessageList({ ref, rideId, chat, rows, olderCursor }: MessageLis
     />
   );
 }
+
+interface MessageCellProps {
+  row: MessageRow;
+  chat: Chat | undefined;
+  /** The heading above a day's first message. */
+  day: string | null;
+}
+
+/** Rows are compared by value, because they are all rebuilt for each new message. */
+const MessageCell = memo(
+  function MessageCell({ row, chat, day }: MessageCellProps) {
+    return (
+      <View>
+        {day !== null && (
+          <Text role="heading" variant="label" color="muted" align="center" style={styles.day}>
+            {day}
+          </Text>
+        )}
+        <View style={{ marginTop: row.startsGroup ? SPACE.md : SPACE.xxs }}>
+          {row.isOwn ? <OwnMessage row={row} /> : <ReceivedMessage row={row} chat={chat} />}
+        </View>
+      </View>
+    );
+  },
+  (previous, next) =>
+    previous.chat === next.chat && previous.day === next.day && shallow(previous.row, next.row),
+);
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingVertical: SPACE.md },

@@ -1,5 +1,5 @@
 import type { SearchResult } from '@ekraah/core/api/search';
-import { memo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, PagedList, Screen, SectionHeader } from '../../../design-system';
 import { useRefetchOnFocus } from '../../../navigation';
@@ -26,9 +26,16 @@ export function ResultsScreen({ search, form, onChange }: ResultsScreenProps) {
   const hasResults = results.length > 0;
   useRefetchOnFocus(refreshSearch);
 
-  function renderResult(result: SearchResult) {
-    return <ResultCard result={result} search={search} onExplain={setExplainedResult} />;
-  }
+  const renderResult = useCallback(
+    (result: SearchResult) => (
+      <RideCard
+        quotedRide={result}
+        search={search}
+        match={{ score: result.score, onExplain: () => setExplainedResult(result) }}
+      />
+    ),
+    [search],
+  );
 
   const viewToggle = hasResults && (
     <IconButton
@@ -76,20 +83,3 @@ export function ResultsScreen({ search, form, onChange }: ResultsScreenProps) {
     </Screen>
   );
 }
-
-interface ResultCardProps {
-  result: SearchResult;
-  search: RideSearch;
-  onExplain: (result: SearchResult) => void;
-}
-
-/** Memoised, so that requesting or receiving a page does not re-render the mounted cards. */
-const ResultCard = memo(function ResultCard({ result, search, onExplain }: ResultCardProps) {
-  return (
-    <RideCard
-      quotedRide={result}
-      search={search}
-      match={{ score: result.score, onExplain: () => onExplain(result) }}
-    />
-  );
-});

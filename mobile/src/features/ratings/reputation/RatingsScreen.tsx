@@ -1,3 +1,4 @@
+import type { ReceivedRating } from '@ekraah/core/api/ratings';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, Screen, SkeletonList } from '../../../design-system';
 import { useCurrentUser } from '../../../services';
@@ -16,7 +17,7 @@ export function RatingsScreen() {
         layout="rows"
         query={ratingsQuery}
         getKey={(rating) => rating.id}
-        renderItem={(rating) => <RatingRow rating={rating} />}
+        renderItem={renderRating}
         header={
           reputation &&
           reputation.person.ratingCount > 0 && <RatingSummary reputation={reputation} />
@@ -34,4 +35,8 @@ export function RatingsScreen() {
       />
     </Screen>
   );
+}
+
+function renderRating(rating: ReceivedRating) {
+  return <RatingRow rating={rating} />;
 }

@@ -1,6 +1,6 @@
 import { TRIP_PERIODS, type Trip, type TripPeriod } from '@ekraah/core/api/trips';
 import { MINUTE_MS, toIndiaDate } from '@ekraah/core/time';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   PagedList,
@@ -46,17 +46,20 @@ function TripList({ period }: { period: TripPeriod }) {
   const now = useNow(MINUTE_MS);
   const isUpcoming = period === 'upcoming';
 
-  function renderTrip(trip: Trip, previousTrip: Trip | undefined) {
-    const date = getTripDate(trip);
-    const startsDay = !previousTrip || getTripDate(previousTrip) !== date;
-    const isImminent = isUpcoming && (!previousTrip || date <= toIndiaDate(now));
-    return (
-      <>
-        {startsDay && <SectionLabel title={formatDay(date, now)} />}
-        {isImminent ? <TripCard trip={trip} /> : <CompactTripCard isDayHidden trip={trip} />}
-      </>
-    );
-  }
+  const renderTrip = useCallback(
+    (trip: Trip, previousTrip: Trip | undefined) => {
+      const date = getTripDate(trip);
+      const startsDay = !previousTrip || getTripDate(previousTrip) !== date;
+      const isImminent = isUpcoming && (!previousTrip || date <= toIndiaDate(now));
+      return (
+        <>
+          {startsDay && <SectionLabel title={formatDay(date, now)} />}
+          {isImminent ? <TripCard trip={trip} /> : <CompactTripCard isDayHidden trip={trip} />}
+        </>
+      );
+    },
+    [isUpcoming, now],
+  );
 
   return (
     <PagedList

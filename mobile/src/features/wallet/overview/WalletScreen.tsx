@@ -1,4 +1,4 @@
-import type { WalletSummary } from '@ekraah/core/api/wallet';
+import type { WalletEntry, WalletSummary } from '@ekraah/core/api/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, QueryState, Skeleton, SkeletonList, TabScreen } from '../../../design-system';
@@ -37,7 +37,7 @@ function Statement({ summary }: { summary: WalletSummary }) {
       layout="rows"
       query={entriesQuery}
       getKey={(entry) => entry.id}
-      renderItem={(entry) => <EntryRow entry={entry} />}
+      renderItem={renderEntry}
       header={
         <>
           {hasEarnings ? (
@@ -68,4 +68,8 @@ function WalletSkeleton() {
       <SkeletonList shape="row" count={4} />
     </>
   );
+}
+
+function renderEntry(entry: WalletEntry) {
+  return <EntryRow entry={entry} />;
 }
