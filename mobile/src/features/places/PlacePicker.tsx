@@ -1,6 +1,6 @@
 import { MAX_PLACE_QUERY_LENGTH, type PlaceSummary } from '@ekraah/core/api/places';
 import type { LatLng } from '@ekraah/core/geometry';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { IconButton, ModalScreen, Stack, TextField } from '../../design-system';
@@ -52,6 +52,7 @@ interface PickerContentProps extends Pick<PlacePickerProps, 'near' | 'onSelect'>
 function PickerContent({ near, isDroppingPin, onDropPin, onSelect }: PickerContentProps) {
   const { t } = useTranslation('places');
   const [text, setText] = useState('');
+  const searchText = useDeferredValue(text.trim());
   const { recentPlaces, addRecentPlace } = useRecentPlaces();
   const knownPosition = useKnownPosition();
   const referencePoint = near ?? knownPosition ?? recentPlaces[0];
@@ -97,24 +98,48 @@ function PickerContent({ near, isDroppingPin, onDropPin, onSelect }: PickerConte
           }
         />
       </Stack>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <Stack paddingX="lg" paddingY="sm">
-          {text.trim() ? (
-            <PlaceSuggestions
-              text={text.trim()}
-              near={referencePoint}
-              onSelect={selectSearchResult}
-              onDropPin={onDropPin}
-            />
-          ) : (
-            <PlaceShortcuts
-              onSelect={onSelect}
-              onSelectRecent={selectSearchResult}
-              onDropPin={onDropPin}
-            />
-          )}
-        </Stack>
-      </ScrollView>
+      <PickerOptions
+        searchText={searchText}
+        near={referencePoint}
+        onSelect={onSelect}
+        onSelectSearchResult={selectSearchResult}
+        onDropPin={onDropPin}
+      />
     </>
   );
 }
+
+interface PickerOptionsProps extends Omit<PickerContentProps, 'isDroppingPin'> {
+  searchText: string;
+  onSelectSearchResult: (place: PlaceSummary) => void;
+}
+
+/** Memoised and given a deferred `searchText`, so that a key is drawn before its options change. */
+const PickerOptions = memo(function PickerOptions({
+  searchText,
+  near,
+  onSelect,
+  onSelectSearchResult,
+  onDropPin,
+}: PickerOptionsProps) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <Stack paddingX="lg" paddingY="sm">
+        {searchText ? (
+          <PlaceSuggestions
+            text={searchText}
+            near={near}
+            onSelect={onSelectSearchResult}
+            onDropPin={onDropPin}
+          />
+        ) : (
+          <PlaceShortcuts
+            onSelect={onSelect}
+            onSelectRecent={onSelectSearchResult}
+            onDropPin={onDropPin}
+          />
+        )}
+      </Stack>
+    </ScrollView>
+  );
+});

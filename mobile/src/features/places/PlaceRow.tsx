@@ -1,4 +1,5 @@
 import type { PlaceKind, PlaceSummary } from '@ekraah/core/api/places';
+import { memo } from 'react';
 import { ListRow, type IconName } from '../../design-system';
 import { useSettings } from '../../services';
 
@@ -22,7 +23,7 @@ interface PlaceRowProps {
   onSelect: (place: PlaceSummary) => void;
 }
 
-export function PlaceRow({
+export const PlaceRow = memo(function PlaceRow({
   place,
   subtitle = place.area,
   icon = KIND_ICONS[place.kind],
@@ -40,7 +41,7 @@ export function PlaceRow({
       onPress={() => onSelect(place)}
     />
   );
-}
+});
 
 export function getPlaceKey({ label, lat, lng }: PlaceSummary): string {
   return `${label} ${lat} ${lng}`;

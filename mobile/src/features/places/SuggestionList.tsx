@@ -26,8 +26,9 @@ export const SuggestionList = memo(function SuggestionList({
     <ListGroup>
       {places
         .filter((place, index) => index === 0 || !boardingPointKeys.has(getPlaceKey(place)))
-        .map((place) => (
-          <View key={getPlaceKey(place)}>
+        .map((place, index) => (
+          // Rows hold no state, so index keys let each response update them instead of remounting.
+          <View key={index}>
             <PlaceRow place={place} onSelect={onSelect} />
             {place === firstTown && place.boardingPoints.length > 0 && (
               <View style={[styles.boardingPoints, { borderColor: colors.selected }]}>
