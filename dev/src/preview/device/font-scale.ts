@@ -7,6 +7,8 @@ interface Fiber {
   return: Fiber | null;
 }
 
+/** How React Native for Web renders a `Text` or a `TextInput`, and a nested `Text`. */
+const TEXT_SELECTOR = "[dir='auto'], [dir='auto'] span";
 const SCALE = 'min(var(--font-scale), var(--max-font-scale))';
 const SCALED_TEXT_RULE = `[style*='--max-font-scale'] {
   font-size: calc(var(--base-font-size) * ${SCALE}) !important;
@@ -40,11 +42,16 @@ function startScaling(): MutationObserver {
 }
 
 function markNewText(): void {
-  const selector = "[style*='font-size']:not([style*='--max-font-scale'])";
-  for (const element of document.querySelectorAll<HTMLElement>(selector)) {
+  const selector = `:is(${TEXT_SELECTOR}):not([style*='--max-font-scale'])`;
+  // Every size is read before any is written, so that the page is restyled once.
+  const texts = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize, lineHeight };
+  });
+  for (const { element, fontSize, lineHeight } of texts) {
     const { style } = element;
-    style.setProperty('--base-font-size', style.fontSize);
-    style.setProperty('--base-line-height', style.lineHeight);
+    style.setProperty('--base-font-size', fontSize);
+    style.setProperty('--base-line-height', lineHeight);
     style.setProperty('--max-font-scale', String(getMaxFontScale(element)));
   }
 }

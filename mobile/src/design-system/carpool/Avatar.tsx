@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { resolveApiUrl } from '../../services';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { getFillStyle, memoizeStyle } from '../theme/memoize-style';
 import { useTheme } from '../theme/ThemeProvider';
 
 interface AvatarProps {
@@ -18,17 +19,9 @@ export function Avatar({ person, size = 40 }: AvatarProps) {
   const tone = getAvatarTone(initial);
 
   return (
-    <View
-      aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor: tints[tone] }]}
-    >
+    <View aria-hidden style={[styles.avatar, getSizeStyle(size), getFillStyle(tints[tone])]}>
       {initial ? (
-        <Text
-          variant="button"
-          color={tone}
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
-        >
+        <Text variant="button" color={tone} allowFontScaling={false} style={getInitialStyle(size)}>
           {initial}
         </Text>
       ) : (
@@ -39,7 +32,7 @@ export function Avatar({ person, size = 40 }: AvatarProps) {
           accessibilityLabel=""
           source={resolveApiUrl(person.photoUrl)}
           recyclingKey={person.photoUrl}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.photo]}
         />
       ) : null}
     </View>
@@ -50,11 +43,17 @@ function getAvatarTone(initial: string): Tone {
   return AVATAR_TONES[(initial.codePointAt(0) ?? 0) % AVATAR_TONES.length] ?? 'accent';
 }
 
+const getSizeStyle = memoizeStyle((size: number) => ({ width: size, height: size }));
+const getInitialStyle = memoizeStyle((size: number) => ({
+  fontSize: size * 0.4,
+  lineHeight: size * 0.6,
+}));
+
 const styles = StyleSheet.create({
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,
-    overflow: 'hidden',
   },
+  photo: { borderRadius: RADIUS.round },
 });

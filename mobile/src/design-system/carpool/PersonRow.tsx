@@ -1,6 +1,7 @@
 import type { PublicProfile } from '@ekraah/core/entities';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatPersonName } from '../../i18n';
 import { TrailingRow } from '../layout/TrailingRow';
 import { Icon } from '../primitives/Icon';
@@ -31,7 +32,7 @@ export function PersonRow({
   const { t } = useTranslation();
 
   const name = (
-    <Row gap="xs" style={{ flexShrink: 1 }}>
+    <Row gap="xs" style={styles.name}>
       <Text variant="strong" numberOfLines={1}>
         {formatPersonName(person)}
       </Text>
@@ -48,7 +49,7 @@ export function PersonRow({
   const caption = isRatingHidden ? detailLine : <Rating person={person} detail={detail} />;
 
   return (
-    <Row style={{ gap: 10 }}>
+    <Row style={styles.row}>
       <Avatar person={person} size={AVATAR_SIZES[size]} />
       <TrailingRow flex trailing={trailing}>
         {size === 'small' ? (
@@ -66,3 +67,5 @@ export function PersonRow({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { gap: 10 }, name: { flexShrink: 1 } });

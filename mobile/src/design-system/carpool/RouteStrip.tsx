@@ -1,7 +1,9 @@
 import { RADIUS } from '@ekraah/core/tokens';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance } from '../../i18n';
+import { getFillStyle } from '../theme/memoize-style';
 import { useTheme } from '../theme/ThemeProvider';
 
 interface RouteStripProps {
@@ -18,19 +20,30 @@ export function RouteStrip({ distanceKm, segment: { pickupKm, dropKm } }: RouteS
     part: formatDistance(dropKm - pickupKm),
     whole: formatDistance(distanceKm),
   });
-  const dotStyle = [styles.dot, { borderColor: colors.markerRing }];
 
   return (
     <View accessible role="img" aria-label={label} style={styles.strip}>
-      <View style={[styles.bar, styles.track, { backgroundColor: colors.track }]} />
+      <Track />
       <View style={{ flexGrow: pickupKm }} />
-      <View style={[dotStyle, { backgroundColor: colors.pickup }]} />
-      <View style={[styles.bar, { flexGrow: dropKm - pickupKm, backgroundColor: colors.route }]} />
-      <View style={[dotStyle, { backgroundColor: colors.drop }]} />
+      <Dot kind="pickup" />
+      <View style={[styles.bar, getFillStyle(colors.route), { flexGrow: dropKm - pickupKm }]} />
+      <Dot kind="drop" />
       <View style={{ flexGrow: Math.max(0, distanceKm - dropKm) }} />
     </View>
   );
 }
+
+const Track = memo(function Track() {
+  const { colors } = useTheme();
+  return <View style={[styles.bar, styles.track, getFillStyle(colors.track)]} />;
+});
+
+const Dot = memo(function Dot({ kind }: { kind: 'pickup' | 'drop' }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.dot, { borderColor: colors.markerRing, backgroundColor: colors[kind] }]} />
+  );
+});
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center' },

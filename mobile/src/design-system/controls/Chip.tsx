@@ -4,6 +4,7 @@ import { Icon, type IconName } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { getFillStyle } from '../theme/memoize-style';
 import { useTheme } from '../theme/ThemeProvider';
 
 const CHIP_HEIGHT = 30;
@@ -34,7 +35,7 @@ export function Chip({
     <Row
       gap="xs"
       justify="center"
-      style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.raised }]}
+      style={[styles.chip, getFillStyle(isSelected ? colors.primary : colors.raised)]}
     >
       {icon && <Icon name={icon} size={14} color={isSelected ? 'onFill' : iconColor} />}
       <Text variant="captionStrong" color={isSelected ? 'onFill' : 'neutral'}>

@@ -1,8 +1,9 @@
 import { SPACE } from '@ekraah/core/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '../primitives/Stack';
 import { useFontScale } from '../theme/font-scale';
+import { memoizeStyle } from '../theme/memoize-style';
 
 /** At the default text size. It fits a long word. */
 const MIN_TEXT_WIDTH = 92;
@@ -18,8 +19,16 @@ export function TrailingRow({ trailing, flex, children }: TrailingRowProps) {
   const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   return (
     <Row wrap flex={flex} style={{ rowGap: SPACE.xs }}>
-      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>{children}</View>
-      {trailing ? <View style={{ maxWidth: '100%' }}>{trailing}</View> : null}
+      <View style={getTextStyle(flexBasis)}>{children}</View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </Row>
   );
 }
+
+const getTextStyle = memoizeStyle((flexBasis: number) => ({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis,
+}));
+
+const styles = StyleSheet.create({ trailing: { maxWidth: '100%' } });

@@ -1,12 +1,12 @@
 import { RADIUS, type ColorRole } from '@ekraah/core/tokens';
 import type { PropsWithChildren } from 'react';
 import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { memoizeStyle } from '../theme/memoize-style';
 import { useTheme } from '../theme/ThemeProvider';
-import { getSpacing, type Spacing } from './Stack';
+import { getSpacingStyle, type Spacing } from './Stack';
 
-const PRESSED_SCALE = 0.98;
-const PRESS_TIMING = { duration: 110 };
+/** Not animated, because a list would pay for an animated component on every card that it recycles. */
+const PRESSED_STYLE: ViewStyle = { transform: [{ scale: 0.98 }] };
 
 const VARIANTS = {
   plain: { fill: 'card', border: 'border', borderWidth: 1, borderRadius: RADIUS.card },
@@ -14,8 +14,6 @@ const VARIANTS = {
   hero: { fill: 'primary', border: 'primary', borderWidth: 1, borderRadius: RADIUS.hero },
   eco: { fill: 'ecoCard', border: 'ecoBorder', borderWidth: 1, borderRadius: RADIUS.card },
 } satisfies Record<string, ViewStyle & { fill: ColorRole; border: ColorRole }>;
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface CardProps extends PropsWithChildren {
   variant?: keyof typeof VARIANTS;
@@ -42,29 +40,24 @@ export function Card({
   children,
 }: CardProps) {
   const { colors } = useTheme();
-  const { fill, border, ...shape } = VARIANTS[variant];
+  const { fill, border, borderWidth, borderRadius } = VARIANTS[variant];
   const cardStyle = [
-    shape,
-    {
-      gap: getSpacing(gap),
-      paddingHorizontal: getSpacing(padding),
-      paddingVertical: getSpacing(paddingY),
-      backgroundColor: colors[fill],
-      borderColor: colors[border],
-    },
+    getSurfaceStyle(colors[fill], colors[border], borderWidth, borderRadius),
+    getSpacingStyle(gap, padding, paddingY),
     style,
   ];
 
   return onPress ? (
-    <ScalingButton
+    <Pressable
+      role="button"
       aria-label={accessibilityLabel}
       accessibilityActions={nestedAction && [{ name: 'nested', label: nestedAction.label }]}
       onAccessibilityAction={nestedAction?.onPress}
       onPress={onPress}
-      style={cardStyle}
+      style={({ pressed }) => [cardStyle, pressed && PRESSED_STYLE]}
     >
       {children}
-    </ScalingButton>
+    </Pressable>
   ) : (
     <View
       role={accessibilityLabel ? 'group' : undefined}
@@ -76,17 +69,11 @@ export function Card({
   );
 }
 
-function ScalingButton({ style, ...props }: PressableProps & { style: StyleProp<ViewStyle> }) {
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  return (
-    <AnimatedPressable
-      role="button"
-      onPressIn={() => scale.set(withTiming(PRESSED_SCALE, PRESS_TIMING))}
-      onPressOut={() => scale.set(withTiming(1, PRESS_TIMING))}
-      style={[style, scaleStyle]}
-      {...props}
-    />
-  );
-}
+const getSurfaceStyle = memoizeStyle(
+  (backgroundColor: string, borderColor: string, borderWidth: number, borderRadius: number) => ({
+    backgroundColor,
+    borderColor,
+    borderWidth,
+    borderRadius,
+  }),
+);

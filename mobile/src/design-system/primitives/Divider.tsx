@@ -1,7 +1,11 @@
-import { View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getFillStyle } from '../theme/memoize-style';
 import { useTheme } from '../theme/ThemeProvider';
 
-export function Divider() {
+export const Divider = memo(function Divider() {
   const { colors } = useTheme();
-  return <View style={{ height: 1, alignSelf: 'stretch', backgroundColor: colors.border }} />;
-}
+  return <View style={[styles.divider, getFillStyle(colors.border)]} />;
+});
+
+const styles = StyleSheet.create({ divider: { height: 1, alignSelf: 'stretch' } });

@@ -1,4 +1,6 @@
 import { RADIUS, type Tone } from '@ekraah/core/tokens';
+import { memo } from 'react';
+import { memoizeStyle } from '../theme/memoize-style';
 import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -11,16 +13,26 @@ interface IconBadgeProps {
 }
 
 /** An icon on its tone's tint. */
-export function IconBadge({ icon, tone = 'accent', size = 40, shape = 'circle' }: IconBadgeProps) {
+export const IconBadge = memo(function IconBadge({
+  icon,
+  tone = 'accent',
+  size = 40,
+  shape = 'circle',
+}: IconBadgeProps) {
   const { tints } = useTheme();
   const borderRadius = shape === 'circle' ? RADIUS.round : RADIUS.chip;
   return (
-    <Stack
-      align="center"
-      justify="center"
-      style={{ width: size, height: size, borderRadius, backgroundColor: tints[tone] }}
-    >
+    <Stack align="center" justify="center" style={getBadgeStyle(size, borderRadius, tints[tone])}>
       <Icon name={icon} size={Math.max(17, Math.round(size * 0.48))} color={tone} />
     </Stack>
   );
-}
+});
+
+const getBadgeStyle = memoizeStyle(
+  (size: number, borderRadius: number, backgroundColor: string) => ({
+    width: size,
+    height: size,
+    borderRadius,
+    backgroundColor,
+  }),
+);

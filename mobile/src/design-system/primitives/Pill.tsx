@@ -1,4 +1,6 @@
 import { RADIUS, type Tone } from '@ekraah/core/tokens';
+import { StyleSheet } from 'react-native';
+import { getFillStyle } from '../theme/memoize-style';
 import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -14,11 +16,7 @@ interface PillProps {
 export function Pill({ label, tone = 'accent', icon }: PillProps) {
   const { tints } = useTheme();
   return (
-    <Row
-      gap="xs"
-      paddingY="xs"
-      style={{ paddingHorizontal: 10, borderRadius: RADIUS.round, backgroundColor: tints[tone] }}
-    >
+    <Row gap="xs" paddingY="xs" style={[styles.pill, getFillStyle(tints[tone])]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
       <Text variant="smallStrong" color={tone} maxFontSizeMultiplier={1.4}>
         {label}
@@ -26,3 +24,5 @@ export function Pill({ label, tone = 'accent', icon }: PillProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ pill: { paddingHorizontal: 10, borderRadius: RADIUS.round } });

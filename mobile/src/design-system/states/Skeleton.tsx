@@ -1,7 +1,7 @@
 import { RADIUS } from '@ekraah/core/tokens';
-import { useEffect } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DimensionValue } from 'react-native';
+import { View, type DimensionValue, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -19,8 +19,21 @@ interface SkeletonProps {
 }
 
 /** A pulsing block in the place of content that is loading. */
-export function Skeleton({ width = '100%', height = 14, radius = 'chip' }: SkeletonProps) {
+export function Skeleton(props: SkeletonProps) {
+  return <Pulse style={useBlockStyle(props)} />;
+}
+
+/** Blocks that share one `Pulse` mount faster than as many `Skeleton`s. */
+function Block(props: SkeletonProps) {
+  return <View style={useBlockStyle(props)} />;
+}
+
+function useBlockStyle({ width = '100%', height = 14, radius = 'chip' }: SkeletonProps): ViewStyle {
   const { colors } = useTheme();
+  return { width, height, borderRadius: RADIUS[radius], backgroundColor: colors.raised };
+}
+
+function Pulse({ style, children }: PropsWithChildren<{ style?: ViewStyle }>) {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -29,14 +42,7 @@ export function Skeleton({ width = '100%', height = 14, radius = 'chip' }: Skele
     [opacity],
   );
 
-  return (
-    <Animated.View
-      style={[
-        { width, height, borderRadius: RADIUS[radius], backgroundColor: colors.raised },
-        pulseStyle,
-      ]}
-    />
-  );
+  return <Animated.View style={[style, pulseStyle]}>{children}</Animated.View>;
 }
 
 interface SkeletonListProps {
@@ -52,20 +58,28 @@ export function SkeletonList({ count = 3, shape = 'card' }: SkeletonListProps) {
   return (
     <Stack accessible role="progressbar" aria-label={t('states.loading')}>
       {shape === 'row' ? (
-        <Card gap="xl">
-          {indexes.map((index) => (
-            <SkeletonRow key={index} />
-          ))}
+        <Card>
+          <Pulse>
+            <Stack gap="xl">
+              {indexes.map((index) => (
+                <SkeletonRow key={index} />
+              ))}
+            </Stack>
+          </Pulse>
         </Card>
       ) : (
         indexes.map((index) => (
-          <Card key={index} gap="lg">
-            <Row justify="space-between">
-              <Skeleton width={104} height={22} />
-              <Skeleton width={56} height={22} />
-            </Row>
-            <Skeleton height={8} />
-            <SkeletonRow />
+          <Card key={index}>
+            <Pulse>
+              <Stack gap="lg">
+                <Row justify="space-between">
+                  <Block width={104} height={22} />
+                  <Block width={56} height={22} />
+                </Row>
+                <Block height={8} />
+                <SkeletonRow />
+              </Stack>
+            </Pulse>
           </Card>
         ))
       )}
@@ -76,10 +90,10 @@ export function SkeletonList({ count = 3, shape = 'card' }: SkeletonListProps) {
 function SkeletonRow() {
   return (
     <Row gap="md">
-      <Skeleton width={36} height={36} radius="round" />
+      <Block width={36} height={36} radius="round" />
       <Stack flex gap="sm">
-        <Skeleton width="62%" />
-        <Skeleton width="38%" height={10} />
+        <Block width="62%" />
+        <Block width="38%" height={10} />
       </Stack>
     </Row>
   );
