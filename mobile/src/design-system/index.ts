@@ -46,6 +46,7 @@ export { SectionHeader, SectionLabel } from './layout/SectionHeader';
 
 export { TrailingRow } from './layout/TrailingRow';
 export { confirmAction, dismissConfirmation } from './overlays/confirm-action';
+export { useIsCoveredByModal } from './overlays/modal-queue';
 export { ModalScreen } from './overlays/ModalScreen';
 export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet, SheetAccessoryContext } from './overlays/Sheet';

@@ -32,3 +32,7 @@ export function useIsFirstInModalQueue(isOpen: boolean): boolean {
 
   return useStore(queue, ({ entries }) => isOpen && entries[0]?.modalId === modalId);
 }
+
+export function useIsCoveredByModal(): boolean {
+  return useStore(use(ModalQueueContext), ({ entries }) => entries.length > 0);
+}

@@ -1,6 +1,6 @@
 import { RADIUS, type ColorRole } from '@ekraah/core/tokens';
 import type { PropsWithChildren } from 'react';
-import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import { memoizeStyle } from '../theme/memoize-style';
 import { useTheme } from '../theme/ThemeProvider';
 import { getSpacingStyle, type Spacing } from './Stack';

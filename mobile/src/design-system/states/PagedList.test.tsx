@@ -6,7 +6,7 @@ import { formatDistance, i18n } from '../../i18n';
 import { Text } from '../primitives/Text';
 import { PagedList } from './PagedList';
 
-// Without a native layout, FlashList would report its end as soon as it mounts.
+// FlashList needs native measurements, which Jest does not have.
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
@@ -47,6 +47,7 @@ async function reachListEndDuringRefetch(refetchedPage) {
   resolveRefetch(refetchedPage);
 }
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => act(() => i18n.changeLanguage('en')));
 
 it('renders only the new items when a page arrives', async () => {

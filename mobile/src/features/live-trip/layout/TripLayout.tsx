@@ -3,7 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Row, SheetAccessoryContext, Stack, useTheme } from '../../../design-system';
+import {
+  IconButton,
+  Row,
+  SheetAccessoryContext,
+  Stack,
+  useIsCoveredByModal,
+  useTheme,
+} from '../../../design-system';
 import { useAppNavigation } from '../../../navigation';
 import { SosButton } from '../../safety';
 import type { TrackedTrip } from '../use-live-trip';
@@ -24,6 +31,8 @@ export function TripLayout({ trip, renderMap, banner, children }: TripLayoutProp
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const paddingTop = useSafeAreaInsets().top + SPACE.xs;
+  // A sheet draws its own SOS button, behind which this one would show through the scrim.
+  const controlsOpacity = useIsCoveredByModal() ? 0 : 1;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [showsWholeRoute, setShowsWholeRoute] = useState(false);
   const { ride, vehicle, car } = trip;
@@ -62,7 +71,7 @@ export function TripLayout({ trip, renderMap, banner, children }: TripLayoutProp
             <PositionAgePill at={car?.at} />
           </Row>
         </Stack>
-        <Row justify="flex-end" style={styles.controls}>
+        <Row justify="flex-end" style={[styles.controls, { opacity: controlsOpacity }]}>
           {renderSosButton()}
         </Row>
       </View>
