@@ -3,10 +3,11 @@ import { completeRideAsSupport } from '@ekraah/backend/features/ride-lifecycle';
 import { RIDE_PUBLISHED_JOB } from '@ekraah/backend/features/rides';
 import { runTransaction } from '@ekraah/backend/lib/context';
 import { privacyEndpoints } from '@ekraah/core/api/privacy';
+import { ratingEndpoints } from '@ekraah/core/api/ratings';
 import { rideLifecycleEndpoints } from '@ekraah/core/api/ride-lifecycle';
 import { seriesEndpoints } from '@ekraah/core/api/series';
 import { requireSuccess } from '../support/api-client';
-import { bookSeats, pickUpRider, startRide } from '../support/bookings';
+import { bookSeats, dropRider, pickUpRider, startRide } from '../support/bookings';
 import { insertCase } from '../support/review';
 import { publishRide, publishSeries, ROUTE_20_KM } from '../support/rides';
 
@@ -97,6 +98,17 @@ export const CALL_SCENARIOS = {
     for (const booking of bookings) await pickUpRider(driver, booking);
     return (context) =>
       runTransaction(context, (transaction) => completeRideAsSupport(transaction, ride.id));
+  },
+
+  async 'rating the riders of a ride'(backend, rowCount) {
+    const { driver, ride, bookings } = await bookRiders(backend, rowCount);
+    await startRide(driver, ride);
+    for (const booking of bookings) await pickUpRider(driver, booking);
+    for (const booking of bookings) await dropRider(driver, booking);
+    return prepareCall(driver, ratingEndpoints.rateCoTravellers, {
+      id: ride.id,
+      body: { ratings: bookings.map(({ riderId }) => ({ toId: riderId, stars: 5 })) },
+    });
   },
 
   async 'deleting the account of a driver'(backend, rowCount) {

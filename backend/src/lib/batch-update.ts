@@ -5,6 +5,7 @@ interface RowsByTable {
   bookings: Row.Booking;
   ride_series: Row.RideSeries;
   rides: Row.Ride;
+  users: Row.User;
   vehicles: Row.Vehicle;
 }
 

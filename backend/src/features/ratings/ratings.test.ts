@@ -95,6 +95,21 @@ describe('rating', () => {
     });
   });
 
+  it('gives each person of a batch their own stars', async () => {
+    const { driver, ride, riders } = await completeSharedRide();
+    await rateUser(riders[0], ride, riders[1], { stars: 5 });
+
+    await driver.post(`/rides/${ride.id}/ratings`, {
+      ratings: riders.map(({ id }, index) => ({ toId: id, stars: index + 1 })).reverse(),
+    });
+
+    expect(await Promise.all(riders.map(getRatingTotals))).toEqual([
+      { ratingAvg: 1, ratingCount: 1 },
+      { ratingAvg: 3.5, ratingCount: 2 },
+      { ratingAvg: 3, ratingCount: 1 },
+    ]);
+  });
+
   it('stores none of a batch that repeats an earlier rating', async () => {
     const { driver, ride, riders } = await completeSharedRide();
     await rateUser(driver, ride, riders[2]);

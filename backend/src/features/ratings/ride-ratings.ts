@@ -1,5 +1,6 @@
 import type { RatingInput, RideRatings } from '@ekraah/core/api/ratings';
 import { addToRatingTotals } from '@ekraah/core/ratings';
+import { updateRows } from '../../lib/batch-update';
 import {
   runTransaction,
   type Context,
@@ -8,7 +9,7 @@ import {
 } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { ApiError, createFieldError } from '../../lib/errors';
-import { assertAccountActive, lockUser, toPublicProfile } from '../users';
+import { assertAccountActive, lockUsers, toPublicProfile } from '../users';
 import { requireFinishedTrip } from './finished-trip';
 import { recordRatingPrompt } from './prompts';
 
@@ -56,34 +57,38 @@ export async function rateCoTravellers(
   }
 
   await runTransaction(context, async (transaction) => {
-    // Users are locked in the order of their ids, which prevents deadlocks.
-    for (const rating of ratings.toSorted((a, b) => (a.toId < b.toId ? -1 : 1))) {
-      await insertRating(transaction, { ...rating, fromId: author.id, rideId });
-    }
+    await insertRatings(transaction, author.id, rideId, ratings);
     await recordRatingPrompt(transaction, author.id, rideId);
   });
   return getRideRatings(context, author.id, rideId);
 }
 
-async function insertRating(
+async function insertRatings(
   transaction: Transaction,
-  { rideId, fromId, toId, stars, comment }: RatingInput & { rideId: string; fromId: string },
+  fromId: string,
+  rideId: string,
+  ratings: RatingInput[],
 ): Promise<void> {
   const { db, clock } = transaction;
-  const ratedUser = await lockUser(transaction, toId);
-  const { count } = await db.rating.createMany({
-    data: {
+  const ratedIds = ratings.map(({ toId }) => toId);
+  const ratedUsers = await lockUsers(transaction, ratedIds);
+  const newRatings = await db.rating.createManyAndReturn({
+    data: ratings.map(({ toId, stars, comment }) => ({
       rideId,
       fromId,
       toId,
       stars,
       comment: comment === '' ? null : comment,
       at: clock.now(),
-    },
+    })),
     skipDuplicates: true,
   });
-  if (count === 0) {
-    throw new ApiError('already_rated', `User ${toId} is already rated for ride ${rideId}`);
-  }
-  await db.user.update({ where: { id: toId }, data: addToRatingTotals(ratedUser, stars) });
+  const updates = ratedUsers.map((user) => {
+    const rating = newRatings.find(({ toId }) => toId === user.id);
+    if (!rating) {
+      throw new ApiError('already_rated', `User ${user.id} is already rated for ride ${rideId}`);
+    }
+    return { row: user, changes: addToRatingTotals(user, rating.stars) };
+  });
+  await updateRows(transaction, 'users', updates);
 }
