@@ -13,20 +13,26 @@ const UNIQUE_LITERAL_PATTERN =
 const backend = await startTestBackend();
 
 // A comment plugin receives each query in the form that keys its plan.
-let planKeys = [];
-function recordPlanKey({ query }) {
-  const isCached = query.modelName && !query.action.startsWith('createMany');
-  if (isCached) planKeys.push(JSON.stringify(query));
+let queries = [];
+function recordQuery({ query }) {
+  queries.push(query);
   return {};
 }
 backend.context.db = new PrismaClient({
   adapter: new PrismaPg(backend.context.pool),
-  comments: [recordPlanKey],
+  comments: [recordQuery],
 });
 
 beforeEach(() => {
-  planKeys = [];
+  queries = [];
 });
+
+function listPlanKeys(isIncluded) {
+  return queries.filter(isIncluded).map((query) => JSON.stringify(query));
+}
+
+const isCached = ({ modelName, action }) => modelName && !action.startsWith('createMany');
+const isRideInsert = ({ modelName, action }) => modelName === 'Ride' && action.startsWith('create');
 
 async function publishWithReceipt() {
   const driver = await backend.createDriver();
@@ -47,6 +53,13 @@ it.each([
 ])('caches only reusable query plans for %s', async (_name, runOperation) => {
   await runOperation();
 
+  const planKeys = listPlanKeys(isCached);
   expect(planKeys).not.toHaveLength(0);
   expect(planKeys.filter((key) => UNIQUE_LITERAL_PATTERN.test(key))).toEqual([]);
+});
+
+it('compiles the insert of a ride without the timing of its route', async () => {
+  await createOfferedRide(backend);
+
+  expect(listPlanKeys(isRideInsert)).toEqual([expect.not.stringMatching(UNIQUE_LITERAL_PATTERN)]);
 });

@@ -23,7 +23,12 @@ export async function insertRides(
 ): Promise<Row.Ride[]> {
   const createdAt = transaction.clock.now();
   const rides = await transaction.db.ride.createManyAndReturn({
-    data: newRides.map((ride) => ({ ...ride, createdAt })),
+    // Without `set`, Prisma compiles each vertex into the query, in memory that it never releases.
+    data: newRides.map((ride) => ({
+      ...ride,
+      vertexSeconds: { set: ride.vertexSeconds },
+      createdAt,
+    })),
   });
   await enqueueJobs(
     transaction,

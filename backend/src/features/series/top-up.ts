@@ -13,8 +13,8 @@ import { lockUsers } from '../users';
 import { getSeriesStatus } from './serializers';
 import { buildMissingRides, routeSeries, type RoutedSeries } from './series-rides';
 
-/** Smaller than other sweeps' batches, because each series is routed and can add 14 rides. */
-const TOP_UP_BATCH_SIZE = 50;
+/** Each series can add 14 rides, and Prisma blocks the event loop while it compiles their insert. */
+const TOP_UP_BATCH_SIZE = 10;
 
 /** How long a series that is paused, or whose top-up failed, waits for its next attempt. */
 const RETRY_DELAY_MS = HOUR_MS;
