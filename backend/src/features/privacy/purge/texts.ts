@@ -24,10 +24,10 @@ export async function eraseIncidents({ db, userIds, anyUser }: PurgeScope): Prom
 /** A dispute stays without its text, since it explains a refund or still holds an earning. */
 export async function eraseCases({ db, userIds, anyUser }: PurgeScope): Promise<void> {
   await db.reviewCase.deleteMany({ where: { userId: anyUser, kind: { not: 'dispute' } } });
-  // An OR across two tables could not use either index.
-  for (const where of [{ userId: anyUser }, { booking: { driverId: anyUser } }]) {
-    await db.reviewCase.updateMany({ where, data: { description: null, note: null } });
-  }
+  await db.reviewCase.updateMany({
+    where: { OR: [{ userId: anyUser }, { driverId: anyUser }] },
+    data: { description: null, note: null },
+  });
   await db.$executeRaw`
     UPDATE review_cases SET note = NULL WHERE ride_id IN (${buildUserRidesQuery(userIds)})`;
 }
