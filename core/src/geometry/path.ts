@@ -2,39 +2,27 @@ import { getCoordinateDistanceKm, type LatLng } from './coordinates';
 
 /** A polyline with the cumulative distance at each vertex. */
 export interface Path {
-  lats: Float64Array;
-  lngs: Float64Array;
-  vertexKm: Float64Array;
+  lats: number[];
+  lngs: number[];
+  vertexKm: number[];
   lengthKm: number;
 }
 
-export type PathArrays = Omit<Path, 'lengthKm'>;
-
 export function createPath(points: readonly LatLng[]): Path {
-  const arrays = allocatePath(points.length);
-  points.forEach(({ lat, lng }, index) => {
-    arrays.lats[index] = lat;
-    arrays.lngs[index] = lng;
-  });
-  return measurePath(arrays);
+  const lats = [];
+  const lngs = [];
+  for (const { lat, lng } of points) {
+    lats.push(lat);
+    lngs.push(lng);
+  }
+  return measurePath({ lats, lngs });
 }
 
-/** The arrays share one buffer, since allocating one costs as much as measuring a short path. */
-export function allocatePath(vertexCount: number): PathArrays {
-  const byteCount = vertexCount * Float64Array.BYTES_PER_ELEMENT;
-  const buffer = new ArrayBuffer(3 * byteCount);
-  return {
-    lats: new Float64Array(buffer, 0, vertexCount),
-    lngs: new Float64Array(buffer, byteCount, vertexCount),
-    vertexKm: new Float64Array(buffer, 2 * byteCount, vertexCount),
-  };
-}
-
-/** Fills `vertexKm` from `lats` and `lngs`. */
-export function measurePath({ lats, lngs, vertexKm }: PathArrays): Path {
+export function measurePath({ lats, lngs }: Pick<Path, 'lats' | 'lngs'>): Path {
   if (lats.length < 2) {
     throw new RangeError(`lats must hold at least 2 vertices, received ${lats.length}`);
   }
+  const vertexKm = [0];
   let lengthKm = 0;
   for (let index = 1; index < lats.length; index++) {
     lengthKm += getCoordinateDistanceKm(
@@ -43,7 +31,7 @@ export function measurePath({ lats, lngs, vertexKm }: PathArrays): Path {
       lats[index]!,
       lngs[index]!,
     );
-    vertexKm[index] = lengthKm;
+    vertexKm.push(lengthKm);
   }
   return { lats, lngs, vertexKm, lengthKm };
 }

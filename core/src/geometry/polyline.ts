@@ -1,6 +1,6 @@
 import polylineCodec from '@mapbox/polyline';
 import type { LatLng } from './coordinates';
-import { allocatePath, measurePath, type Path, type PathArrays } from './path';
+import { measurePath, type Path } from './path';
 
 const PRECISION = 5;
 const UNITS_PER_DEGREE = 10 ** PRECISION;
@@ -25,34 +25,30 @@ export function decodePath(polyline: string): Path {
 }
 
 /** The library's decoder allocates an array per vertex, and a search decodes dozens of routes. */
-function decodeVertices(polyline: string): PathArrays {
-  let valueCount = 0;
-  for (let index = 0; index < polyline.length; index++) {
-    valueCount += Number(polyline.charCodeAt(index) < CHARACTER_OFFSET + CONTINUATION_BIT);
-  }
-  const arrays = allocatePath(valueCount >> 1);
-  let position = 0;
-
-  function readDeltaUnits(): number {
-    let zigzag = 0;
-    for (
-      let shift = 0, chunk = CONTINUATION_BIT;
-      chunk >= CONTINUATION_BIT;
-      shift += CHUNK_BIT_COUNT
-    ) {
-      chunk = polyline.charCodeAt(position++) - CHARACTER_OFFSET;
-      zigzag |= (chunk & ~CONTINUATION_BIT) << shift;
-    }
-    return (zigzag >> 1) ^ -(zigzag & 1);
-  }
-
+function decodeVertices(polyline: string): Pick<Path, 'lats' | 'lngs'> {
+  const lats = [];
+  const lngs = [];
   let latUnits = 0;
   let lngUnits = 0;
-  for (let index = 0; index < arrays.lats.length; index++) {
-    latUnits += readDeltaUnits();
-    lngUnits += readDeltaUnits();
-    arrays.lats[index] = latUnits / UNITS_PER_DEGREE;
-    arrays.lngs[index] = lngUnits / UNITS_PER_DEGREE;
+  let zigzag = 0;
+  let shift = 0;
+  for (let position = 0; position < polyline.length; position++) {
+    const chunk = polyline.charCodeAt(position) - CHARACTER_OFFSET;
+    zigzag |= (chunk & ~CONTINUATION_BIT) << shift;
+    shift += CHUNK_BIT_COUNT;
+    if (chunk >= CONTINUATION_BIT) continue;
+
+    // Values alternate between a latitude and a longitude.
+    const deltaUnits = (zigzag >> 1) ^ -(zigzag & 1);
+    if (lats.length === lngs.length) {
+      latUnits += deltaUnits;
+      lats.push(latUnits / UNITS_PER_DEGREE);
+    } else {
+      lngUnits += deltaUnits;
+      lngs.push(lngUnits / UNITS_PER_DEGREE);
+    }
+    zigzag = 0;
+    shift = 0;
   }
-  return arrays;
+  return { lats, lngs };
 }

@@ -82,6 +82,26 @@ describe('nearby points', () => {
     expect(nearbyPoints).toMatchObject([{ ride: { id: ride.id }, isWithinTolerance: false }]);
   });
 
+  it('prefers a ride on the same day to three slightly nearer ones on the next', async () => {
+    const home = { lat: 27.2, lng: 70.2 };
+    const destination = { ...offsetPoint(home, 20, 0), label: 'Destination' };
+    const publishRideFrom = async (eastKm, departAt) => {
+      const origin = { ...offsetPoint(home, eastKm, 0), label: `${eastKm} km east` };
+      const offer = { origin, destination, departAt, pricePerSeatInr: 30 };
+      return publishRide(await backend.createDriver(), offer);
+    };
+    const sameDayRide = await publishRideFrom(3.1, '2027-01-11T10:30:00+05:30');
+    for (const eastKm of [2.7, 2.8, 2.9])
+      await publishRideFrom(eastKm, '2027-01-12T18:00:00+05:30');
+
+    const { nearbyPoints } = await getAlternatives({
+      ...toTripEndsQuery(home, destination),
+      at: '2027-01-11T08:00:00+05:30',
+    });
+
+    expect(nearbyPoints[0].ride.id).toBe(sameDayRide.id);
+  });
+
   it.each([
     ['more than 15 km away', offsetPoint(SATARA, -25, 0), KOLHAPUR],
     ['on a ride in the opposite direction', KOLHAPUR, SATARA],

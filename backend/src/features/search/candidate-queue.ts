@@ -47,7 +47,8 @@ export class CandidateQueue {
 
       const { outline, bound } = candidate;
       if (bound.getTighterMaxScore && !takesEveryRide) {
-        this.pushCandidate({ outline, bound: { maxScore: bound.getTighterMaxScore() } });
+        const maxScore = Math.min(bound.maxScore, bound.getTighterMaxScore());
+        this.pushCandidate({ outline, bound: { maxScore } });
         continue;
       }
       // An edited ride has an outline for each of its versions.

@@ -3,7 +3,11 @@ import { storeMissingOutlines } from './ride-index/outline-sweep';
 import { startRideIndex } from './ride-index/ride-index';
 import { searchRoutes } from './routes';
 
-export { encodeOutline, getOutlineToleranceKm } from './ride-index/outline-encoding';
+export {
+  encodeOutline,
+  getOutlineToleranceKm,
+  ROUNDING_MARGIN_KM,
+} from './ride-index/outline-encoding';
 export { resetRideIndex } from './ride-index/ride-index';
 export { findBestMatches, searchRides } from './search-rides';
 export { loadTripMatcher } from './single-ride';

@@ -19,16 +19,15 @@ import { toQuotedRide } from './serializers';
 import { widenUntilFound } from './widening';
 
 const MAX_MOVE_KM = 15;
-
-// Limits on the two moves together, tried in turn. A busy city is answered by the first.
-const TOTAL_MOVE_LIMITS_KM = [3, 6, 2 * MAX_MOVE_KM];
-
 const MAX_SUGGESTION_COUNT = 3;
 const RANKED_RIDE_COUNT = 12;
 const MAX_EVALUATION_COUNT = 60;
 
 // Between rides from the same points, this prefers the one nearer in time.
 const COST_KM_PER_HOUR = 0.5;
+
+// Tried in turn before a search of any cost. A busy city is answered by the first, which reads less.
+const COST_LIMITS_KM = [3, 6];
 
 /** Rides within `toleranceMs` that fit once an end of `trip` moves to a named point near it. */
 export function findNearbyPointRides(
@@ -37,21 +36,21 @@ export function findNearbyPointRides(
   trip: Trip,
   toleranceMs: number,
 ): Promise<NearbyPointRide[]> {
-  // Moving further than the trip is long would not help the rider.
-  const tripKm = getDistanceKm(trip.from, trip.to);
-  const limitsKm = new Set(TOTAL_MOVE_LIMITS_KM.map((limitKm) => Math.min(limitKm, tripKm)));
-  return widenUntilFound(limitsKm, MAX_SUGGESTION_COUNT, (maxTotalMoveKm) =>
-    findRidesWithinMove(context, user, trip, { toleranceMs, maxTotalMoveKm }),
+  const limitsKm = COST_LIMITS_KM.filter((limitKm) => limitKm < getDistanceKm(trip.from, trip.to));
+  return widenUntilFound([...limitsKm, Infinity], MAX_SUGGESTION_COUNT, (maxCostKm) =>
+    findRidesWithinCost(context, user, trip, { toleranceMs, maxCostKm }),
   );
 }
 
-async function findRidesWithinMove(
+async function findRidesWithinCost(
   context: Context,
   user: Row.User,
   trip: Trip,
-  { toleranceMs, maxTotalMoveKm }: { toleranceMs: number; maxTotalMoveKm: number },
+  { toleranceMs, maxCostKm }: { toleranceMs: number; maxCostKm: number },
 ): Promise<NearbyPointRide[]> {
   const widerTrip = { ...trip, toleranceMs };
+  // Moving further than the trip is long would not help the rider.
+  const maxTotalMoveKm = Math.min(maxCostKm, getDistanceKm(trip.from, trip.to));
   const maxMoveKm = Math.min(maxTotalMoveKm, MAX_MOVE_KM);
   const matches = await rankRides(context, user, {
     trip: widerTrip,
@@ -72,7 +71,7 @@ async function findRidesWithinMove(
       const match = matchRide(ride, rider, movedTrip, now);
       if (!match) return null;
       const costKm = moveKm + (COST_KM_PER_HOUR * Math.abs(match.offsetMs)) / HOUR_MS;
-      return { ...match, from, to, score: -costKm };
+      return costKm < maxCostKm ? { ...match, from, to, score: -costKm } : null;
     },
   });
 

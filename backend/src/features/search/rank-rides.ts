@@ -15,8 +15,7 @@ import { mayAcceptRider } from './ride-index/outline-bounds';
 import { getRideIndex } from './ride-index/ride-index';
 
 // Bounds overestimate and some rides are full, so a batch takes extra rides to save a round trip.
-const FIRST_BATCH_FACTOR = 1.4;
-const NEXT_BATCH_FACTOR = 0.5;
+const FIRST_BATCH_FACTOR = 2;
 const MIN_BATCH_SIZE = 8;
 const MAX_BATCH_SIZE = 256;
 
@@ -75,7 +74,7 @@ export async function rankRides<Result extends RankedMatch>(
     );
     results = [...results, ...evaluated].sort(compareMatches).slice(0, count);
     const minScore = (results[count - 1]?.score ?? -Infinity) - SCORE_EPSILON;
-    rideIds = queue.takeRideIds(clampBatchSize(queue.takenCount * NEXT_BATCH_FACTOR), minScore);
+    rideIds = queue.takeRideIds(clampBatchSize(queue.takenCount), minScore);
   } while (rideIds.length > 0 && queue.takenCount <= maxEvaluationCount);
   return results;
 }

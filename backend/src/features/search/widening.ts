@@ -1,6 +1,6 @@
 /** The items within the first of `limits` that has `minCount` of them, or else within the last. */
 export async function widenUntilFound<Item>(
-  limits: Iterable<number>,
+  limits: number[],
   minCount: number,
   findItems: (limit: number) => Promise<Item[]>,
 ): Promise<Item[]> {

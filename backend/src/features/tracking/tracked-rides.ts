@@ -10,6 +10,8 @@ import { assertRideDriver, getRide } from '../rides';
 
 const MAX_RIDE_COUNT = 10_000;
 const MAX_CACHE_BYTES = 48 * 1024 * 1024;
+// A path has three numbers for each vertex, in arrays with spare capacity.
+const BYTES_PER_VERTEX = 32;
 const IDLE_TTL_MS = 2 * MINUTE_MS;
 
 /** A started ride, with the state of its filter as of `revision`. */
@@ -28,7 +30,7 @@ export const getTrackedRideCache = defineServerState(
     new LRUCache<string, TrackedRide>({
       max: MAX_RIDE_COUNT,
       maxSize: MAX_CACHE_BYTES,
-      sizeCalculation: ({ route }) => route.path.lats.buffer.byteLength,
+      sizeCalculation: ({ route }) => route.path.lats.length * BYTES_PER_VERTEX,
       ttl: IDLE_TTL_MS,
       perf: { now: () => clock.now().getTime() },
     }),

@@ -25,7 +25,7 @@ const MIN_TOLERANCE_KM = 0.06;
 const TOLERANCE_PER_ROUTE_KM = 0.001;
 
 // Covers the rounding of kilometres, and the change of planar scale within reach of a route.
-const ROUNDING_MARGIN_KM = 0.005;
+export const ROUNDING_MARGIN_KM = 0.005;
 
 export type OutlineSource = Pick<
   Row.Ride,
@@ -76,7 +76,7 @@ export function encodeOutline(ride: OutlineSource, path = decodePath(ride.polyli
   return bytes;
 }
 
-function getCellRange(degrees: Float64Array): [number, number] {
+function getCellRange(degrees: number[]): [number, number] {
   let [min, max] = [Infinity, -Infinity];
   for (const value of degrees) {
     min = Math.min(min, value);

@@ -1,5 +1,4 @@
 import {
-  allocatePath,
   getKmPerDegreeLng,
   getNearestFraction,
   KM_PER_DEGREE,
@@ -157,13 +156,14 @@ export class Outline {
 
   toPath(): Path {
     const { words } = this;
-    const arrays = allocatePath(this.readHeader(HEADER.vertexCount));
-    for (let index = 0; index < arrays.lats.length; index++) {
+    const lats = [];
+    const lngs = [];
+    for (let index = 0; index < this.readHeader(HEADER.vertexCount); index++) {
       const offset = this.getVertexOffset(index);
-      arrays.lats[index] = this.toDegrees(words[offset + VERTEX.y]!, HEADER.south, HEADER.north);
-      arrays.lngs[index] = this.toDegrees(words[offset + VERTEX.x]!, HEADER.west, HEADER.east);
+      lats.push(this.toDegrees(words[offset + VERTEX.y]!, HEADER.south, HEADER.north));
+      lngs.push(this.toDegrees(words[offset + VERTEX.x]!, HEADER.west, HEADER.east));
     }
-    return measurePath(arrays);
+    return measurePath({ lats, lngs });
   }
 
   /** Converts vertex words to planar kilometres, with `point` at (0, 0). */
