@@ -17,7 +17,7 @@ import {
   type OutlineChanges,
 } from './outline-queries';
 
-const MAX_CACHE_BYTES = 320 * 1024 * 1024;
+const MAX_CACHE_BYTES = 448 * 1024 * 1024;
 const MAX_BUCKET_COUNT = 20_000;
 const PRELOADED_MS = 2 * DAY_MS;
 
