@@ -1,4 +1,5 @@
 import { doPartsOverlap, hasBoarded } from '@ekraah/core/ratings';
+import { sumValues } from '../../lib/collections';
 import type { DataContext } from '../../lib/context';
 import { ApiError, requireFound } from '../../lib/errors';
 import { PUBLIC_PROFILE_SELECT } from '../users';
@@ -39,8 +40,8 @@ export async function requireFinishedTrip({ db }: DataContext, userId: string, r
   const travellers = new Map([driver, ...riders].map((person) => [person.id, person]));
   return {
     driverId: driver.id,
-    distanceKm: isDriver ? distanceKm : ownParts.reduce((sum, part) => sum + part.segmentKm, 0),
-    co2SavedKg: ownParts.reduce((sum, part) => sum + part.co2SavedKg, 0),
+    distanceKm: isDriver ? distanceKm : sumValues(ownParts.map((part) => part.segmentKm)),
+    co2SavedKg: sumValues(ownParts.map((part) => part.co2SavedKg)),
     coTravellers: [...travellers.values()].filter(({ id, purgedAt }) => id !== userId && !purgedAt),
   };
 }

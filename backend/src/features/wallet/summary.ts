@@ -1,6 +1,7 @@
 import type { WalletEntry, WalletSummary } from '@ekraah/core/api/wallet';
 import { DISPUTE_WINDOW_MS, getNextPayoutTime } from '@ekraah/core/bookings';
 import { addMilliseconds, DAY_MS, toIndiaDate, toIndiaTime } from '@ekraah/core/time';
+import { sumValues } from '../../lib/collections';
 import type { DataContext } from '../../lib/context';
 import { findBankAccount } from '../payouts';
 
@@ -18,9 +19,9 @@ export async function getWalletSummary(
     findBankAccount(context, userId),
   ]);
   return {
-    weekEarnedInr: days.reduce((sum, day) => sum + day.earnedInr, 0),
-    weekPaidInr: days.reduce((sum, day) => sum + day.paidInr, 0),
-    weekRefundedInr: days.reduce((sum, day) => sum + day.refundedInr, 0),
+    weekEarnedInr: sumValues(days.map((day) => day.earnedInr)),
+    weekPaidInr: sumValues(days.map((day) => day.paidInr)),
+    weekRefundedInr: sumValues(days.map((day) => day.refundedInr)),
     days,
     ...unpaidTotals,
     nextPayoutDate: toIndiaDate(getNextPayoutTime(context.clock.now())),
