@@ -24,6 +24,8 @@ export default defineConfig({
         test: {
           ...DATABASE_OPTIONS,
           name: 'integration',
+          // Importing the backend takes longer than most files' tests. Each file has its own server.
+          isolate: false,
           include: ['{backend,dev,bench}/src/**/*.test.ts', 'test/**/*.test.ts'],
           exclude: [...MULTI_PROCESS_TESTS, 'test/release/**', '**/node_modules/**'],
         },

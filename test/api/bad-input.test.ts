@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 import { MINUTE_MS } from '@ekraah/core/time';
-import { expect, it, vi } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 import { generateBadRequests } from './bad-requests';
 import { createApiFixture } from './fixture';
 import { ALLOWED_ROLES, callOperation, getClient, OPERATIONS } from './operations';
@@ -25,6 +25,8 @@ const knownIds = [
 ].map(({ id }) => id);
 
 let skippedMs = 0;
+
+afterAll(() => vi.restoreAllMocks());
 
 /** A call that the rate limiter refuses tests nothing, so it is repeated in the next window. */
 async function callWithinRateLimit(client, operation, request) {

@@ -1,7 +1,8 @@
+import { startDevServer } from '@ekraah/dev/api/dev-server';
 import { cloneDatabase, dropDatabase } from '@ekraah/dev/database/provisioning';
 import { test as baseTest, expect } from '@playwright/test';
-import { startBackendProcess } from '../backend-process';
 import { generateDatabaseUrl } from '../databases';
+import { createDevClient } from '../dev-client';
 import { TEST_START_TIME } from '../start-time';
 import { openPhonePage, watchConsoleErrors } from './phone';
 
@@ -13,13 +14,15 @@ export const test = baseTest.extend({
   backend: async ({}, provide) => {
     const databaseUrl = generateDatabaseUrl();
     await cloneDatabase(process.env.TEMPLATE_DATABASE_URL, databaseUrl);
-    let backend;
+    let server;
     try {
-      backend = await startBackendProcess(databaseUrl);
-      await backend.setClock(TEST_START_TIME);
-      await provide({ ...backend, databaseUrl });
+      // It runs in the worker's process, so that a worker imports the backend once for all its tests.
+      server = await startDevServer({ databaseUrl, port: 0 });
+      const client = createDevClient(server.url);
+      await client.setClock(TEST_START_TIME);
+      await provide({ ...client, databaseUrl });
     } finally {
-      await backend?.stop('SIGKILL');
+      await server?.stop();
       await dropDatabase(databaseUrl);
     }
   },
