@@ -75,7 +75,7 @@ async function fillProfile(backend, subject) {
   const contact = { emergencyName: 'Hormuz Taraporvala', emergencyPhone: '+919731415926' };
   await requireSuccess(subject.patch('/me', contact));
   await requireSuccess(subject.uploadFile('/me/photo', await createJpeg(), { method: 'PUT' }));
-  await requestPhoneOtp(backend, subject, `+917${subject.user.phone.slice(4)}`);
+  await requestPhoneOtp(backend, subject, `+9199${subject.user.phone.slice(5)}`);
   const vehicle = await addVehicle(subject, { model: 'Tarapor Special', plate: 'GA 07 ZT 4242' });
   await submitDocument(subject, 'rc', vehicle.id);
   await requireSuccess(subject.post('/me/places', { kind: 'home', point: HOME }));
