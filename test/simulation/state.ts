@@ -13,16 +13,15 @@ const routesByEndpoint = new Map(
 
 /** Creates the users, and returns what every action needs apart from the current snapshot. */
 export async function createSimulationState(backend, random) {
-  const accounts = await Promise.all(
-    Array.from({ length: USER_COUNT }, (_value, index) =>
-      createDevUser(backend.context, {
-        name: `User ${index}`,
-        verified: index < DRIVER_COUNT ? 'driver' : 'none',
-        seatCount: 7,
-      }),
-    ),
-  );
-  const users = accounts.map(({ user, vehicleId }) => ({ id: user.id, vehicleId }));
+  const users = [];
+  for (let index = 0; index < USER_COUNT; index++) {
+    const { user, vehicleId } = await createDevUser(backend.context, {
+      name: `User ${index}`,
+      verified: index < DRIVER_COUNT ? 'driver' : 'none',
+      seatCount: 7,
+    });
+    users.push({ id: user.id, vehicleId });
+  }
   const userRows = new Map((await backend.context.db.user.findMany()).map((row) => [row.id, row]));
 
   /** Calls the service behind an endpoint, without HTTP and its rate limits. */
