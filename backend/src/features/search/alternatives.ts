@@ -20,13 +20,17 @@ export async function findAlternatives(
   trip: Trip,
 ): Promise<Alternatives> {
   const widerTolerancesMs = TOLERANCE_EXTENSIONS_MS.map((extraMs) => trip.toleranceMs + extraMs);
-  const otherTimes = await widenUntilFound(widerTolerancesMs, OTHER_TIME_COUNT, (toleranceMs) =>
-    findOtherTimes(context, user, trip, toleranceMs),
+  const otherTimes = await widenUntilFound(
+    widerTolerancesMs,
+    (toleranceMs) => findOtherTimes(context, user, trip, toleranceMs),
+    (rides) => rides.length === OTHER_TIME_COUNT,
   );
   // Changing both the place and the time is suggested only when nothing closer exists.
   const tolerancesMs = [trip.toleranceMs, ...(otherTimes.length === 0 ? widerTolerancesMs : [])];
-  const nearbyPoints = await widenUntilFound(tolerancesMs, 1, (toleranceMs) =>
-    findNearbyPointRides(context, user, trip, toleranceMs),
+  const nearbyPoints = await widenUntilFound(
+    tolerancesMs,
+    (toleranceMs) => findNearbyPointRides(context, user, trip, toleranceMs),
+    (rides) => rides.length > 0,
   );
   return { otherTimes, nearbyPoints };
 }

@@ -1,5 +1,7 @@
 import FlatQueue from 'flatqueue';
 import type { FlagQuery } from './ride-index/flag-table';
+import type { FootprintScale } from './ride-index/footprint-flags';
+import { createFootprintQuery, type RideFilter } from './ride-index/footprint-query';
 import type { Outline } from './ride-index/outline';
 import type { OutlineList } from './ride-index/outline-list';
 
@@ -19,9 +21,10 @@ interface Candidate {
 export class CandidateQueue {
   private readonly heap = new FlatQueue<Candidate>();
   private readonly takenRideIds = new Set<string>();
+  private readonly queriesByScale = new Map<FootprintScale, FlagQuery>();
 
   constructor(
-    private readonly footprintQuery: FlagQuery,
+    private readonly filter: RideFilter,
     private readonly getScoreBound: (outline: Outline) => ScoreBound | null,
   ) {}
 
@@ -30,7 +33,7 @@ export class CandidateQueue {
   }
 
   addOutlines(outlines: OutlineList): void {
-    for (const outline of outlines.findOutlines(this.footprintQuery)) {
+    for (const outline of outlines.findOutlines(this.getFootprintQuery(outlines.scale))) {
       const bound = this.getScoreBound(outline);
       if (bound) this.pushCandidate({ outline, bound });
     }
@@ -57,6 +60,12 @@ export class CandidateQueue {
       this.takenRideIds.add(rideId);
     }
     return rideIds;
+  }
+
+  private getFootprintQuery(scale: FootprintScale): FlagQuery {
+    const query = this.queriesByScale.get(scale) ?? createFootprintQuery(this.filter, scale);
+    this.queriesByScale.set(scale, query);
+    return query;
   }
 
   private pushCandidate(candidate: Candidate): void {

@@ -6,7 +6,13 @@ import {
   slicePath,
   type LatLng,
 } from '@ekraah/core/geometry';
-import { matchRide, MAX_GAP_KM, roundToMetre, type Trip } from '@ekraah/core/matching';
+import {
+  matchRide,
+  MAX_GAP_KM,
+  roundToMetre,
+  type RankedMatch,
+  type Trip,
+} from '@ekraah/core/matching';
 import { HOUR_MS } from '@ekraah/core/time';
 import type { Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
@@ -29,36 +35,56 @@ const COST_KM_PER_HOUR = 0.5;
 // Tried in turn before a search of any cost. A busy city is answered by the first, which reads less.
 const COST_LIMITS_KM = [3, 6];
 
+type NearbyMatch = RankedMatch<CandidateRide> & Pick<NearbyPointRide, 'from' | 'to'>;
+
 /** Rides within `toleranceMs` that fit once an end of `trip` moves to a named point near it. */
-export function findNearbyPointRides(
+export async function findNearbyPointRides(
   context: Context,
   user: Row.User,
   trip: Trip,
   toleranceMs: number,
 ): Promise<NearbyPointRide[]> {
   const limitsKm = COST_LIMITS_KM.filter((limitKm) => limitKm < getDistanceKm(trip.from, trip.to));
-  return widenUntilFound([...limitsKm, Infinity], MAX_SUGGESTION_COUNT, (maxCostKm) =>
-    findRidesWithinCost(context, user, trip, { toleranceMs, maxCostKm }),
+  const matches = await widenUntilFound(
+    [...limitsKm, Infinity],
+    (maxCostKm) => rankNearbyRides(context, user, { ...trip, toleranceMs }, maxCostKm),
+    // A wider limit cannot change a ranking that is already full.
+    (ranked) =>
+      ranked.length === RANKED_RIDE_COUNT ||
+      pickSuggestions(ranked).length === MAX_SUGGESTION_COUNT,
   );
+  return pickSuggestions(matches).map((match) => ({
+    ...toQuotedRide(context, match),
+    from: match.from,
+    to: match.to,
+    isWithinTolerance: Math.abs(match.offsetMs) <= trip.toleranceMs,
+  }));
 }
 
-async function findRidesWithinCost(
+/** The best of `matches` for each pair of points. */
+function pickSuggestions(matches: NearbyMatch[]): NearbyMatch[] {
+  const labelPairs = matches.map(({ from, to }) => JSON.stringify([from?.label, to?.label]));
+  return matches
+    .filter((_match, index) => labelPairs.indexOf(labelPairs[index]!) === index)
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+function rankNearbyRides(
   context: Context,
   user: Row.User,
   trip: Trip,
-  { toleranceMs, maxCostKm }: { toleranceMs: number; maxCostKm: number },
-): Promise<NearbyPointRide[]> {
-  const widerTrip = { ...trip, toleranceMs };
+  maxCostKm: number,
+): Promise<NearbyMatch[]> {
   // Moving further than the trip is long would not help the rider.
   const maxTotalMoveKm = Math.min(maxCostKm, getDistanceKm(trip.from, trip.to));
   const maxMoveKm = Math.min(maxTotalMoveKm, MAX_MOVE_KM);
-  const matches = await rankRides(context, user, {
-    trip: widerTrip,
+  return rankRides(context, user, {
+    trip,
     radiusKm: maxMoveKm,
     count: RANKED_RIDE_COUNT,
     maxEvaluationCount: MAX_EVALUATION_COUNT,
     getScoreBound(outline) {
-      const moveKm = estimateTotalMoveKm(outline, widerTrip, maxTotalMoveKm);
+      const moveKm = estimateTotalMoveKm(outline, trip, maxTotalMoveKm);
       return moveKm === null ? null : { maxScore: -moveKm };
     },
     evaluateRide(ride, rider, now) {
@@ -67,24 +93,13 @@ async function findRidesWithinCost(
       const moveKm = (from?.distanceKm ?? 0) + (to?.distanceKm ?? 0);
       if (moveKm === 0 || moveKm >= maxTotalMoveKm) return null;
 
-      const movedTrip = { ...widerTrip, from: from ?? trip.from, to: to ?? trip.to };
+      const movedTrip = { ...trip, from: from ?? trip.from, to: to ?? trip.to };
       const match = matchRide(ride, rider, movedTrip, now);
       if (!match) return null;
       const costKm = moveKm + (COST_KM_PER_HOUR * Math.abs(match.offsetMs)) / HOUR_MS;
       return costKm < maxCostKm ? { ...match, from, to, score: -costKm } : null;
     },
   });
-
-  const labelPairs = matches.map(({ from, to }) => JSON.stringify([from?.label, to?.label]));
-  return matches
-    .filter((_match, index) => labelPairs.indexOf(labelPairs[index]!) === index)
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map((match) => ({
-      ...toQuotedRide(context, match),
-      from: match.from,
-      to: match.to,
-      isWithinTolerance: Math.abs(match.offsetMs) <= trip.toleranceMs,
-    }));
 }
 
 /** Null for a ride that is too far, goes the other way, misses the time or needs no move. */

@@ -9,7 +9,6 @@ import type { Context } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { CandidateQueue, type ScoreBound } from './candidate-queue';
 import { loadCandidateRides, type CandidateRide } from './candidate-rides';
-import { createFootprintQuery } from './ride-index/footprint-query';
 import type { Outline } from './ride-index/outline';
 import { mayAcceptRider } from './ride-index/outline-bounds';
 import { getRideIndex } from './ride-index/ride-index';
@@ -51,7 +50,7 @@ export async function rankRides<Result extends RankedMatch>(
 
   const rideIndex = getRideIndex(context);
   const { buckets, snapshot } = await rideIndex.readWindow(window);
-  const queue = new CandidateQueue(createFootprintQuery(trip, radiusKm, window), (outline) =>
+  const queue = new CandidateQueue({ from: trip.from, to: trip.to, radiusKm, window }, (outline) =>
     mayAcceptRider(outline, user, trip) ? ranking.getScoreBound(outline) : null,
   );
   for (const bucket of buckets) queue.addOutlines(bucket);

@@ -1,13 +1,13 @@
-/** The items within the first of `limits` that has `minCount` of them, or else within the last. */
+/** The items within the first of `limits` that gives enough of them, or else within the last. */
 export async function widenUntilFound<Item>(
   limits: number[],
-  minCount: number,
   findItems: (limit: number) => Promise<Item[]>,
+  isEnough: (items: Item[]) => boolean,
 ): Promise<Item[]> {
   let items: Item[] = [];
   for (const limit of limits) {
     items = await findItems(limit);
-    if (items.length >= minCount) break;
+    if (isEnough(items)) break;
   }
   return items;
 }

@@ -19,52 +19,69 @@ import {
   getMaxTileSpan,
   getTileFlag,
   getTimedBandFlag,
-  PERIOD_SECONDS,
+  limitRange,
+  PERIOD_COUNT,
   ROW,
-  TILES_PER_DEGREE,
+  toBandRange,
   type Axis,
+  type FootprintScale,
   type IndexRange,
 } from './footprint-flags';
 
-/** Passes every ride that is within `radiusKm` of `from` during `window`, and later of `to`. */
-export function createFootprintQuery(
-  { from, to }: { from: LatLng; to: LatLng },
-  radiusKm: number,
-  window: TimeWindow,
-): FlagQuery {
-  const start = getAreaAround(from, radiusKm);
-  const end = getAreaAround(to, radiusKm);
-  const periodMs = PERIOD_SECONDS * SECOND_MS;
-  const periods = listIndexes(getIndexRange(window.startMs / periodMs, window.endMs / periodMs));
+/** Selects the rides that are within `radiusKm` of `from` during `window`, and later of `to`. */
+export interface RideFilter {
+  from: LatLng;
+  to: LatLng;
+  radiusKm: number;
+  window: TimeWindow;
+}
+
+/** Passes at least every ride that `filter` selects. */
+export function createFootprintQuery(filter: RideFilter, scale: FootprintScale): FlagQuery {
+  const { from, to, radiusKm, window } = filter;
+  const start = getAreaAround(from, radiusKm, scale);
+  const end = getAreaAround(to, radiusKm, scale);
+  const periodMs = scale.periodSeconds * SECOND_MS;
+  const periods = listIndexes(
+    limitRange(getIndexRange(window.startMs / periodMs, window.endMs / periodMs), PERIOD_COUNT),
+  );
   return [
     start.tileFlags,
     end.tileFlags,
-    ...listAdvanceClauses(from, to, radiusKm),
-    listTimedBandFlags(ROW, start.rows, periods),
-    listTimedBandFlags(COLUMN, start.columns, periods),
-    end.rows.map((row) => getBandFlag(ROW, row)),
-    end.columns.map((column) => getBandFlag(COLUMN, column)),
+    ...listAdvanceClauses(filter, scale),
+    listTimedBandFlags(ROW, start.rowBands, periods),
+    listTimedBandFlags(COLUMN, start.columnBands, periods),
+    end.rowBands.map((band) => getBandFlag(ROW, band)),
+    end.columnBands.map((band) => getBandFlag(COLUMN, band)),
   ];
 }
 
 /** The bands and tiles that have a point within `radiusKm` of `point`. */
-function getAreaAround(point: LatLng, radiusKm: number) {
+function getAreaAround(point: LatLng, radiusKm: number, scale: FootprintScale) {
+  const { tilesPerDegree } = scale;
   const { south, west, north, east } = getBoundsAround(point, radiusKm);
-  const rows = listIndexes(getIndexRange(south * TILES_PER_DEGREE, north * TILES_PER_DEGREE));
-  const columns = listIndexes(getIndexRange(west * TILES_PER_DEGREE, east * TILES_PER_DEGREE));
+  const rows = getIndexRange(south * tilesPerDegree, north * tilesPerDegree);
+  const columns = getIndexRange(west * tilesPerDegree, east * tilesPerDegree);
   const tileFlags = [];
-  for (const row of rows) {
-    const northKm = getBandGapDegrees(row, point.lat) * KM_PER_DEGREE;
-    for (const column of columns) {
-      const eastKm = getBandGapDegrees(column, point.lng) * getKmPerDegreeLng(point.lat);
-      if (getVectorLength(eastKm, northKm) <= radiusKm) tileFlags.push(getTileFlag(row, column));
+  for (let row = rows.first; row <= rows.last; row++) {
+    const northKm = getTileGapDegrees(row, point.lat, tilesPerDegree) * KM_PER_DEGREE;
+    for (let column = columns.first; column <= columns.last; column++) {
+      const eastKm =
+        getTileGapDegrees(column, point.lng, tilesPerDegree) * getKmPerDegreeLng(point.lat);
+      if (getVectorLength(eastKm, northKm) > radiusKm) continue;
+      tileFlags.push(getTileFlag(row, column, scale));
     }
   }
-  return { rows, columns, tileFlags };
+  return {
+    tileFlags,
+    rowBands: listIndexes(toBandRange(rows, scale)),
+    columnBands: listIndexes(toBandRange(columns, scale)),
+  };
 }
 
-function getBandGapDegrees(band: number, degrees: number): number {
-  return Math.max(0, band / TILES_PER_DEGREE - degrees, degrees - (band + 1) / TILES_PER_DEGREE);
+/** The distance along one axis from `degrees` to the row or column at `index`. */
+function getTileGapDegrees(index: number, degrees: number, tilesPerDegree: number): number {
+  return Math.max(0, index / tilesPerDegree - degrees, degrees - (index + 1) / tilesPerDegree);
 }
 
 function listTimedBandFlags(axis: Axis, bands: number[], periods: number[]): number[] {
@@ -76,10 +93,11 @@ function listTimedBandFlags(axis: Axis, bands: number[], periods: number[]): num
 }
 
 /** Whatever its shape, a ride must advance as far as the trip does, less `radiusKm` at each end. */
-function listAdvanceClauses(from: LatLng, to: LatLng, radiusKm: number): FlagQuery {
-  const slackTiles = getMaxTileSpan(radiusKm, from.lat) + getMaxTileSpan(radiusKm, to.lat);
+function listAdvanceClauses({ from, to, radiusKm }: RideFilter, scale: FootprintScale): FlagQuery {
+  const slackTiles =
+    getMaxTileSpan(radiusKm, from.lat, scale) + getMaxTileSpan(radiusKm, to.lat, scale);
   return DIRECTIONS.flatMap(({ x, y }, directionIndex) => {
-    const tripTiles = ((to.lng - from.lng) * x + (to.lat - from.lat) * y) * TILES_PER_DEGREE;
+    const tripTiles = ((to.lng - from.lng) * x + (to.lat - from.lat) * y) * scale.tilesPerDegree;
     const minLevel = getAdvanceLevel(tripTiles - slackTiles);
     if (minLevel === 0) return [];
     const levels = listIndexes({ first: minLevel, last: ADVANCE_LEVEL_COUNT - 1 });

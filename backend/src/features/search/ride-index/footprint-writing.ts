@@ -11,9 +11,13 @@ import {
   getMaxTileSpan,
   getTileFlag,
   getTimedBandFlag,
-  PERIOD_SECONDS,
+  limitRange,
+  PERIOD_COUNT,
   ROW,
-  TILES_PER_DEGREE,
+  toBandRange,
+  type Axis,
+  type FootprintScale,
+  type IndexRange,
 } from './footprint-flags';
 import { readDepartSeconds } from './outline';
 import {
@@ -25,8 +29,6 @@ import {
   VERTEX_WORD_COUNT,
 } from './outline-format';
 
-const TILES_PER_CELL = TILES_PER_DEGREE / CELLS_PER_DEGREE;
-
 type TiledOutline = ReturnType<typeof readTiledOutline>;
 
 /** Sets the flags of ride `rideIndex`, whose outline starts at `offset` in `words`. */
@@ -35,22 +37,25 @@ export function writeFootprint(
   rideIndex: number,
   words: Uint16Array,
   offset: number,
+  scale: FootprintScale,
 ): void {
-  const outline = readTiledOutline(words, offset);
+  const outline = readTiledOutline(words, offset, scale);
   writeBandFlags(footprints, rideIndex, outline);
   writeSegmentFlags(footprints, rideIndex, outline);
   writeAdvanceFlags(footprints, rideIndex, outline);
 }
 
 /** The offsets of an outline's vertices, and what converts their words to tiles and periods. */
-function readTiledOutline(words: Uint16Array, offset: number) {
-  const south = words[offset + HEADER.south]! * TILES_PER_CELL;
-  const west = words[offset + HEADER.west]! * TILES_PER_CELL;
-  const north = words[offset + HEADER.north]! * TILES_PER_CELL;
-  const east = words[offset + HEADER.east]! * TILES_PER_CELL;
+function readTiledOutline(words: Uint16Array, offset: number, scale: FootprintScale) {
+  const tilesPerCell = scale.tilesPerDegree / CELLS_PER_DEGREE;
+  const south = words[offset + HEADER.south]! * tilesPerCell;
+  const west = words[offset + HEADER.west]! * tilesPerCell;
+  const north = words[offset + HEADER.north]! * tilesPerCell;
+  const east = words[offset + HEADER.east]! * tilesPerCell;
   const errorKm = words[offset + HEADER.errorMetres]! / METRES_PER_KM;
   return {
     words,
+    scale,
     firstOffset: offset + getOutlineWordCount(0),
     lastOffset: offset + getOutlineWordCount(words[offset + HEADER.vertexCount]! - 1),
     south,
@@ -59,18 +64,18 @@ function readTiledOutline(words: Uint16Array, offset: number) {
     east,
     scaleX: (east - west) / MAX_WORD,
     scaleY: (north - south) / MAX_WORD,
-    errorTiles: getMaxTileSpan(errorKm, north / TILES_PER_DEGREE),
-    departPeriod: readDepartSeconds(words, offset) / PERIOD_SECONDS,
-    periodsPerTick: words[offset + HEADER.secondsPerTick]! / PERIOD_SECONDS,
+    errorTiles: getMaxTileSpan(errorKm, north / scale.tilesPerDegree, scale),
+    departPeriod: readDepartSeconds(words, offset) / scale.periodSeconds,
+    periodsPerTick: words[offset + HEADER.secondsPerTick]! / scale.periodSeconds,
   };
 }
 
 function writeBandFlags(footprints: FlagTable, rideIndex: number, outline: TiledOutline): void {
-  const rows = getIndexRange(outline.south, outline.north);
+  const rows = toBandRange(getIndexRange(outline.south, outline.north), outline.scale);
   for (let row = rows.first; row <= rows.last; row++) {
     footprints.setFlag(rideIndex, getBandFlag(ROW, row));
   }
-  const columns = getIndexRange(outline.west, outline.east);
+  const columns = toBandRange(getIndexRange(outline.west, outline.east), outline.scale);
   for (let column = columns.first; column <= columns.last; column++) {
     footprints.setFlag(rideIndex, getBandFlag(COLUMN, column));
   }
@@ -95,18 +100,45 @@ function writeSegmentFlags(footprints: FlagTable, rideIndex: number, outline: Ti
       departPeriod + words[end + VERTEX.ticks]! * periodsPerTick,
       2 * periodsPerTick,
     );
-    for (let row = rows.first; row <= rows.last; row++) {
-      for (let column = columns.first; column <= columns.last; column++) {
-        footprints.setFlag(rideIndex, getTileFlag(row, column));
-      }
+    writeTileFlags(footprints, rideIndex, rows, columns, outline.scale);
+    writeTimedBandFlags(footprints, rideIndex, ROW, toBandRange(rows, outline.scale), periods);
+    writeTimedBandFlags(
+      footprints,
+      rideIndex,
+      COLUMN,
+      toBandRange(columns, outline.scale),
+      periods,
+    );
+  }
+}
+
+function writeTileFlags(
+  footprints: FlagTable,
+  rideIndex: number,
+  rows: IndexRange,
+  columns: IndexRange,
+  scale: FootprintScale,
+): void {
+  const lastRow = limitRange(rows, scale.gridSize).last;
+  const lastColumn = limitRange(columns, scale.gridSize).last;
+  for (let row = rows.first; row <= lastRow; row++) {
+    for (let column = columns.first; column <= lastColumn; column++) {
+      footprints.setFlag(rideIndex, getTileFlag(row, column, scale));
     }
-    for (let period = periods.first; period <= periods.last; period++) {
-      for (let row = rows.first; row <= rows.last; row++) {
-        footprints.setFlag(rideIndex, getTimedBandFlag(ROW, row, period));
-      }
-      for (let column = columns.first; column <= columns.last; column++) {
-        footprints.setFlag(rideIndex, getTimedBandFlag(COLUMN, column, period));
-      }
+  }
+}
+
+function writeTimedBandFlags(
+  footprints: FlagTable,
+  rideIndex: number,
+  axis: Axis,
+  bands: IndexRange,
+  periods: IndexRange,
+): void {
+  const lastPeriod = limitRange(periods, PERIOD_COUNT).last;
+  for (let period = periods.first; period <= lastPeriod; period++) {
+    for (let band = bands.first; band <= bands.last; band++) {
+      footprints.setFlag(rideIndex, getTimedBandFlag(axis, band, period));
     }
   }
 }

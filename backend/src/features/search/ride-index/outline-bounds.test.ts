@@ -18,6 +18,7 @@ import {
 } from '@ekraah/test/route-shapes';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { CITY_SCALE, INTERCITY_SCALE } from './footprint-flags';
 import { createFootprintQuery } from './footprint-query';
 import {
   getFitBounds,
@@ -46,10 +47,12 @@ function findOutline(
   ride,
   window = DEPARTURE_WINDOW,
   [from, to] = [getPointAlongPath(ride.path, 0), getPointAlongPath(ride.path, 0)],
+  scale = CITY_SCALE,
 ) {
-  const outlines = new OutlineList();
+  const outlines = new OutlineList(scale);
   outlines.appendOutlines(encodeOutline(ride));
-  return outlines.findOutlines(createFootprintQuery({ from, to }, MAX_GAP_KM, window))[0];
+  const query = createFootprintQuery({ from, to, radiusKm: MAX_GAP_KM, window }, scale);
+  return outlines.findOutlines(query)[0];
 }
 
 it('keeps the id of the ride', () => {
@@ -79,16 +82,18 @@ const fittingTripArbitrary = fc
     route: fc.oneof({ arbitrary: routeArbitrary, weight: 9 }, fc.constant(CROSS_COUNTRY_ROUTE)),
     start: sidePositionArbitrary,
     end: sidePositionArbitrary,
+    scale: fc.constantFrom(CITY_SCALE, INTERCITY_SCALE),
   })
-  .map(({ route, start, end }) => {
+  .map(({ route, start, end, scale }) => {
     const ride = buildRide(route);
     const [from, to] = [getPointBeside(ride.path, start), getPointBeside(ride.path, end)];
-    return { ride, from, to, fit: fitTripToRoute(ride, from, to) };
+    return { ride, from, to, scale, fit: fitTripToRoute(ride, from, to) };
   })
   .filter(({ fit }) => fit !== null)
-  .map(({ ride, from, to, fit }) => {
+  .map(({ ride, from, to, scale, fit }) => {
     const { at } = fit.pickup;
-    const outline = findOutline(ride, { startMs: at.getTime(), endMs: at.getTime() }, [from, to]);
+    const window = { startMs: at.getTime(), endMs: at.getTime() };
+    const outline = findOutline(ride, window, [from, to], scale);
     return { ride, fit, outline, trip: { from, to, at, toleranceMs: 0 } };
   });
 
@@ -145,6 +150,19 @@ it('rules out an opposite-way ride', () => {
   const trip = { from: toShapePoint([5, 0]), to: toShapePoint([15, 0]), at: DEPART_AT };
 
   expect(getFitBounds(outline, { ...trip, toleranceMs: Number.MAX_VALUE })).toBeNull();
+});
+
+it('discards a long ride that passes 60 km away by its footprint alone', () => {
+  const ride = buildRide(
+    buildShapeRoute([
+      [0, 0],
+      [300, 0],
+    ]),
+  );
+  const window = { startMs: DEPART_AT.getTime(), endMs: DEPART_AT.getTime() + 10 * HOUR_MS };
+  const ends = [toShapePoint([100, 60]), toShapePoint([120, 60])];
+
+  expect(findOutline(ride, window, ends, INTERCITY_SCALE)).toBeUndefined();
 });
 
 it('discards an opposite-way ride by its footprint alone', () => {

@@ -1,5 +1,5 @@
 import { FlagTable, type FlagQuery } from './flag-table';
-import { FLAG_COUNT } from './footprint-flags';
+import { getFlagCount, type FootprintScale } from './footprint-flags';
 import { writeFootprint } from './footprint-writing';
 import { Outline } from './outline';
 import { getOutlineWordCount, HEADER } from './outline-format';
@@ -11,7 +11,11 @@ export class OutlineList {
   private words = new Uint16Array(0);
   private wordCount = 0;
   private readonly offsets: number[] = [];
-  private readonly footprints = new FlagTable(FLAG_COUNT);
+  private readonly footprints: FlagTable;
+
+  constructor(readonly scale: FootprintScale) {
+    this.footprints = new FlagTable(getFlagCount(scale));
+  }
 
   get byteLength(): number {
     const offsetByteCount = this.offsets.length * Float64Array.BYTES_PER_ELEMENT;
@@ -37,10 +41,11 @@ export class OutlineList {
     }
     this.footprints.ensureCapacity(this.offsets.length);
     for (let index = firstNewIndex; index < this.offsets.length; index++) {
-      writeFootprint(this.footprints, index, this.words, this.offsets[index]!);
+      writeFootprint(this.footprints, index, this.words, this.offsets[index]!, this.scale);
     }
   }
 
+  /** `footprintQuery` must be for this list's `scale`. */
   findOutlines(footprintQuery: FlagQuery): Outline[] {
     return this.footprints
       .findItemIndexes(footprintQuery)

@@ -1,13 +1,16 @@
+import { setImmediate } from 'node:timers/promises';
 import { DAY_MS } from '@ekraah/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
 import { defineServerState, type Context } from '../../../lib/context';
 import {
   getBucketRange,
+  getFootprintScale,
   listBucketRanges,
   type BucketRange,
   type TimeWindow,
 } from './bucket-ranges';
+import { CITY_SCALE } from './footprint-flags';
 import { encodeOutline } from './outline-encoding';
 import { OutlineList } from './outline-list';
 import {
@@ -17,7 +20,7 @@ import {
   type OutlineChanges,
 } from './outline-queries';
 
-const MAX_CACHE_BYTES = 448 * 1024 * 1024;
+const MAX_CACHE_BYTES = 640 * 1024 * 1024;
 const MAX_BUCKET_COUNT = 20_000;
 const PRELOADED_MS = 2 * DAY_MS;
 
@@ -78,7 +81,7 @@ class RideIndex {
       return null;
     }
 
-    const changedOutlines = new OutlineList();
+    const changedOutlines = new OutlineList(CITY_SCALE);
     for (const { durationClass, source } of changedRides) {
       const bytes = encodeOutline(source);
       changedOutlines.appendOutlines(bytes);
@@ -92,9 +95,11 @@ class RideIndex {
 
   /** Caches each bucket before it has loaded, so that it receives the changes made meanwhile. */
   private startLoading(ranges: BucketRange[]): Bucket[] {
-    const pendingOutlines = loadBucketOutlines(this.pool, ranges);
-    return ranges.map(({ key }, index) => {
-      const outlines = new OutlineList();
+    let pendingOutlines = loadBucketOutlines(this.pool, ranges);
+    return ranges.map(({ key, durationClass }, index) => {
+      const outlines = new OutlineList(getFootprintScale(durationClass));
+      // Indexing a bucket takes milliseconds, so other requests run before each one.
+      pendingOutlines = pendingOutlines.then((bytesByRange) => setImmediate(bytesByRange));
       const loading = pendingOutlines.then(
         (bytesByRange) => this.appendToBucket(key, outlines, bytesByRange[index]!),
         (error: unknown) => {
