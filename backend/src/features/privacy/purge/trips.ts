@@ -1,10 +1,12 @@
 import { DEFAULT_PREFERENCES } from '@ekraah/core/entities';
 import type { NamedPoint } from '@ekraah/core/geometry';
 import { ERASED_POINT, ERASED_POLYLINE } from '@ekraah/core/privacy';
-import { Prisma } from '../../../lib/database';
+import { Prisma, type Row } from '../../../lib/database';
 import type { PurgeScope } from './purge-scope';
 
 const ERASED_POINT_SQL = Prisma.sql`${JSON.stringify(ERASED_POINT)}::jsonb`;
+
+type BookingStops = Pick<Row.Booking, 'id' | 'pickup' | 'drop'> & { waypointLabels: string[] };
 
 export async function anonymizeBookings(scope: PurgeScope): Promise<void> {
   const { db, userIds, anyUser } = scope;
@@ -21,38 +23,50 @@ export async function anonymizeBookings(scope: PurgeScope): Promise<void> {
     where: { driverId: anyUser, declineReason: { not: null } },
     data: { declineReason: null },
   });
-  await replaceCopiedWaypoints(scope, Prisma.sql`pickup`);
-  await replaceCopiedWaypoints(scope, Prisma.sql`"drop"`);
+  await replaceCopiedWaypoints(scope);
 }
 
 /**
  * A rider who joined or left at one of the driver's own places has a copy of it. A nearby public
  * place replaces that copy, so the rider's history still says where they travelled.
  */
-async function replaceCopiedWaypoints(
-  { db, userIds, findPublicPoint }: PurgeScope,
-  column: Prisma.Sql,
-): Promise<void> {
-  const copies = await db.$queryRaw<{ id: string; point: NamedPoint }[]>`
-    SELECT bookings.id, ${column} AS point
-    FROM bookings JOIN rides ON rides.id = ride_id
-    WHERE bookings.driver_id = ANY(${userIds}::uuid[]) AND ${column} ->> 'label' IN (
-      SELECT waypoint ->> 'label' FROM jsonb_array_elements(via || origin || destination) waypoint
-    )`;
-  const replacements = copies.map(({ id, point }) => {
-    const { lat, lng, label } = findPublicPoint(point);
-    return { id, point: { lat, lng, label } };
-  });
+async function replaceCopiedWaypoints({ db, userIds, findPublicPoint }: PurgeScope): Promise<void> {
+  const bookings = await db.$queryRaw<BookingStops[]>`
+    SELECT bookings.id, pickup, "drop", labels AS "waypointLabels"
+    FROM bookings JOIN rides ON rides.id = ride_id, LATERAL (
+      SELECT array_agg(waypoint ->> 'label') AS labels
+      FROM jsonb_array_elements(via || origin || destination) waypoint
+    ) waypoints
+    WHERE bookings.driver_id = ANY(${userIds}::uuid[])
+      AND ARRAY[pickup ->> 'label', "drop" ->> 'label'] && labels`;
+
+  function replaceIfCopied(stop: NamedPoint, waypointLabels: string[]): NamedPoint {
+    if (!waypointLabels.includes(stop.label)) return stop;
+    const { lat, lng, label } = findPublicPoint(stop);
+    return { lat, lng, label };
+  }
+
+  const replacements = bookings.map(({ id, pickup, drop, waypointLabels }) => ({
+    id,
+    pickup: replaceIfCopied(pickup, waypointLabels),
+    drop: replaceIfCopied(drop, waypointLabels),
+  }));
   await db.$executeRaw`
-    UPDATE bookings SET ${column} = replacement.point
-    FROM jsonb_to_recordset(${JSON.stringify(replacements)}::jsonb) replacement (id uuid, point jsonb)
+    UPDATE bookings SET pickup = replacement.pickup, "drop" = replacement."drop"
+    FROM jsonb_to_recordset(${JSON.stringify(replacements)}::jsonb)
+      AS replacement (id uuid, pickup jsonb, "drop" jsonb)
     WHERE bookings.id = replacement.id`;
 }
 
 /** A lock stays only where a booking refers to it, and then repeats that booking's segment. */
-export async function anonymizeSeatLocks({ db, userIds, anyUser }: PurgeScope): Promise<void> {
-  await db.seatLock.deleteMany({ where: { riderId: anyUser, booking: null } });
-  await db.seatLock.deleteMany({ where: { ride: { driverId: anyUser }, booking: null } });
+export async function anonymizeSeatLocks({ db, userIds }: PurgeScope): Promise<void> {
+  // In a deleteMany, Prisma turns `booking: null` into NOT IN, which reads every booking.
+  await db.$executeRaw`
+    DELETE FROM seat_locks
+    WHERE NOT EXISTS (SELECT FROM bookings WHERE lock_id = seat_locks.id) AND (
+      rider_id = ANY(${userIds}::uuid[])
+      OR ride_id = ANY(ARRAY(SELECT id FROM rides WHERE driver_id = ANY(${userIds}::uuid[])))
+    )`;
   await db.$executeRaw`
     UPDATE seat_locks SET segment = segment || jsonb_build_object(
       'pickup', pickup, 'drop', "drop", 'pickupKm', pickup_km, 'dropKm', drop_km,
