@@ -73,7 +73,7 @@ export async function createBackend(dependencies: ServerDependencies): Promise<B
   const sweeper = startSweeper(
     context,
     features.flatMap((feature) => feature.sweepTasks ?? []),
-    features.flatMap((feature) => feature.outboxes ?? []),
+    features.flatMap((feature) => feature.sweepQueues ?? []),
   );
   const apiRouter = createApiRouter(
     context,

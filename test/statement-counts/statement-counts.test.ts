@@ -5,7 +5,10 @@ import { CALL_SCENARIOS } from './call-scenarios';
 import { countStatements } from './count-statements';
 import { SWEEP_SCENARIOS } from './sweep-scenarios';
 
-const SWEEP_TASKS = features.flatMap((feature) => feature.sweepTasks ?? []);
+const SWEEP_TASKS = features.flatMap(({ sweepTasks = [], sweepQueues = [] }) => [
+  ...sweepTasks,
+  ...sweepQueues.map((queue) => queue.processPending),
+]);
 
 const backend = await startTestBackend();
 

@@ -4,16 +4,16 @@ import type { ClientSocketEvent, PayloadOf } from '@ekraah/core/api/socket-event
 import type { Context } from './context';
 import type { Row } from './database';
 import type { JobHandler } from './jobs';
-import type { Outbox, SweepTask } from './sweep';
+import type { SweepQueue, SweepTask } from './sweep';
 
 /** What a feature directory contributes to the server. */
 export interface Feature {
   routes?: Route[];
   socketHandlers?: SocketHandler[];
   jobHandlers?: JobHandler[];
-  /** These must not call a vendor. Work that does belongs in `outboxes`. */
+  /** These run in turn, so slow work, such as a call to a vendor, belongs in `sweepQueues`. */
   sweepTasks?: SweepTask[];
-  outboxes?: Outbox[];
+  sweepQueues?: SweepQueue[];
   /** Runs before the server accepts requests, for example to load a cache. */
   onStart?: (context: Context) => Promise<unknown>;
   /** Runs after requests and jobs have drained. */

@@ -10,18 +10,18 @@ import { startSweeper } from './sweep';
 const pool = createPool(await createTestDatabase(), { max: 1, idleTimeoutMillis: 0 }, vi.fn());
 afterAll(() => pool.end());
 
-function startTestSweeper(deadlineTasks, outboxes) {
+function startTestSweeper(deadlineTasks, queues) {
   const context = {
     locks: new AdvisoryLocks(pool),
     logger: createLogger('silent'),
     metrics: createMetrics(),
   };
-  const sweeper = startSweeper(context, deadlineTasks, outboxes);
+  const sweeper = startSweeper(context, deadlineTasks, queues);
   onTestFinished(() => sweeper.stop());
   return sweeper;
 }
 
-it('keeps sweeping deadlines and other outboxes while one outbox hangs', async () => {
+it('keeps sweeping deadlines and other queues while one queue hangs', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => vi.useRealTimers());
   const gateway = new AbortController();
@@ -31,8 +31,8 @@ it('keeps sweeping deadlines and other outboxes while one outbox hangs', async (
   startTestSweeper(
     [applyDeadlines],
     [
-      { name: 'payments', sendPending: () => gatewayResponse },
-      { name: 'sms', sendPending: sendSms },
+      { name: 'payments', processPending: () => gatewayResponse },
+      { name: 'sms', processPending: sendSms },
     ],
   );
   onTestFinished(() => gateway.abort());
@@ -54,12 +54,12 @@ it('runs the tasks that follow one that throws', async () => {
   expect(nextTask).toHaveBeenCalled();
 });
 
-it('applies a deadline that an outbox made due before runSweep resolves', async () => {
+it('applies a deadline that a queue made due before runSweep resolves', async () => {
   const dueRows = [];
   const pendingRows = ['row'];
   const applyDeadlines = async () => dueRows.splice(0).length;
-  const sendPending = async () => (pendingRows.length > 0 ? dueRows.push(pendingRows.pop()) : 0);
-  const sweeper = startTestSweeper([applyDeadlines], [{ name: 'payouts', sendPending }]);
+  const processPending = async () => (pendingRows.length > 0 ? dueRows.push(pendingRows.pop()) : 0);
+  const sweeper = startTestSweeper([applyDeadlines], [{ name: 'payouts', processPending }]);
 
   await sweeper.runSweep();
 

@@ -12,11 +12,10 @@ const SWEEP_INTERVAL_MS = 5000;
  */
 export type SweepTask = (context: Context) => Promise<number>;
 
-/** Rows that wait for a call to a vendor. Each outbox is swept separately, since a vendor can hang. */
-export interface Outbox {
+/** Rows that wait for slow work, such as a call to a vendor. Each queue has a sweep of its own. */
+export interface SweepQueue {
   name: string;
-  /** Makes the calls whose job failed or was lost with its process. */
-  sendPending: SweepTask;
+  processPending: SweepTask;
   countPending: (context: Context) => Promise<number>;
 }
 
@@ -40,12 +39,12 @@ export function getSweepLockKey(sweepName: string): string {
 export function startSweeper(
   context: Context,
   deadlineTasks: SweepTask[],
-  outboxes: Outbox[],
+  queues: SweepQueue[],
 ): Sweeper {
   const { locks, logger, metrics } = context;
   const sweeps: Sweep[] = [
     { name: 'deadlines', tasks: deadlineTasks },
-    ...outboxes.map(({ name, sendPending }) => ({ name, tasks: [sendPending] })),
+    ...queues.map(({ name, processPending }) => ({ name, tasks: [processPending] })),
   ];
   let isStopping = false;
 

@@ -13,7 +13,7 @@ const BACKLOG_TIMEOUT_MS = 5000;
 
 const QUEUES = [
   { name: 'jobs', countPending: countDueJobs },
-  ...features.flatMap((feature) => feature.outboxes ?? []),
+  ...features.flatMap((feature) => feature.sweepQueues ?? []),
 ];
 
 /** Serves GET /metrics on a port of its own, which the public reverse proxy does not expose. */

@@ -20,7 +20,7 @@ export const bookingsFeature: Feature = {
   routes: bookingRoutes,
   jobHandlers: [{ jobName: RECONCILE_PAYMENT_JOB, handleJob: reconcileBooking }],
   sweepTasks: [expireDueClaims],
-  outboxes: [
-    { name: 'payments', sendPending: reconcileDueBookings, countPending: countPendingPayments },
+  sweepQueues: [
+    { name: 'payments', processPending: reconcileDueBookings, countPending: countPendingPayments },
   ],
 };

@@ -20,7 +20,7 @@ export const payoutsFeature: Feature = {
   routes: payoutRoutes,
   jobHandlers: [{ jobName: SEND_PAYOUT_JOB, handleJob: sendQueuedPayout }],
   sweepTasks: [payOutDueEarnings],
-  outboxes: [
-    { name: 'payouts', sendPending: sendPendingPayouts, countPending: countPendingPayouts },
+  sweepQueues: [
+    { name: 'payouts', processPending: sendPendingPayouts, countPending: countPendingPayouts },
   ],
 };

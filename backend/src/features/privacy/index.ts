@@ -1,5 +1,8 @@
 import type { Feature } from '../../lib/feature';
-import { purgeDueUsers } from './purge/purge-users';
+import { countDueUsers, purgeDueUsers } from './purge/purge-users';
 import { privacyRoutes } from './routes';
 
-export const privacyFeature: Feature = { routes: privacyRoutes, sweepTasks: [purgeDueUsers] };
+export const privacyFeature: Feature = {
+  routes: privacyRoutes,
+  sweepQueues: [{ name: 'purges', processPending: purgeDueUsers, countPending: countDueUsers }],
+};

@@ -12,5 +12,5 @@ export { queueSms, queueSmsBatch } from './outbox';
 export const smsFeature: Feature = {
   jobHandlers: [{ jobName: SEND_SMS_JOB, handleJob: sendQueuedSms }],
   sweepTasks: [clearExpiredSms],
-  outboxes: [{ name: 'sms', sendPending: sendPendingSms, countPending: countPendingSms }],
+  sweepQueues: [{ name: 'sms', processPending: sendPendingSms, countPending: countPendingSms }],
 };

@@ -1,7 +1,7 @@
 import { getPurgeTime, PURGE_DELAY_MS } from '@ekraah/core/privacy';
 import { addMilliseconds } from '@ekraah/core/time';
 import type { Context, Transaction } from '../../../lib/context';
-import type { Row } from '../../../lib/database';
+import type { Prisma, Row } from '../../../lib/database';
 import { runSweepBatch } from '../../../lib/sweep-batch';
 import { findPublicPoint } from '../../places';
 import { lockUsers } from '../../users';
@@ -12,10 +12,13 @@ import type { PurgeScope } from './purge-scope';
 /** Smaller than other sweeps' batches, because a purge rewrites its user's whole history. */
 const PURGE_BATCH_SIZE = 20;
 
+export function countDueUsers({ db, clock }: Context): Promise<number> {
+  return db.user.count({ where: buildDueFilter(clock.now()) });
+}
+
 export async function purgeDueUsers(context: Context): Promise<number> {
-  const latestDueRequest = addMilliseconds(context.clock.now(), -PURGE_DELAY_MS);
   const users = await context.db.user.findMany({
-    where: { purgedAt: null, deletionRequestedAt: { lte: latestDueRequest } },
+    where: buildDueFilter(context.clock.now()),
     select: { id: true },
     orderBy: { deletionRequestedAt: 'asc' },
     take: PURGE_BATCH_SIZE,
@@ -27,6 +30,10 @@ export async function purgeDueUsers(context: Context): Promise<number> {
     (transaction, userIds) => purgeUsers(context, transaction, userIds),
   );
   return batch.finishedCount;
+}
+
+function buildDueFilter(now: Date): Prisma.UserWhereInput {
+  return { purgedAt: null, deletionRequestedAt: { lte: addMilliseconds(now, -PURGE_DELAY_MS) } };
 }
 
 async function purgeUsers(
