@@ -8,6 +8,7 @@ import { getSessionRoom, getUserRoom } from '../lib/realtime';
 import { parseJson } from '../lib/validation';
 import { toApiError } from '../middleware/error-handler';
 import { isAuthenticationError } from '../middleware/rate-limits';
+import { createEventQueue } from './socket-event-queue';
 import {
   limitSocketCalls,
   limitUnauthenticatedHandshakes,
@@ -47,23 +48,34 @@ export function attachSocketHandlers(
     socket.once('disconnect', () => context.metrics.sockets.dec());
 
     for (const handler of handlers) {
-      // Events of one name run one at a time, so messages keep their order and never wait for a ping.
-      let previousEvent = Promise.resolve();
-      socket.on(handler.event.name, (...args: unknown[]) => {
-        const sendAck = args.find(
-          (arg): arg is (ack: SocketAck) => void => typeof arg === 'function',
-        );
-        const payload = args.find((arg) => arg !== sendAck);
-        previousEvent = previousEvent.then(async () => {
-          const eventContext = createEventContext(context, handler.event.name);
-          const ack = await dispatchEvent(eventContext, handler, userId, payload);
-          const outcome = ack.ok ? 'ok' : ack.error.code;
-          context.metrics.socketEvents.inc({ event: handler.event.name, outcome });
-          sendAck?.(ack);
-        });
-      });
+      socket.on(handler.event.name, createEventListener(context, handler, userId));
     }
   });
+}
+
+function createEventListener(context: Context, handler: SocketHandler, userId: string) {
+  const { name: eventName, payload: payloadSchema } = handler.event;
+  // Each event name has its own queue, so messages keep their order and never wait for a ping.
+  const enqueueEvent = createEventQueue();
+
+  async function dispatchEvent(rawPayload: unknown): Promise<SocketAck> {
+    const eventContext = createEventContext(context, eventName);
+    try {
+      limitSocketCalls(eventContext, userId);
+      const payload: unknown = parseJson(payloadSchema, rawPayload ?? {});
+      await enqueueEvent(() => handler.handleEvent(eventContext, userId, payload));
+      return { ok: true };
+    } catch (error) {
+      return { ok: false, error: toApiError(error, eventContext.logger).toBody() };
+    }
+  }
+
+  return async (...args: unknown[]) => {
+    const sendAck = args.find((arg): arg is (ack: SocketAck) => void => typeof arg === 'function');
+    const ack = await dispatchEvent(args.find((arg) => arg !== sendAck));
+    context.metrics.socketEvents.inc({ event: eventName, outcome: ack.ok ? 'ok' : ack.error.code });
+    sendAck?.(ack);
+  };
 }
 
 function createEventContext(context: Context, eventName: string): Context {
@@ -79,20 +91,5 @@ async function authenticateHandshake(context: Context, handshake: Handshake): Pr
   } catch (error) {
     if (isAuthenticationError(error)) await limitUnauthenticatedHandshakes(context, handshake);
     throw error;
-  }
-}
-
-async function dispatchEvent(
-  context: Context,
-  handler: SocketHandler,
-  userId: string,
-  payload: unknown,
-): Promise<SocketAck> {
-  try {
-    limitSocketCalls(context, userId);
-    await handler.handleEvent(context, userId, parseJson(handler.event.payload, payload ?? {}));
-    return { ok: true };
-  } catch (error) {
-    return { ok: false, error: toApiError(error, context.logger).toBody() };
   }
 }
