@@ -4,7 +4,7 @@ import { runTransaction, type Context, type Transaction } from './context';
 const LOCK_TIMEOUT = '100ms';
 
 /** It can be given an id twice, so it must check under its locks that each row is still due. */
-type BatchOperation = (transaction: Transaction, ids: string[]) => Promise<unknown>;
+export type BatchOperation = (transaction: Transaction, ids: string[]) => Promise<unknown>;
 
 /**
  * Applies `operation` to all of `dueIds` in one transaction. A row that fails, or whose lock another

@@ -2,7 +2,7 @@ import type { Context, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { requireFound } from '../../lib/errors';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
-import { runSweepBatch } from '../../lib/sweep-batch';
+import { sweepDueRows } from '../../lib/sweep-due-rows';
 import { lockRides } from '../rides';
 import { failBookings, type BookingFailure } from './failures';
 
@@ -35,16 +35,18 @@ export async function lockBooking(
 }
 
 /** Expires seat locks, unpaid bookings and unanswered requests. */
-export async function expireDueClaims(context: Context): Promise<number> {
-  const claims = await context.db.seatClaim.findMany({
-    where: { expiresAt: { lte: context.clock.now() } },
+export function expireDueClaims(context: Context): Promise<number> {
+  return sweepDueRows(context, expireDueClaims.name, findRideIdsWithDueClaims, lockSeatsOfRides);
+}
+
+async function findRideIdsWithDueClaims({ db, clock }: Context, excludedIds: string[]) {
+  const claims = await db.seatClaim.findMany({
+    where: { expiresAt: { lte: clock.now() }, rideId: { notIn: excludedIds } },
     select: { rideId: true },
     orderBy: { expiresAt: 'asc' },
     take: SWEEP_BATCH_SIZE,
   });
-  const rideIds = claims.map((claim) => claim.rideId);
-  const batch = await runSweepBatch(context, expireDueClaims.name, rideIds, lockSeatsOfRides);
-  return batch.finishedCount;
+  return claims.map(({ rideId }) => rideId);
 }
 
 async function expireRideClaims(transaction: Transaction, rideIds: string[]): Promise<void> {

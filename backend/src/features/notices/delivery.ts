@@ -8,7 +8,7 @@ import type { Context, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { enqueueJobs } from '../../lib/jobs';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
-import { runSweepBatch } from '../../lib/sweep-batch';
+import { sweepDueRows } from '../../lib/sweep-due-rows';
 import { queueSmsBatch } from '../sms';
 import { loadNoticeSerializer } from './serializers';
 
@@ -31,16 +31,18 @@ export async function deliverNotices(context: Context, joinedIds: string): Promi
   }
 }
 
-export async function sendUnreadNoticesBySms(context: Context): Promise<number> {
-  const rows = await context.db.notice.findMany({
-    where: { smsDueAt: { lte: context.clock.now() } },
+export function sendUnreadNoticesBySms(context: Context): Promise<number> {
+  return sweepDueRows(context, sendUnreadNoticesBySms.name, findDueNoticeIds, queueNoticeSms);
+}
+
+async function findDueNoticeIds({ db, clock }: Context, excludedIds: string[]) {
+  const notices = await db.notice.findMany({
+    where: { smsDueAt: { lte: clock.now() }, id: { notIn: excludedIds } },
     select: { id: true },
     orderBy: { smsDueAt: 'asc' },
     take: SWEEP_BATCH_SIZE,
   });
-  const ids = rows.map(({ id }) => id);
-  const batch = await runSweepBatch(context, sendUnreadNoticesBySms.name, ids, queueNoticeSms);
-  return batch.finishedCount;
+  return notices.map(({ id }) => id);
 }
 
 async function queueNoticeSms(transaction: Transaction, noticeIds: string[]): Promise<void> {

@@ -4,7 +4,7 @@ import type { Context, Transaction } from '../../lib/context';
 import type { Prisma } from '../../lib/database';
 import { enqueueJobs } from '../../lib/jobs';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
-import { runSweepBatch } from '../../lib/sweep-batch';
+import { sweepDueRows } from '../../lib/sweep-due-rows';
 import { createNotices, type NewNotice } from '../notices';
 import { lockUsers } from '../users';
 import { SEND_PAYOUT_JOB } from './send-payouts';
@@ -17,16 +17,18 @@ interface Earning {
 }
 
 /** Makes the Monday payouts. An earning that cannot be paid waits for the next Monday. */
-export async function payOutDueEarnings(context: Context): Promise<number> {
-  const dueEarnings = await context.db.unpaidEarning.findMany({
-    where: { payoutAt: { lte: context.clock.now() } },
+export function payOutDueEarnings(context: Context): Promise<number> {
+  return sweepDueRows(context, payOutDueEarnings.name, findDueDriverIds, payOutDrivers);
+}
+
+async function findDueDriverIds({ db, clock }: Context, excludedIds: string[]) {
+  const dueEarnings = await db.unpaidEarning.findMany({
+    where: { payoutAt: { lte: clock.now() }, driverId: { notIn: excludedIds } },
     select: { driverId: true },
     orderBy: { payoutAt: 'asc' },
     take: SWEEP_BATCH_SIZE,
   });
-  const driverIds = dueEarnings.map(({ driverId }) => driverId);
-  const batch = await runSweepBatch(context, payOutDueEarnings.name, driverIds, payOutDrivers);
-  return batch.finishedCount;
+  return dueEarnings.map(({ driverId }) => driverId);
 }
 
 async function payOutDrivers(transaction: Transaction, driverIds: string[]): Promise<void> {

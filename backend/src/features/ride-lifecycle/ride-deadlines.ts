@@ -3,23 +3,25 @@ import { addMilliseconds } from '@ekraah/core/time';
 import type { Context, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
-import { runSweepBatch } from '../../lib/sweep-batch';
+import { sweepDueRows } from '../../lib/sweep-due-rows';
 import { lockSeatsOfRides } from '../bookings';
 import { createNotices } from '../notices';
 import { lockUsers } from '../users';
 import { cancelLockedRides } from './cancel-ride';
 
-export async function cancelUnstartedRides(context: Context): Promise<number> {
-  const latestDepartAt = addMilliseconds(context.clock.now(), -AUTO_CANCEL_DELAY_MS);
-  const rides = await context.db.ride.findMany({
-    where: { status: 'scheduled', departAt: { lte: latestDepartAt } },
+export function cancelUnstartedRides(context: Context): Promise<number> {
+  return sweepDueRows(context, cancelUnstartedRides.name, findUnstartedRideIds, autoCancelRides);
+}
+
+async function findUnstartedRideIds({ db, clock }: Context, excludedIds: string[]) {
+  const latestDepartAt = addMilliseconds(clock.now(), -AUTO_CANCEL_DELAY_MS);
+  const rides = await db.ride.findMany({
+    where: { status: 'scheduled', departAt: { lte: latestDepartAt }, id: { notIn: excludedIds } },
     select: { id: true },
     orderBy: { departAt: 'asc' },
     take: SWEEP_BATCH_SIZE,
   });
-  const rideIds = rides.map(({ id }) => id);
-  const batch = await runSweepBatch(context, cancelUnstartedRides.name, rideIds, autoCancelRides);
-  return batch.finishedCount;
+  return rides.map(({ id }) => id);
 }
 
 /** Opens one review case for each ride that is still running long after its arrival time. */

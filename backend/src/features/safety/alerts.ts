@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@ekraah/core/time';
 import type { Context, Transaction } from '../../lib/context';
 import type { Row } from '../../lib/database';
 import { SWEEP_BATCH_SIZE } from '../../lib/sweep';
-import { runSweepBatch } from '../../lib/sweep-batch';
+import { sweepDueRows } from '../../lib/sweep-due-rows';
 import { queueSmsBatch } from '../sms';
 import { translateSms } from './sms-texts';
 
@@ -28,15 +28,23 @@ export async function announceSosChange(
   realtime.emitToUsers(reviewerIds, safetyEvents.sosChanged, { id, change });
 }
 
-export async function escalateUntakenIncidents(context: Context): Promise<number> {
-  const incidents = await context.db.sosEvent.findMany({
-    where: { escalateAt: { lte: context.clock.now() } },
+export function escalateUntakenIncidents(context: Context): Promise<number> {
+  return sweepDueRows(
+    context,
+    escalateUntakenIncidents.name,
+    findUntakenIncidentIds,
+    escalateIncidents,
+  );
+}
+
+async function findUntakenIncidentIds({ db, clock }: Context, excludedIds: string[]) {
+  const incidents = await db.sosEvent.findMany({
+    where: { escalateAt: { lte: clock.now() }, id: { notIn: excludedIds } },
     select: { id: true },
+    orderBy: { escalateAt: 'asc' },
     take: SWEEP_BATCH_SIZE,
   });
-  const ids = incidents.map(({ id }) => id);
-  const batch = await runSweepBatch(context, escalateUntakenIncidents.name, ids, escalateIncidents);
-  return batch.finishedCount;
+  return incidents.map(({ id }) => id);
 }
 
 async function escalateIncidents(transaction: Transaction, incidentIds: string[]): Promise<void> {

@@ -2,7 +2,7 @@ import { getPurgeTime, PURGE_DELAY_MS } from '@ekraah/core/privacy';
 import { addMilliseconds } from '@ekraah/core/time';
 import type { Context, Transaction } from '../../../lib/context';
 import type { Prisma, Row } from '../../../lib/database';
-import { runSweepBatch } from '../../../lib/sweep-batch';
+import { sweepDueRows } from '../../../lib/sweep-due-rows';
 import { findPublicPoint } from '../../places';
 import { lockUsers } from '../../users';
 import { flagUnpayableEarnings } from '../deletion-flags';
@@ -16,20 +16,20 @@ export function countDueUsers({ db, clock }: Context): Promise<number> {
   return db.user.count({ where: buildDueFilter(clock.now()) });
 }
 
-export async function purgeDueUsers(context: Context): Promise<number> {
-  const users = await context.db.user.findMany({
-    where: buildDueFilter(context.clock.now()),
+export function purgeDueUsers(context: Context): Promise<number> {
+  return sweepDueRows(context, purgeDueUsers.name, findDueUserIds, (transaction, userIds) =>
+    purgeUsers(context, transaction, userIds),
+  );
+}
+
+async function findDueUserIds({ db, clock }: Context, excludedIds: string[]) {
+  const users = await db.user.findMany({
+    where: { ...buildDueFilter(clock.now()), id: { notIn: excludedIds } },
     select: { id: true },
     orderBy: { deletionRequestedAt: 'asc' },
     take: PURGE_BATCH_SIZE,
   });
-  const batch = await runSweepBatch(
-    context,
-    purgeDueUsers.name,
-    users.map(({ id }) => id),
-    (transaction, userIds) => purgeUsers(context, transaction, userIds),
-  );
-  return batch.finishedCount;
+  return users.map(({ id }) => id);
 }
 
 function buildDueFilter(now: Date): Prisma.UserWhereInput {
