@@ -6,7 +6,8 @@ import { createContext, use } from 'react';
 import { callApi } from './api-client';
 import { useApiQuery } from './api-hooks';
 import { getPlatform } from './platform';
-import { clearQueryCache, getQueryKey, queryClient } from './query-client';
+import { getQueryKey, queryClient } from './query-client';
+import { clearQueryCache } from './query-persistence';
 import { endSession, startSession } from './session';
 
 const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;

@@ -13,7 +13,8 @@ import {
 import { callApi, fetchPage, type ApiRequest } from './api-client';
 import { ApiError } from './api-error';
 import { checkConnectivity, isOnline } from './connectivity';
-import { getQueryKey, invalidateEndpoints, PERSISTENT_QUERY_OPTIONS } from './query-client';
+import { getQueryKey, invalidateEndpoints } from './query-client';
+import { PERSISTENT_QUERY_OPTIONS } from './query-persistence';
 import { showErrorToast } from './toasts';
 
 interface CacheOptions {

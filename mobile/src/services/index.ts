@@ -17,12 +17,8 @@ export {
   type FieldErrorMessages,
 } from './error-messages';
 export { getDevice, getPlatform } from './platform';
-export {
-  getQueryKey,
-  invalidateEndpoints,
-  PERSISTENT_QUERY_OPTIONS,
-  queryClient,
-} from './query-client';
+export { getQueryKey, invalidateEndpoints, queryClient } from './query-client';
+export { PERSISTENT_QUERY_OPTIONS } from './query-persistence';
 export { getNow, useNow } from './server-clock';
 export { endSession, useIsSignedIn } from './session';
 export { setLanguage, setTheme, THEME_SETTINGS, useSettings } from './settings';

@@ -1,6 +1,6 @@
 import { createStore, useStore } from 'zustand';
 import { getDevice } from './platform';
-import { clearQueryCache } from './query-client';
+import { clearQueryCache } from './query-persistence';
 
 export const sessionStore = createStore<{ token: string | null }>(() => ({ token: null }));
 

@@ -1,7 +1,7 @@
 import type { AppProps, Unsubscribe } from '../device/types';
 import { watchConnectivity } from './connectivity';
 import { setPlatform } from './platform';
-import { startQueryPersistence } from './query-client';
+import { startQueryPersistence } from './query-persistence';
 import { restoreServerClock } from './server-clock';
 import { restoreSession } from './session';
 import { restoreSettings } from './settings';

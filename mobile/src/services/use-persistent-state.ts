@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { PERSISTENT_QUERY_OPTIONS, queryClient } from './query-client';
+import { queryClient } from './query-client';
+import { PERSISTENT_QUERY_OPTIONS } from './query-persistence';
 
 /** JSON state that is shared by `name`, and saved on the device until sign-out. */
 export function usePersistentState<Value>(name: string, defaultValue: Value) {
