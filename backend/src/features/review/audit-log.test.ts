@@ -66,6 +66,16 @@ it('records taking and closing an incident', async () => {
   ]);
 });
 
+it('records a repeated take once', async () => {
+  const { rider, ride } = await createStartedRide(backend);
+  const { id } = await raiseSos(rider, ride);
+
+  await requireSuccess(reviewer.post(`/review/incidents/${id}/take`));
+  await requireSuccess(reviewer.post(`/review/incidents/${id}/take`));
+
+  expect(await listAuditEntries(reviewer, rider)).toHaveLength(1);
+});
+
 it('hides an incident from a reviewer who was in the car', async () => {
   const { rider, ride } = await createStartedRide(backend);
   const coRider = await backend.createReviewer();

@@ -4,35 +4,39 @@ import type { Row } from '../../lib/database';
 import { announceSosChange, closeSosIncident, getSosIncident, takeSosIncident } from '../safety';
 import { recordAuditEntry } from './audit-log';
 
-export function takeIncident(
+export async function takeIncident(
   context: Context,
   reviewer: Row.User,
   id: string,
 ): Promise<SosIncident> {
-  return changeIncident(context, reviewer, 'taken', (transaction) =>
+  await changeIncident(context, reviewer, 'taken', (transaction) =>
     takeSosIncident(transaction, reviewer, id),
   );
+  return getSosIncident(context, reviewer, id);
 }
 
-export function closeIncident(
+export async function closeIncident(
   context: Context,
   reviewer: Row.User,
   id: string,
   note: string,
 ): Promise<SosIncident> {
-  return changeIncident(context, reviewer, 'closed', (transaction) =>
+  await changeIncident(context, reviewer, 'closed', (transaction) =>
     closeSosIncident(transaction, reviewer, id, note),
   );
+  return getSosIncident(context, reviewer, id);
 }
 
+/** Audits and announces a change, unless `applyChange` returns null because there was none. */
 async function changeIncident(
   context: Context,
   reviewer: Row.User,
   change: 'taken' | 'closed',
-  applyChange: (transaction: Transaction) => Promise<Row.SosEvent>,
-): Promise<SosIncident> {
+  applyChange: (transaction: Transaction) => Promise<Row.SosEvent | null>,
+): Promise<void> {
   const incident = await runTransaction(context, async (transaction) => {
     const event = await applyChange(transaction);
+    if (!event) return null;
     await recordAuditEntry(transaction, reviewer, {
       action: `sos_${change}`,
       userId: event.userId,
@@ -40,6 +44,5 @@ async function changeIncident(
     });
     return event;
   });
-  await announceSosChange(context, incident, change);
-  return getSosIncident(context, reviewer, incident.id);
+  if (incident) await announceSosChange(context, incident, change);
 }

@@ -5,14 +5,14 @@ import { createNotices } from '../notices';
 import { lockUser } from '../users';
 import { getReviewerScope } from './incident-queries';
 
-/** Assigns an open incident to `reviewer`, which stops its escalation. */
+/** Assigns an open incident to `reviewer`, which stops its escalation. Null if it is theirs already. */
 export async function takeSosIncident(
   transaction: Transaction,
   reviewer: Row.User,
   id: string,
-): Promise<Row.SosEvent> {
+): Promise<Row.SosEvent | null> {
   const event = await lockOpenIncident(transaction, reviewer, id);
-  if (event.takenById === reviewer.id) return event;
+  if (event.takenById === reviewer.id) return null;
   if (event.takenById !== null) {
     throw new ApiError('sos_already_taken', `Another reviewer has taken incident ${id}`);
   }
