@@ -1,4 +1,4 @@
-import { placeEndpoints, type PlaceSummary } from '@ekraah/core/api/places';
+import { placeEndpoints } from '@ekraah/core/api/places';
 import { searchEndpoints, type TripQuery } from '@ekraah/core/api/search';
 import type { NamedPoint } from '@ekraah/core/geometry';
 import { HOUR_MS } from '@ekraah/core/time';
@@ -8,6 +8,7 @@ import {
   usePagedQuery,
   usePersistentState,
 } from '../../services';
+import { listOtherPoints } from './other-points';
 import type { RideSearch } from './search-criteria';
 
 const RESULT_PAGE_SIZE = 30;
@@ -44,13 +45,9 @@ export function useSuggestedPoints({ lat, lng, label }: NamedPoint) {
   );
   const place = placeQuery.data?.items.find((item) => item.lat === lat && item.lng === lng);
   const candidates = [...(place?.boardingPoints ?? []), ...(nearbyQuery.data?.items ?? [])];
-  const pointsByLabel = new Map<string, PlaceSummary>(
-    candidates.map((point) => [point.label, point]),
-  );
-  pointsByLabel.delete(label);
 
   return {
-    data: nearbyQuery.data && [...pointsByLabel.values()],
+    data: nearbyQuery.data && listOtherPoints(candidates, { lat, lng, label }),
     error: nearbyQuery.error,
     refetch: nearbyQuery.refetch,
   };
