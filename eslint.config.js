@@ -51,8 +51,9 @@ export default defineConfig(
   },
   { files: UNTYPED_FILES, extends: [typescriptEslint.configs.disableTypeChecked] },
   {
-    files: ['**/*.cjs'],
+    files: ['**/*.cjs', 'mobile/*.config.js'],
     languageOptions: { sourceType: 'commonjs', globals: { module: 'writable' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   prettierConfig,
 );
