@@ -14,6 +14,20 @@ test('a new notice arrives as a toast with a badge', async ({ backend, openPhone
   await expect(phone.getByRole('button', { name: 'Inbox, 2 unread' })).toBeVisible();
 });
 
+test('a booking that is confirmed before any navigation shows a toast', async ({
+  backend,
+  openPhone,
+}) => {
+  const { rider } = await createBookedRide(backend);
+  const { ride } = await createOfferedRide(backend, { departAt: '2027-01-12T09:00:00+05:30' });
+  const phone = await openPhone(rider);
+  await expect(phone.getByRole('button', { name: 'Inbox, 1 unread' })).toBeVisible();
+
+  await bookSeats(rider, ride);
+
+  await expect(phone.getByRole('alert')).toContainText('Your seat is booked');
+});
+
 test('a driver accepts a request in the inbox', async ({ backend, openPhone }) => {
   const { driver, rider, booking } = await createBookedRide(backend, { mode: 'approval' });
   const phone = await openPhone(driver);

@@ -3,7 +3,7 @@ import type { Notice } from '@ekraah/core/entities';
 import { describeNotice } from '@ekraah/core/notices';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation';
+import { useAppNavigation, useTopRoute } from '../../navigation';
 import {
   getPlatform,
   invalidateEndpoints,
@@ -66,11 +66,11 @@ function useAnnounceNotices(): (notices: Notice[]) => void {
   const { t } = useTranslation('inbox');
   const { language } = useSettings();
   const navigation = useAppNavigation();
+  const routeName = useTopRoute()?.name;
 
   /** A rider who is paying sees the outcome on the screen itself. */
   function isAlreadyOnScreen({ kind }: Notice): boolean {
     if (kind !== 'booking_confirmed' && kind !== 'payment_failed') return false;
-    const routeName = navigation.getState().routes.at(-1)?.name;
     return routeName === 'Payment' || routeName === 'BookingDetail';
   }
 
