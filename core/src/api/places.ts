@@ -1,5 +1,5 @@
-import { array, string, type InferType } from 'yup';
 import {
+  array,
   createEnumSchema,
   createPageSchema,
   createTextSchema,
@@ -7,6 +7,8 @@ import {
   namedPointSchema,
   numberSchema,
   pageQuerySchema,
+  string,
+  type InferType,
 } from '../schema';
 import { defineEndpoint } from './endpoint';
 
