@@ -11,9 +11,10 @@ import {
   postBookingAction,
   requestSeatLock,
 } from '@ekraah/test/bookings';
+import { beginTransaction } from '@ekraah/test/draining';
 import { getPointAtKm } from '@ekraah/test/rides';
 import { receiveEvent, sendPing } from '@ekraah/test/tracking';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 const backend = await startTestBackend();
 const secondBackend = await startTestBackend({ databaseUrl: backend.databaseUrl });
@@ -44,6 +45,22 @@ async function collectUpdates(socket, { driverSocket, ride }) {
 }
 
 describe('sending', () => {
+  it('is refused as unavailable after over 10 seconds behind an earlier ping', async () => {
+    const { ride, driverSocket } = await createTrackedRide();
+    const lockHolder = await beginTransaction(backend.context.pool);
+    await lockHolder.query('SELECT FROM car_positions WHERE ride_id = $1 FOR UPDATE', [ride.id]);
+    void sendPing(driverSocket, ride, 1);
+    const queuedPing = sendPing(driverSocket, ride, 2);
+    // A socket delivers in order, so both pings have arrived by this acknowledgement.
+    await driverSocket.emitWithAck('ride:join', { rideId: ride.id });
+
+    const getNow = vi.spyOn(performance, 'now').mockReturnValue(performance.now() + 10_001);
+    onTestFinished(() => getNow.mockRestore());
+    await lockHolder.query('COMMIT');
+
+    expect((await queuedPing).error.code).toBe('unavailable');
+  });
+
   it('is refused for a rider', async () => {
     const { ride, riderSocket } = await createTrackedRide();
     expect((await sendPing(riderSocket, ride, 1)).error.code).toBe('forbidden');
