@@ -10,9 +10,12 @@ export async function beginTransaction(pool) {
   return client;
 }
 
-export async function waitForBlockedQuery(pool) {
-  const sql = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  await expect.poll(() => pool.query(sql), POLLING).not.toHaveProperty('rowCount', 0);
+export async function waitForBlockedQuery(pool, { minWaitMs = 0 } = {}) {
+  const sql = `
+    SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+      AND query_start <= now() - $1 * interval '1 ms'`;
+  await expect.poll(() => pool.query(sql, [minWaitMs]), POLLING).not.toHaveProperty('rowCount', 0);
 }
 
 export async function waitForClosedPort(apiClient) {

@@ -31,7 +31,6 @@ export const PURGE_PLAN: Record<Prisma.ModelName, PurgeRule> = {
 
   Message: ({ db, anyUser }) => db.message.deleteMany({ where: { senderId: anyUser } }),
   ChatReadMarker: ({ db, anyUser }) => db.chatReadMarker.deleteMany({ where: { userId: anyUser } }),
-  Notice: eraseNotices,
   SmsMessage: eraseSms,
   TripLink: ({ db, anyUser }) => db.tripLink.deleteMany({ where: { userId: anyUser } }),
   SosEvent: eraseIncidents,
@@ -59,6 +58,8 @@ export const PURGE_PLAN: Record<Prisma.ModelName, PurgeRule> = {
   Vehicle: anonymizeVehicles,
   BannedPhone: banSuspendedPhones,
   User: anonymizeAccounts,
+  // A job can add a notice until the account is anonymised. From then on, a trigger skips it.
+  Notice: eraseNotices,
 
   Payment: 'paymentRecord',
   LedgerEntry: 'paymentRecord',

@@ -10,7 +10,7 @@ import { PURGE_PLAN } from './purge-plan';
 import type { PurgeScope } from './purge-scope';
 
 /** Smaller than other sweeps' batches, because a purge rewrites its user's whole history. */
-const PURGE_BATCH_SIZE = 20;
+const PURGE_BATCH_SIZE = 5;
 
 export function countDueUsers({ db, clock }: Context): Promise<number> {
   return db.user.count({ where: buildDueFilter(clock.now()) });

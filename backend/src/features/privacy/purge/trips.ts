@@ -38,7 +38,8 @@ async function replaceCopiedWaypoints({ db, userIds, findPublicPoint }: PurgeSco
       FROM jsonb_array_elements(via || origin || destination) waypoint
     ) waypoints
     WHERE bookings.driver_id = ANY(${userIds}::uuid[])
-      AND ARRAY[pickup ->> 'label', "drop" ->> 'label'] && labels`;
+      AND ARRAY[pickup ->> 'label', "drop" ->> 'label'] && labels
+    FOR NO KEY UPDATE OF bookings`;
 
   function replaceIfCopied(stop: NamedPoint, waypointLabels: string[]): NamedPoint {
     if (!waypointLabels.includes(stop.label)) return stop;
