@@ -12,7 +12,7 @@ const SWEEP_INTERVAL_MS = 5000;
  */
 export type SweepTask = (context: Context) => Promise<number>;
 
-/** Rows that wait for slow work, such as a call to a vendor. Each queue has a sweep of its own. */
+/** Rows with a sweep of their own, because their work is slow or must not wait for other work. */
 export interface SweepQueue {
   name: string;
   processPending: SweepTask;

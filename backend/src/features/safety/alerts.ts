@@ -28,6 +28,10 @@ export async function announceSosChange(
   realtime.emitToUsers(reviewerIds, safetyEvents.sosChanged, { id, change });
 }
 
+export function countDueEscalations({ db, clock }: Context): Promise<number> {
+  return db.sosEvent.count({ where: { escalateAt: { lte: clock.now() } } });
+}
+
 export function escalateUntakenIncidents(context: Context): Promise<number> {
   return sweepDueRows(
     context,

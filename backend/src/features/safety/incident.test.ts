@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@ekraah/core/time';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@ekraah/core/time';
 import { startTestBackend } from '@ekraah/test/backend';
 import { createStartedRide } from '@ekraah/test/booking-scenarios';
 import { listContactSmsTexts, openContactLink, raiseSos } from '@ekraah/test/safety';
@@ -6,6 +6,7 @@ import { receiveEvent } from '@ekraah/test/tracking';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { closeSosIncident, getSosIncident, listSosIncidents, takeSosIncident } from '.';
 import { runTransaction } from '../../lib/context';
+import { getSweepLockKey } from '../../lib/sweep';
 
 const backend = await startTestBackend();
 const { context, db } = backend;
@@ -117,6 +118,16 @@ describe('escalation', () => {
     await backend.advanceClock(delayMs);
 
     expect(await countOnCallSms()).toBe(smsCount);
+  });
+
+  it('does not wait for the sweep of deadlines', async () => {
+    await raiseSos(rider, ride);
+    const escalateAt = addMilliseconds(context.clock.now(), 2 * MINUTE_MS);
+
+    await context.locks.runExclusive(getSweepLockKey('deadlines'), async () => {
+      await backend.standIns.clock.setTime(escalateAt.toISOString());
+      await expect.poll(countOnCallSms).toBe(1);
+    });
   });
 
   it('stops when a reviewer takes the incident', async () => {

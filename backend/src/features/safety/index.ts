@@ -1,5 +1,5 @@
 import type { Feature } from '../../lib/feature';
-import { escalateUntakenIncidents } from './alerts';
+import { countDueEscalations, escalateUntakenIncidents } from './alerts';
 import { safetyRoutes } from './routes';
 
 export { announceSosChange } from './alerts';
@@ -8,5 +8,11 @@ export { getReviewerScope, getSosIncident, listSosIncidents } from './incident-q
 
 export const safetyFeature: Feature = {
   routes: safetyRoutes,
-  sweepTasks: [escalateUntakenIncidents],
+  sweepQueues: [
+    {
+      name: 'escalations',
+      processPending: escalateUntakenIncidents,
+      countPending: countDueEscalations,
+    },
+  ],
 };
