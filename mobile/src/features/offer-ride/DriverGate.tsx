@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { useAppNavigation } from '../../navigation';
+import { useScreenExit } from '../../navigation';
 import { useCurrentUser } from '../../services';
 import { useVehicles } from '../verification';
 import { FormFallback } from './FormFallback';
@@ -12,7 +12,7 @@ interface DriverGateProps {
 
 /** Renders `children` with a verified driver's approved vehicles, and sends anyone else to Verification. */
 export function DriverGate({ title, children }: DriverGateProps) {
-  const navigation = useAppNavigation();
+  const { replaceScreen } = useScreenExit();
   const { isDriver } = useCurrentUser();
   const vehiclesQuery = useVehicles();
   const [firstVehicle, ...otherVehicles] =
@@ -21,8 +21,8 @@ export function DriverGate({ title, children }: DriverGateProps) {
   const needsVerification = !isDriver || hasNoVehicle;
 
   useEffect(() => {
-    if (needsVerification) navigation.replace('Verification');
-  }, [needsVerification, navigation]);
+    if (needsVerification) replaceScreen('Verification', undefined);
+  }, [needsVerification, replaceScreen]);
 
   if (needsVerification || !firstVehicle)
     return <FormFallback title={title} query={vehiclesQuery} />;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../navigation';
+import { useScreenExit, type ScreenProps } from '../../navigation';
 import { showToast } from '../../services';
 import { useRoster } from '../trips';
 import { DriverGate } from './DriverGate';
@@ -8,8 +8,9 @@ import { OfferFormScreen } from './form/OfferFormScreen';
 import { FormFallback } from './FormFallback';
 import { useEditRide } from './queries';
 
-export function EditRideScreen({ route, navigation }: ScreenProps<'EditRide'>) {
+export function EditRideScreen({ route }: ScreenProps<'EditRide'>) {
   const { t } = useTranslation('offerRide', { keyPrefix: 'editRide' });
+  const { closeScreen } = useScreenExit();
   const rosterQuery = useRoster(route.params.rideId);
   const editMutation = useEditRide();
   if (!rosterQuery.data) return <FormFallback title={t('title')} query={rosterQuery} />;
@@ -28,7 +29,7 @@ export function EditRideScreen({ route, navigation }: ScreenProps<'EditRide'>) {
           }
           onSaved={() => {
             showToast(t('saved'));
-            navigation.goBack();
+            closeScreen();
           }}
         />
       )}

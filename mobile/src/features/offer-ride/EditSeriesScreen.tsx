@@ -2,7 +2,7 @@ import type { Series } from '@ekraah/core/entities';
 import type { ScheduledOffer } from '@ekraah/core/rides';
 import { parseIndiaDateTime, toIndiaTimeOfDay } from '@ekraah/core/time';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../navigation';
+import { useScreenExit, type ScreenProps } from '../../navigation';
 import { showToast } from '../../services';
 import { useSeriesDetail } from '../series';
 import { DriverGate } from './DriverGate';
@@ -11,8 +11,9 @@ import { OfferFormScreen } from './form/OfferFormScreen';
 import { FormFallback } from './FormFallback';
 import { useEditSeries } from './queries';
 
-export function EditSeriesScreen({ route, navigation }: ScreenProps<'EditSeries'>) {
+export function EditSeriesScreen({ route }: ScreenProps<'EditSeries'>) {
   const { t } = useTranslation('offerRide', { keyPrefix: 'editSeries' });
+  const { closeScreen } = useScreenExit();
   const { seriesId } = route.params;
   const detailQuery = useSeriesDetail(seriesId);
   const editMutation = useEditSeries();
@@ -37,7 +38,7 @@ export function EditSeriesScreen({ route, navigation }: ScreenProps<'EditSeries'
           saveOffer={saveSeries}
           onSaved={() => {
             showToast(t('saved'));
-            navigation.goBack();
+            closeScreen();
           }}
         />
       )}

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../navigation';
+import { useScreenExit, type ScreenProps } from '../../navigation';
 import { getNow, useCurrentUser } from '../../services';
 import { DriverGate } from './DriverGate';
 import { createBlankDraft, createReturnDraft } from './form/offer-draft';
 import { OfferFormScreen } from './form/OfferFormScreen';
 import { usePublishOffer } from './use-publish-offer';
 
-export function OfferRideScreen({ route, navigation }: ScreenProps<'OfferRide'>) {
+export function OfferRideScreen({ route }: ScreenProps<'OfferRide'>) {
   const { t } = useTranslation('offerRide');
+  const { replaceScreen } = useScreenExit();
   const { preferences } = useCurrentUser();
   const publishOffer = usePublishOffer();
   const returnOf = route.params?.returnOf;
@@ -27,7 +28,7 @@ export function OfferRideScreen({ route, navigation }: ScreenProps<'OfferRide'>)
           }
           saveOffer={publishOffer}
           onSaved={(result) =>
-            navigation.replace('RidePublished', { ...result, isReturnTrip: returnOf !== undefined })
+            replaceScreen('RidePublished', { ...result, isReturnTrip: returnOf !== undefined })
           }
         />
       )}

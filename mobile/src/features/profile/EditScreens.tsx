@@ -1,7 +1,7 @@
 import { formatPhone } from '@ekraah/core/phone';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Text } from '../../design-system';
-import { useAppNavigation, type ScreenProps } from '../../navigation';
+import { useScreenExit, type ScreenProps } from '../../navigation';
 import { showToast, useCurrentUser } from '../../services';
 import { EmergencyContactForm } from './forms/EmergencyContactForm';
 import type { ProfileFormProps } from './forms/FormScreen';
@@ -45,14 +45,14 @@ function useEditFormProps(
   section: 'details' | 'phone' | 'contact' | 'preferences',
 ): ProfileFormProps {
   const { t } = useTranslation(['profile', 'common']);
-  const navigation = useAppNavigation();
+  const { closeScreen } = useScreenExit();
   return {
     title: t(`${section}.title`),
     header: <Text color="muted">{t(`${section}.intro`)}</Text>,
     submitLabel: t('common:actions.save'),
     onSaved: () => {
       showToast(t(`${section}.saved`));
-      navigation.goBack();
+      closeScreen();
     },
   };
 }

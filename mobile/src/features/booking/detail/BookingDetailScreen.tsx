@@ -4,7 +4,7 @@ import { SPACE } from '@ekraah/core/tokens';
 import { useEffect } from 'react';
 import { ListGroup, QueryFallback, Screen, Stack, StatusHeader } from '../../../design-system';
 import { formatDayTime } from '../../../i18n';
-import { useRefetchOnFocus, type ScreenProps } from '../../../navigation';
+import { useRefetchOnFocus, useScreenExit, type ScreenProps } from '../../../navigation';
 import { useCurrentUser } from '../../../services';
 import { ChatRow } from '../../chat';
 import { RateTripCard } from '../../ratings';
@@ -21,16 +21,22 @@ import { MoneySection } from './MoneySection';
 import { StatusCard } from './StatusCard';
 import { useBookedTrip } from './use-booked-trip';
 
-export function BookingDetailScreen({ route, navigation }: ScreenProps<'BookingDetail'>) {
+export function BookingDetailScreen(props: ScreenProps<'BookingDetail'>) {
+  // A link to another booking reuses this screen, and must not inherit its open sheets.
+  return <BookingDetail key={props.route.params.bookingId} {...props} />;
+}
+
+function BookingDetail({ route }: ScreenProps<'BookingDetail'>) {
   const user = useCurrentUser();
+  const { replaceScreen } = useScreenExit();
   const { bookingQuery, booking, trip } = useBookedTrip(route.params.bookingId);
   useRefetchOnFocus(bookingQuery.refetch);
 
   // A link can bring the ride's driver here, but this screen is worded for the rider.
   const drivenRideId = booking && booking.riderId !== user.id ? booking.rideId : null;
   useEffect(() => {
-    if (drivenRideId !== null) navigation.replace('ManageRide', { rideId: drivenRideId });
-  }, [drivenRideId, navigation]);
+    if (drivenRideId !== null) replaceScreen('ManageRide', { rideId: drivenRideId });
+  }, [drivenRideId, replaceScreen]);
 
   if (!booking || drivenRideId !== null) {
     return (

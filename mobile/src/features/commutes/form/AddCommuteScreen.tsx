@@ -13,7 +13,7 @@ import {
   SwitchRow,
   useDiscardGuard,
 } from '../../../design-system';
-import { useAppNavigation } from '../../../navigation';
+import { useScreenExit } from '../../../navigation';
 import { showToast } from '../../../services';
 import { useAddSavedPlace, useSavedPlaces } from '../../places';
 import { useAddCommute } from '../queries';
@@ -35,7 +35,7 @@ export function AddCommuteScreen() {
 
 function AddCommuteForm({ savedPlaces }: { savedPlaces: SavedPlace[] }) {
   const { t } = useTranslation('commutes', { keyPrefix: 'form' });
-  const navigation = useAppNavigation();
+  const { closeScreen } = useScreenExit();
   const home = savedPlaces.find(({ kind }) => kind === 'home')?.point;
   const work = savedPlaces.find(({ kind }) => kind === 'work')?.point;
   const canSavePlaces = !home && !work;
@@ -57,7 +57,7 @@ function AddCommuteForm({ savedPlaces }: { savedPlaces: SavedPlace[] }) {
     }
     showToast(t('saved'));
     allowLeave();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -8,29 +8,30 @@ import {
   Stack,
   useDiscardGuard,
 } from '../../../design-system';
-import type { ScreenProps } from '../../../navigation';
+import { useScreenExit, type ScreenProps } from '../../../navigation';
 import { showToast } from '../../../services';
 import { useRemoveCommute, useReplaceCommute } from '../queries';
 import { CommuteFields } from './CommuteFields';
 import { useCommuteForm, type CommuteFormValues } from './use-commute-form';
 
-export function EditCommuteScreen({ route, navigation }: ScreenProps<'EditCommute'>) {
+export function EditCommuteScreen({ route }: ScreenProps<'EditCommute'>) {
   const { t } = useTranslation(['commutes', 'common']);
+  const { closeScreen } = useScreenExit();
   const { id, ...commute } = route.params.commute;
   const form = useCommuteForm(commute);
   const replaceCommute = useReplaceCommute((error) => showFormError(form, error));
   const removeCommute = useRemoveCommute();
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
 
-  function closeScreen(message: string): void {
+  function finishEditing(message: string): void {
     showToast(message);
     allowLeave();
-    navigation.goBack();
+    closeScreen();
   }
 
   async function saveCommute({ returnTime, savesPlaces, ...body }: CommuteFormValues) {
     await replaceCommute.mutateAsync({ params: { id }, body });
-    closeScreen(t('form.saved'));
+    finishEditing(t('form.saved'));
   }
 
   async function confirmRemoval(): Promise<void> {
@@ -42,7 +43,7 @@ export function EditCommuteScreen({ route, navigation }: ScreenProps<'EditCommut
     });
     if (!isConfirmed) return;
     await removeCommute.mutateAsync({ params: { id } });
-    closeScreen(t('removal.done'));
+    finishEditing(t('removal.done'));
   }
 
   const footer = (

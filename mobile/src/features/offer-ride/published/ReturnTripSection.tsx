@@ -3,7 +3,7 @@ import type { ScheduledOffer } from '@ekraah/core/rides';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, SectionHeader, Text } from '../../../design-system';
 import { formatRoute, formatWeekdays } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation';
+import { useScreenExit } from '../../../navigation';
 import { getNow } from '../../../services';
 import { ConflictWarning } from '../form/ConflictWarning';
 import { DepartureFields } from '../form/DepartureFields';
@@ -19,7 +19,7 @@ export function ReturnTripSection({
   vehicle: Vehicle;
 }) {
   const { t } = useTranslation('offerRide', { keyPrefix: 'returnTrip' });
-  const navigation = useAppNavigation();
+  const { replaceScreen } = useScreenExit();
   const publishOffer = usePublishOffer();
   const form = useOfferForm({
     target: { kind: 'new' },
@@ -33,7 +33,7 @@ export function ReturnTripSection({
 
   async function publishReturnTrip(scheduledOffer: ScheduledOffer): Promise<void> {
     const result = await publishOffer(scheduledOffer);
-    navigation.replace('RidePublished', { ...result, isReturnTrip: true });
+    replaceScreen('RidePublished', { ...result, isReturnTrip: true });
   }
 
   return (
@@ -42,7 +42,7 @@ export function ReturnTripSection({
         title={t('heading')}
         action={{
           label: t('change'),
-          onPress: () => navigation.replace('OfferRide', { returnOf: outbound }),
+          onPress: () => replaceScreen('OfferRide', { returnOf: outbound }),
         }}
       />
       <Text color="muted">{summary.filter(Boolean).join(' · ')}</Text>

@@ -18,8 +18,13 @@ import { RouteSection } from './RouteSection';
 import { SeatOccupancySection } from './SeatOccupancySection';
 
 export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
-  const { t } = useTranslation('trips');
   const { rideId } = route.params;
+  // A link to another ride reuses this screen, and must not inherit its open sheets.
+  return <ManageRide key={rideId} rideId={rideId} />;
+}
+
+function ManageRide({ rideId }: { rideId: string }) {
+  const { t } = useTranslation('trips');
   const rosterQuery = useRoster(rideId);
   const roster = rosterQuery.data;
   // The persisted trip stands in for the roster while it loads, and offline.

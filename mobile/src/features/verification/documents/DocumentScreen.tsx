@@ -12,7 +12,7 @@ import {
   Text,
   useDiscardGuard,
 } from '../../../design-system';
-import type { ScreenProps } from '../../../navigation';
+import { useScreenExit, type ScreenProps } from '../../../navigation';
 import { getDevice } from '../../../services';
 import { useDocuments, useSubmitDocument } from '../queries';
 import { PhotoSlot } from './PhotoSlot';
@@ -21,9 +21,10 @@ import { ReviewBanner } from './ReviewBanner';
 /** The image id of each side that the user has photographed, or null until its upload succeeds. */
 type NewImageIds = Partial<Record<DocumentSide, string | null>>;
 
-export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
+export function DocumentScreen({ route }: ScreenProps<'Document'>) {
   const { type, vehicleId } = route.params;
   const { t } = useTranslation('verification');
+  const { closeScreen } = useScreenExit();
   const documentsQuery = useDocuments();
   const submitDocument = useSubmitDocument();
   const [newImageIds, setNewImageIds] = useState<NewImageIds>({});
@@ -61,7 +62,7 @@ export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
     await submitDocument.mutateAsync({ body: { type, vehicleId, imageIds } });
     getDevice().playHaptic('success');
     allowLeave();
-    navigation.goBack();
+    closeScreen();
   }
 
   const footer = canSubmit && (

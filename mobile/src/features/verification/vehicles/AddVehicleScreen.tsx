@@ -8,7 +8,7 @@ import {
   useDiscardGuard,
   useSchemaForm,
 } from '../../../design-system';
-import type { ScreenProps } from '../../../navigation';
+import { useScreenExit } from '../../../navigation';
 import { useAddVehicle } from '../queries';
 import { VehicleFields } from './VehicleFields';
 
@@ -22,8 +22,9 @@ const DEFAULT_VALUES: VehicleInput = {
   kmPerLitre: 15,
 };
 
-export function AddVehicleScreen({ navigation }: ScreenProps<'AddVehicle'>) {
+export function AddVehicleScreen() {
   const { t } = useTranslation(['verification', 'common']);
+  const { replaceScreen } = useScreenExit();
   const form = useSchemaForm(vehicleInputSchema, DEFAULT_VALUES);
   const addVehicle = useAddVehicle((error) => showFormError(form, error));
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
@@ -31,7 +32,7 @@ export function AddVehicleScreen({ navigation }: ScreenProps<'AddVehicle'>) {
   async function saveVehicle(body: VehicleInput): Promise<void> {
     const vehicle = await addVehicle.mutateAsync({ body });
     allowLeave();
-    navigation.replace('Document', { type: 'rc', vehicleId: vehicle.id });
+    replaceScreen('Document', { type: 'rc', vehicleId: vehicle.id });
   }
 
   const footer = (

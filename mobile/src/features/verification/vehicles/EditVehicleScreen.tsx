@@ -10,14 +10,15 @@ import {
   useDiscardGuard,
   useSchemaForm,
 } from '../../../design-system';
-import type { ScreenProps } from '../../../navigation';
+import { useScreenExit, type ScreenProps } from '../../../navigation';
 import { showToast } from '../../../services';
 import { useRemoveVehicle, useUpdateVehicle } from '../queries';
 import { VehicleFields } from './VehicleFields';
 
-export function EditVehicleScreen({ route, navigation }: ScreenProps<'EditVehicle'>) {
+export function EditVehicleScreen({ route }: ScreenProps<'EditVehicle'>) {
   const { id, verification, ...savedValues } = route.params.vehicle;
   const { t } = useTranslation(['verification', 'common']);
+  const { closeScreen } = useScreenExit();
   const form = useSchemaForm(vehicleInputSchema, savedValues);
   const updateVehicle = useUpdateVehicle((error) => showFormError(form, error));
   const removeVehicle = useRemoveVehicle();
@@ -26,7 +27,7 @@ export function EditVehicleScreen({ route, navigation }: ScreenProps<'EditVehicl
   function leaveWithToast(message: string): void {
     showToast(message);
     allowLeave();
-    navigation.goBack();
+    closeScreen();
   }
 
   function confirmNewReview(): Promise<boolean> {

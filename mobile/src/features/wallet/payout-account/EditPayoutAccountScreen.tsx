@@ -19,7 +19,7 @@ import {
   useDiscardGuard,
   useSchemaForm,
 } from '../../../design-system';
-import type { ScreenProps } from '../../../navigation';
+import { useScreenExit } from '../../../navigation';
 import { showToast, useCurrentUser } from '../../../services';
 import { useCheckIfsc, useSendBankAccountOtp } from '../queries';
 import { ConfirmAccountSheet, type PendingAccount } from './ConfirmAccountSheet';
@@ -29,8 +29,9 @@ const accountFormSchema = bankAccountDetailsSchema.shape({
   repeatedNumber: accountNumberSchema.required().oneOf([ref<string>('accountNumber')], 'invalid'),
 });
 
-export function EditPayoutAccountScreen({ navigation }: ScreenProps<'EditPayoutAccount'>) {
+export function EditPayoutAccountScreen() {
   const { t } = useTranslation('wallet', { keyPrefix: 'accountForm' });
+  const { closeScreen } = useScreenExit();
   const { name } = useCurrentUser();
   const form = useSchemaForm(accountFormSchema, {
     holderName: name,
@@ -53,7 +54,7 @@ export function EditPayoutAccountScreen({ navigation }: ScreenProps<'EditPayoutA
     setPendingAccount(null);
     showToast(t('saved'));
     allowLeave();
-    navigation.goBack();
+    closeScreen();
   }
 
   const footer = (
