@@ -14,6 +14,7 @@ const hostStore = createStore<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 export function OverlayHost({ children }: PropsWithChildren) {
   const hostId = useId();
   const isTopmost = useStore(hostStore, ({ hostIds }) => hostIds.at(-1) === hostId);
+  const isInModal = useStore(hostStore, ({ hostIds }) => hostIds[0] !== hostId);
   const request = useStore(confirmStore, (state) => (isTopmost ? state.request : null));
 
   useEffect(() => {
@@ -28,7 +29,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
         {children}
       </View>
       {request && <ConfirmDialog request={request} />}
-      {isTopmost && <ToastHost />}
+      {isTopmost && <ToastHost canNavigate={!isInModal && request === null} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { GUTTER, RADIUS, SPACE, type Tone } from '@ekraah/core/tokens';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -18,10 +18,19 @@ const TOAST_CONFIG: Record<ToastKind, ToastConfig[string]> = {
   info: (toast) => <ToastCard toast={toast} icon="notifications" tone="accent" />,
 };
 
+interface ToastHostProps {
+  /** False over a modal or a confirmation, which would stay open over the new screen. */
+  canNavigate: boolean;
+}
+
 /** Shows the current toast. It is kept in a store so that it outlives a modal that closes. */
-export function ToastHost() {
+export function ToastHost({ canNavigate }: ToastHostProps) {
   const insets = useSafeAreaInsets();
   const toast = useStore(toastStore, (state) => state.toast);
+  const handlePress = useEffectEvent(() => {
+    Toast.hide();
+    if (canNavigate) toast?.onPress?.();
+  });
 
   useEffect(() => {
     if (!toast) return;
@@ -30,10 +39,7 @@ export function ToastHost() {
       text1: toast.message,
       text2: toast.detail,
       onHide: () => toastStore.setState({ toast: null }),
-      onPress: () => {
-        Toast.hide();
-        toast.onPress?.();
-      },
+      onPress: () => handlePress(),
     });
   }, [toast]);
 

@@ -1,4 +1,5 @@
 import { chatEvents, type Message } from '@ekraah/core/api/chat';
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPersonName } from '../../i18n';
@@ -74,7 +75,8 @@ function useChatToast() {
     showToast(title, {
       kind: 'info',
       detail,
-      onPress: () => navigation.navigate('Chat', { rideId }),
+      // `navigate` would reuse another ride's open chat, and discard its draft.
+      onPress: () => navigation.dispatch(StackActions.push('Chat', { rideId })),
     });
   };
 }

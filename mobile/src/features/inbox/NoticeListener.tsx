@@ -66,12 +66,13 @@ function useAnnounceNotices(): (notices: Notice[]) => void {
   const { t } = useTranslation('inbox');
   const { language } = useSettings();
   const navigation = useAppNavigation();
-  const routeName = useTopRoute()?.name;
+  const { name: routeName, params = {} } = useTopRoute() ?? {};
 
   /** A rider who is paying sees the outcome on the screen itself. */
-  function isAlreadyOnScreen({ kind }: Notice): boolean {
+  function isAlreadyOnScreen({ kind, bookingId }: Notice): boolean {
     if (kind !== 'booking_confirmed' && kind !== 'payment_failed') return false;
-    return routeName === 'Payment' || routeName === 'BookingDetail';
+    const isSameBooking = 'bookingId' in params && params.bookingId === bookingId;
+    return routeName === 'Payment' || (routeName === 'BookingDetail' && isSameBooking);
   }
 
   return (notices) => {

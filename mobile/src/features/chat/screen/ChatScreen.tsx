@@ -17,7 +17,7 @@ import { buildMessageRows, type MessageRow } from './message-rows';
 import { MessageList } from './MessageList';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>) {
-  // A toast can switch the open screen to another ride, which must not inherit the draft.
+  // A link can switch the open screen to another ride, which must not inherit the draft.
   return <RideChat key={route.params.rideId} rideId={route.params.rideId} />;
 }
 
