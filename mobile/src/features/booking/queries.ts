@@ -5,7 +5,13 @@ import { walletEndpoints } from '@ekraah/core/api/wallet';
 import type { Booking } from '@ekraah/core/entities';
 import { SECOND_MS } from '@ekraah/core/time';
 import { useEffect } from 'react';
-import { invalidateEndpoints, useApiMutation, useApiQuery } from '../../services';
+import {
+  getErrorCode,
+  invalidateEndpoints,
+  showErrorToast,
+  useApiMutation,
+  useApiQuery,
+} from '../../services';
 import { TRIP_ENDPOINTS } from '../trips';
 
 const PAYMENT_POLL_INTERVAL_MS = SECOND_MS;
@@ -44,7 +50,13 @@ export function useBooking(bookingId: string | null) {
 }
 
 export function useCreateBooking() {
-  return useApiMutation(bookingEndpoints.createBooking, { invalidates: DEPENDENT_ENDPOINTS });
+  return useApiMutation(bookingEndpoints.createBooking, {
+    invalidates: DEPENDENT_ENDPOINTS,
+    onError: (error) => {
+      // The payment screen itself says why the lock ended.
+      if (getErrorCode(error) !== 'seat_lock_expired') showErrorToast(error);
+    },
+  });
 }
 
 export function useCancelBooking() {
@@ -63,13 +75,5 @@ export function useDispute({ id, paidInr }: Booking) {
 export function useOpenDispute() {
   return useApiMutation(disputeEndpoints.openDispute, {
     invalidates: [disputeEndpoints.getDispute],
-  });
-}
-
-export function useReleaseSeatLock() {
-  return useApiMutation(bookingEndpoints.releaseSeatLock, {
-    invalidates: [rideDetailEndpoints.getRideDetail],
-    // The lock expires by itself, so a failure needs no action from the rider.
-    onError: () => undefined,
   });
 }

@@ -29,3 +29,11 @@ export function useLockSeats(onError?: (error: Error) => void) {
     onError,
   });
 }
+
+export function useReleaseSeatLock() {
+  return useApiMutation(bookingEndpoints.releaseSeatLock, {
+    invalidates: [rideDetailEndpoints.getRideDetail],
+    // The lock expires by itself, so a failure needs no action from the rider.
+    onError: () => undefined,
+  });
+}

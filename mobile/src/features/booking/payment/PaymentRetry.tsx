@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../../navigation';
 
 interface PaymentRetryProps {
   outcome: ComponentProps<typeof StatusHeader>;
-  onRetry: () => Promise<void>;
+  onRetry?: () => Promise<void>;
 }
 
 /** A failed or expired payment attempt. */
@@ -21,7 +21,7 @@ export function PaymentRetry({ outcome, onRetry }: PaymentRetryProps) {
         label={t('backToRide')}
         onPress={() => navigation.goBack()}
       />
-      <Button flex label={t('tryAgain')} onPress={onRetry} />
+      {onRetry && <Button flex label={t('tryAgain')} onPress={onRetry} />}
     </ActionBar>
   );
 

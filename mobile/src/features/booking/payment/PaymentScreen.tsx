@@ -1,14 +1,14 @@
 import { LIVE_BOOKING_STATUSES } from '@ekraah/core/entities';
 import { SECOND_MS } from '@ekraah/core/time';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback, Screen } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation';
 import { getDevice, getErrorCode, useNow } from '../../../services';
-import { useLockSeats, useRideDetail } from '../../ride-detail';
+import { useLockSeats, useReleaseSeatLock, useRideDetail } from '../../ride-detail';
 import { describeBooking } from '../describe-booking';
-import { useBooking, useCreateBooking, useReleaseSeatLock } from '../queries';
+import { useBooking, useCreateBooking } from '../queries';
 import { PaymentPending } from './PaymentPending';
 import { PaymentRetry } from './PaymentRetry';
 import { PaymentReview } from './PaymentReview';
@@ -19,7 +19,7 @@ export function PaymentScreen(props: ScreenProps<'Payment'>) {
 }
 
 function PaymentAttempt({ route, navigation }: ScreenProps<'Payment'>) {
-  const { t } = useTranslation('booking', { keyPrefix: 'payment' });
+  const { t } = useTranslation('booking');
   const { lock, lockRequest, from, to } = route.params;
   const isFocused = useIsFocused();
   const now = useNow(SECOND_MS);
@@ -29,8 +29,13 @@ function PaymentAttempt({ route, navigation }: ScreenProps<'Payment'>) {
   const { mutate: releaseSeatLock } = useReleaseSeatLock();
 
   // If the response was lost, the ride's detail shows whether the booking was created.
-  const recoveredBookingId = bookingMutation.isError ? detailQuery.data?.viewer.bookingId : null;
-  const bookingId = bookingMutation.data?.id ?? recoveredBookingId ?? null;
+  // The ID is kept in state, because the detail omits a booking once its payment fails.
+  const [recoveredBookingId, setRecoveredBookingId] = useState<string | null>(null);
+  const viewerBookingId = detailQuery.data?.viewer.bookingId;
+  if (bookingMutation.isError && viewerBookingId && recoveredBookingId === null) {
+    setRecoveredBookingId(viewerBookingId);
+  }
+  const bookingId = bookingMutation.data?.id ?? recoveredBookingId;
   const booking = useBooking(bookingId).data ?? bookingMutation.data;
   const isLive = booking !== undefined && LIVE_BOOKING_STATUSES.includes(booking.status);
   const isAuthorized = isLive && booking.status !== 'created';
@@ -62,14 +67,26 @@ function PaymentAttempt({ route, navigation }: ScreenProps<'Payment'>) {
 
   if (isLive) return <PaymentPending booking={booking} />;
   if (booking) return <PaymentRetry outcome={describeBooking(booking)} onRetry={renewLock} />;
+  if (detailQuery.data?.ride.status === 'cancelled') {
+    return (
+      <PaymentRetry
+        outcome={{
+          icon: 'close',
+          tone: 'danger',
+          title: t('endReasons.ride_cancelled.title'),
+          message: t('endReasons.ride_cancelled.message'),
+        }}
+      />
+    );
+  }
   if (isLockExpired && !bookingMutation.isPending) {
     return (
       <PaymentRetry
         outcome={{
           icon: 'timer-outline',
           tone: 'warning',
-          title: t('expiredTitle'),
-          message: t('expiredMessage'),
+          title: t('payment.expiredTitle'),
+          message: t('payment.expiredMessage'),
         }}
         onRetry={renewLock}
       />
@@ -77,7 +94,7 @@ function PaymentAttempt({ route, navigation }: ScreenProps<'Payment'>) {
   }
   if (!detailQuery.data) {
     return (
-      <Screen title={t('title')}>
+      <Screen title={t('payment.title')}>
         <QueryFallback query={detailQuery} />
       </Screen>
     );

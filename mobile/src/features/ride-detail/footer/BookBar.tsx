@@ -4,7 +4,7 @@ import { ActionBar, Button } from '../../../design-system';
 import { formatRupees, formatSeatNos, formatSeatPosition } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
 import { getDevice, getErrorCode, showErrorToast } from '../../../services';
-import { useLockSeats } from '../queries';
+import { useLockSeats, useReleaseSeatLock } from '../queries';
 
 interface BookBarProps {
   detail: RideDetail;
@@ -17,6 +17,7 @@ export function BookBar({ detail: { ride, quote }, params, seatNos, isDisabled }
   const { t } = useTranslation('rideDetail', { keyPrefix: 'actions' });
   const navigation = useAppNavigation();
   const lockMutation = useLockSeats(reportLockError);
+  const { mutate: releaseSeatLock } = useReleaseSeatLock();
   const { from, to, pickup = from, drop = to } = params;
   if (!quote || !pickup || !drop) return null;
 
@@ -25,7 +26,8 @@ export function BookBar({ detail: { ride, quote }, params, seatNos, isDisabled }
 
   async function lockSeats(): Promise<void> {
     const lock = await lockMutation.mutateAsync({ body: lockRequest });
-    navigation.navigate('Payment', { lock, lockRequest, from, to });
+    if (navigation.isFocused()) navigation.navigate('Payment', { lock, lockRequest, from, to });
+    else releaseSeatLock({ params: { id: lock.lockId } });
   }
 
   return (
