@@ -1,18 +1,12 @@
-import { SERVER_TIME_HEADER } from '@ekraah/core/api/health';
 import { screen, waitFor } from '@testing-library/react-native';
-import { mockBackend, renderApp } from '../test/render-app';
+import { renderApp } from '../test/render-app';
+import { replayResponses } from '../test/replay-responses';
 // `npm run screenshots -- --fixtures` records these from the real backend.
 import fixtures from '../test/screen-fixtures.json';
 import { FEATURES } from './features';
 import { queryClient } from './services';
 
 const SCREEN_NAMES = FEATURES.flatMap(({ screens, tabs }) => Object.keys({ ...screens, ...tabs }));
-
-function replayResponses(userId) {
-  const headers = { [SERVER_TIME_HEADER.toLowerCase()]: fixtures.serverTime };
-  const entries = Object.entries(fixtures.responsesByUserId[userId]);
-  mockBackend(Object.fromEntries(entries.map(([key, data]) => [key, { data, headers }])));
-}
 
 it('has a fixture for every registered screen', () => {
   expect(Object.keys(fixtures.screens).sort()).toEqual([...SCREEN_NAMES].sort());
