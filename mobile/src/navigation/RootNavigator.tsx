@@ -7,6 +7,7 @@ import { onboardingFeature } from '../features/onboarding';
 import { getPlatform, useCurrentUser } from '../services';
 import { createLinking } from './linking';
 import type { StackParams } from './params';
+import { ScreenScope } from './ScreenScope';
 import { TabNavigator } from './TabNavigator';
 import type { AppFeature } from './types';
 
@@ -26,7 +27,10 @@ export function RootNavigator() {
       linking={linkPrefixes && createLinking(linkPrefixes)}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={(props) => <ScreenScope {...props} />}
+      >
         {profileComplete && <Stack.Screen name="Tabs" component={TabNavigator} />}
         {features.flatMap(renderScreens)}
       </Stack.Navigator>

@@ -9,11 +9,6 @@ import { useLiveTrip } from './use-live-trip';
 
 export function LiveTripScreen({ route }: ScreenProps<'LiveTrip'>) {
   const { rideId } = route.params;
-  // A link to another ride reuses this screen, and must not inherit its position or guidance.
-  return <LiveTrip key={rideId} rideId={rideId} />;
-}
-
-function LiveTrip({ rideId }: { rideId: string }) {
   const { t } = useTranslation('liveTrip');
   const { query, trip, isFormerMember } = useLiveTrip(rideId);
 

@@ -20,7 +20,7 @@ import { ShareSection } from './ShareSection';
 export function RideDetailScreen({ route, navigation }: ScreenProps<'RideDetail'>) {
   const { rideId, from, to, pickup = from, drop = to } = route.params;
   const detailQuery = useRideDetail(rideId, { from: pickup, to: drop });
-  const detail = detailQuery.data?.ride.id === rideId ? detailQuery.data : undefined;
+  const detail = detailQuery.data;
   useRefetchOnFocus(detailQuery.refetch);
 
   // A link or a notice names no trip, so the quote defaults to the whole ride.
@@ -33,7 +33,6 @@ export function RideDetailScreen({ route, navigation }: ScreenProps<'RideDetail'
   if (!detail) return <RideFallbackScreen query={detailQuery} />;
   return (
     <LoadedRideScreen
-      key={rideId}
       route={route}
       navigation={navigation}
       detail={detail}

@@ -21,12 +21,7 @@ import { MoneySection } from './MoneySection';
 import { StatusCard } from './StatusCard';
 import { useBookedTrip } from './use-booked-trip';
 
-export function BookingDetailScreen(props: ScreenProps<'BookingDetail'>) {
-  // A link to another booking reuses this screen, and must not inherit its open sheets.
-  return <BookingDetail key={props.route.params.bookingId} {...props} />;
-}
-
-function BookingDetail({ route }: ScreenProps<'BookingDetail'>) {
+export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
   const user = useCurrentUser();
   const { replaceScreen } = useScreenExit();
   const { bookingQuery, booking, trip } = useBookedTrip(route.params.bookingId);

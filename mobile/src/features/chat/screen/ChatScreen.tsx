@@ -17,11 +17,7 @@ import { buildMessageRows, type MessageRow } from './message-rows';
 import { MessageList } from './MessageList';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>) {
-  // A link can switch the open screen to another ride, which must not inherit the draft.
-  return <RideChat key={route.params.rideId} rideId={route.params.rideId} />;
-}
-
-function RideChat({ rideId }: { rideId: string }) {
+  const { rideId } = route.params;
   const { t } = useTranslation('chat');
   const user = useCurrentUser();
   const now = useNow();

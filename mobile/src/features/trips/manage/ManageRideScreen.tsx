@@ -19,11 +19,6 @@ import { SeatOccupancySection } from './SeatOccupancySection';
 
 export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
   const { rideId } = route.params;
-  // A link to another ride reuses this screen, and must not inherit its open sheets.
-  return <ManageRide key={rideId} rideId={rideId} />;
-}
-
-function ManageRide({ rideId }: { rideId: string }) {
   const { t } = useTranslation('trips');
   const rosterQuery = useRoster(rideId);
   const roster = rosterQuery.data;
