@@ -1,20 +1,15 @@
-import { features } from '@ekraah/backend/features';
+import { getSweepTask } from '@ekraah/bench/lib/sweep-tasks';
 import { expect, it } from 'vitest';
 import { startTestBackend } from '../support/backend';
 import { CALL_SCENARIOS } from './call-scenarios';
 import { countStatements } from './count-statements';
 import { SWEEP_SCENARIOS } from './sweep-scenarios';
 
-const SWEEP_TASKS = features.flatMap(({ sweepTasks = [], sweepQueues = [] }) => [
-  ...sweepTasks,
-  ...sweepQueues.map((queue) => queue.processPending),
-]);
-
 const backend = await startTestBackend();
 
 /** Only the task sees the time `dueAt`, so the backend's own sweep leaves its rows alone. */
 async function countSweepStatements({ taskName, dueAt, createRow }, rowCount) {
-  const task = SWEEP_TASKS.find(({ name }) => name === taskName);
+  const task = getSweepTask(taskName);
   const runTask = (context) => task({ ...context, clock: { now: () => new Date(dueAt) } });
   // This processes the rows that earlier tests left.
   await expect.poll(() => runTask(backend.context)).toBe(0);
